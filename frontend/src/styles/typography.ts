@@ -1,0 +1,23 @@
+import { Fraunces_600SemiBold } from '@expo-google-fonts/fraunces/600SemiBold';
+import { Inter_400Regular } from '@expo-google-fonts/inter/400Regular';
+import { Inter_500Medium } from '@expo-google-fonts/inter/500Medium';
+import { Inter_600SemiBold } from '@expo-google-fonts/inter/600SemiBold';
+import { Inter_700Bold } from '@expo-google-fonts/inter/700Bold';
+import type { TextStyle } from 'react-native';
+import tokens from './tokens.json';
+
+/** Keyed by family and weight: Android does not select a bundled font file by fontWeight. */
+export const FONT_ASSETS = {
+  Fraunces600: Fraunces_600SemiBold,
+  Inter400: Inter_400Regular,
+  Inter500: Inter_500Medium,
+  Inter600: Inter_600SemiBold,
+  Inter700: Inter_700Bold,
+};
+
+export type TextPreset = keyof typeof tokens.typography;
+
+export function getTextStyle(preset: TextPreset): TextStyle {
+  const { family, weight, size, lineHeight } = tokens.typography[preset];
+  return { fontFamily: `${family}${weight}`, fontSize: size, lineHeight };
+}
