@@ -1,0 +1,23 @@
+"""Typed access to the objects that create_app attaches to the application."""
+
+from dataclasses import dataclass
+from typing import cast
+
+from flask import current_app
+from sqlalchemy import Engine
+
+from cloche.adapters.mail import MailSender
+from cloche.adapters.push import PushSender
+from cloche.settings import Settings
+
+
+@dataclass(frozen=True)
+class Dependencies:
+    settings: Settings
+    engine: Engine
+    mail_sender: MailSender
+    push_sender: PushSender
+
+
+def get_dependencies() -> Dependencies:
+    return cast(Dependencies, current_app.extensions["cloche"])

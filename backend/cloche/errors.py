@@ -1,0 +1,72 @@
+from enum import StrEnum, auto
+from http import HTTPStatus
+
+
+class ErrorCode(StrEnum):
+    """The app maps each code to a translated sentence."""
+
+    ALREADY_CALLED = auto()
+    ALREADY_MEMBER = auto()
+    BAD_REQUEST = auto()
+    BODY_TOO_LARGE = auto()
+    DUPLICATE = auto()
+    FORBIDDEN = auto()
+    INTERNAL_ERROR = auto()
+    INVALID_CODE = auto()
+    INVALID_INPUT = auto()
+    LABEL_TAKEN = auto()
+    LIMIT_EXCEEDED = auto()
+    MAIL_FAILED = auto()
+    NOT_FOUND = auto()
+    NOT_MEMBER = auto()
+    NOT_OPEN = auto()
+    RATE_LIMITED = auto()
+    TABLE_CHANGED = auto()
+    UNAUTHORIZED = auto()
+    UNAVAILABLE = auto()
+
+
+class ApiError(Exception):
+    def __init__(
+        self,
+        status: int,
+        code: ErrorCode,
+        message: str,
+        field_errors: dict[str, list[str]] | None = None,
+    ) -> None:
+        super().__init__(message)
+        self.status = status
+        self.code = code
+        self.message = message
+        self.field_errors = field_errors
+
+
+class NotFoundError(ApiError):
+    def __init__(self, record_type: str, record_id: object) -> None:
+        message = f"{record_type} {record_id} does not exist"
+        super().__init__(HTTPStatus.NOT_FOUND, ErrorCode.NOT_FOUND, message)
+
+
+class ConflictError(ApiError):
+    def __init__(self, code: ErrorCode, message: str) -> None:
+        super().__init__(HTTPStatus.CONFLICT, code, message)
+
+
+class TableChangedError(ConflictError):
+    """The write lost to an earlier one in server order."""
+
+    def __init__(self, message: str) -> None:
+        super().__init__(ErrorCode.TABLE_CHANGED, message)
+
+
+class FieldError(ApiError):
+    """`field` is the camelCase name of a request field."""
+
+    def __init__(self, field: str, message: str, code: ErrorCode = ErrorCode.INVALID_INPUT) -> None:
+        super().__init__(HTTPStatus.UNPROCESSABLE_ENTITY, code, message, {field: [message]})
+
+
+def check_limit(field: str, count_name: str, count: int, max_count: int) -> None:
+    if count > max_count:
+        message = f"{count_name} must be at most {max_count}, got {count}"
+        raise FieldError(field, message, ErrorCode.LIMIT_EXCEEDED)

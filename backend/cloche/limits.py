@@ -1,0 +1,15 @@
+"""Limits that the request schemas, the services and the database constraints share."""
+
+MAX_TABLE_COUNT = 500
+MAX_MENU_ITEM_COUNT = 5_000
+MAX_MEMBER_COUNT = 200
+MAX_LINES_PER_ROUND = 200
+MAX_LINES_PER_TAB = 2_000
+MAX_PRICE_CENTS = 100_000_000
+MAX_QTY = 99
+MAX_GUESTS_AT_OPENING = 30
+# A merge adds guest counts, so an open tab can exceed MAX_GUESTS_AT_OPENING.
+MAX_GUESTS = MAX_GUESTS_AT_OPENING * MAX_TABLE_COUNT
+MAX_SERVICE_FEE_PCT = 20
+MAX_JSON_BODY_BYTES = 256 * 1024
+MAX_UPLOAD_BYTES = 5 * 1024 * 1024

@@ -1,0 +1,43 @@
+from apiflask import APIBlueprint
+from flask import request
+
+from cloche.database import db_session
+from cloche.routes.access import get_current_account, require_account
+from cloche.schemas.auth import CreateCodeRequest, CreateSessionRequest, SessionResponse
+from cloche.schemas.base import OkResponse
+from cloche.services import sessions as session_service
+from cloche.services import sign_in_codes as code_service
+
+blueprint = APIBlueprint("auth", __name__)
+
+
+@blueprint.post("/auth/codes")
+@blueprint.input(CreateCodeRequest, arg_name="body")
+@blueprint.output(OkResponse)
+@blueprint.doc(security=[{}])
+def create_code(body: CreateCodeRequest) -> OkResponse:
+    """E-mail a one-time sign-in code."""
+    code_service.send_code(body.email, str(request.remote_addr), body.language)
+    return OkResponse(ok=True)
+
+
+@blueprint.post("/auth/sessions")
+@blueprint.input(CreateSessionRequest, arg_name="body")
+@blueprint.output(SessionResponse)
+@blueprint.doc(security=[{}])
+def create_session(body: CreateSessionRequest) -> SessionResponse:
+    """Exchange a sign-in code for a session token."""
+    code_service.consume_code(body.email, body.code)
+    user = session_service.get_or_create_user(body.email)
+    token = session_service.create_session(user.id)
+    db_session.commit()
+    return SessionResponse(token=token)
+
+
+@blueprint.delete("/auth/sessions/current")
+@require_account
+@blueprint.output(OkResponse)
+def delete_session() -> OkResponse:
+    """Sign out: revoke the token and disconnect its sockets."""
+    session_service.delete_session(get_current_account().session_id)
+    return OkResponse(ok=True)

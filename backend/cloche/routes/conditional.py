@@ -1,0 +1,17 @@
+from collections.abc import Callable
+from http import HTTPStatus
+
+from flask import Response, request
+from pydantic import BaseModel
+
+
+def create_conditional_response(etag: str, read_body: Callable[[], BaseModel]) -> Response:
+    """Return 304 without calling `read_body` if the client already has the version `etag`."""
+    if request.if_none_match.contains_weak(etag):
+        response = Response(status=HTTPStatus.NOT_MODIFIED)
+    else:
+        response = Response(read_body().model_dump_json(by_alias=True), mimetype="application/json")
+    response.set_etag(etag)
+    # The app has its own cache. The platform's HTTP cache would be shared between accounts.
+    response.cache_control.no_store = True
+    return response

@@ -1,0 +1,33 @@
+"""Socket.IO handlers. Phones only listen; every write is an HTTP request."""
+
+from flask import request
+from flask_socketio import SocketIO, join_room
+
+from cloche.adapters.sockets import get_member_room, get_restaurant_room
+from cloche.services.sessions import authenticate_token
+from cloche.services.sockets import register_socket, unregister_socket
+
+
+def register_socket_handlers(socket_server: SocketIO) -> None:
+    socket_server.on_event("connect", _handle_connect)
+    socket_server.on_event("disconnect", _handle_disconnect)
+
+
+def _handle_connect(auth: object = None) -> bool:
+    """Return False to refuse the connection."""
+    token = auth.get("token") if isinstance(auth, dict) else None
+    account = authenticate_token(token) if isinstance(token, str) else None
+    if account is None or account.member is None:
+        return False
+    register_socket(_get_socket_id(), account.session_id, account.member.id)
+    join_room(get_restaurant_room(account.member.restaurant_id))
+    join_room(get_member_room(account.member.id))
+    return True
+
+
+def _handle_disconnect(_reason: str) -> None:
+    unregister_socket(_get_socket_id())
+
+
+def _get_socket_id() -> str:
+    return str(request.sid)  # type: ignore[attr-defined]  # Flask-SocketIO adds the attribute.

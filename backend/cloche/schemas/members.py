@@ -1,0 +1,19 @@
+from typing import Annotated
+from uuid import UUID
+
+from cloche.models import MemberRole, MemberStatus
+from cloche.schemas.base import ApiModel, constrain_name
+
+MAX_DISPLAY_NAME_LENGTH = 40
+
+DisplayName = Annotated[str, constrain_name(MAX_DISPLAY_NAME_LENGTH)]
+
+
+class MemberResponse(ApiModel):
+    id: UUID
+    restaurant_id: UUID
+    user_id: UUID | None
+    email: str
+    display_name: str
+    role: MemberRole
+    status: MemberStatus

@@ -1,0 +1,91 @@
+from typing import Annotated
+from uuid import UUID
+
+from pydantic import Field
+
+from cloche.schemas.base import ApiModel, DistinctIds, PatchModel, PriceCents, constrain_name
+
+MenuName = Annotated[str, constrain_name(60)]
+OptionGroupIds = Annotated[DistinctIds, Field(max_length=10)]
+
+
+class CategoryRequest(ApiModel):
+    name: MenuName
+
+
+class CreateItemRequest(ApiModel):
+    category_id: UUID
+    name: MenuName
+    price_cents: PriceCents
+    active: bool = True
+    print_to_kitchen: bool = True
+    option_group_ids: OptionGroupIds = Field(default_factory=list)
+
+
+class UpdateItemRequest(PatchModel):
+    category_id: UUID | None = None
+    name: MenuName | None = None
+    price_cents: PriceCents | None = None
+    active: bool | None = None
+    print_to_kitchen: bool | None = None
+    option_group_ids: OptionGroupIds | None = None
+
+
+class AvailabilityRequest(ApiModel):
+    sold_out: bool
+
+
+class OptionChoiceRequest(ApiModel):
+    # Absent for a new choice.
+    id: UUID | None = None
+    name: MenuName
+    price_cents: PriceCents = 0
+
+
+class OptionGroupRequest(ApiModel):
+    name: MenuName
+    is_required: bool = False
+    allows_multiple: bool = False
+    choices: list[OptionChoiceRequest] = Field(min_length=1, max_length=30)
+
+
+class MenuItemResponse(ApiModel):
+    id: UUID
+    category_id: UUID
+    name: str
+    price_cents: int
+    active: bool
+    sold_out: bool
+    print_to_kitchen: bool
+    option_group_ids: list[UUID]
+    recent_notes: list[str]
+
+
+class MenuCategoryResponse(ApiModel):
+    id: UUID
+    name: str
+    sort: int
+    items: list[MenuItemResponse]
+
+
+class OptionChoiceResponse(ApiModel):
+    id: UUID
+    name: str
+    price_cents: int
+
+
+class OptionGroupResponse(ApiModel):
+    id: UUID
+    name: str
+    is_required: bool
+    allows_multiple: bool
+    choices: list[OptionChoiceResponse]
+
+
+class MenuResponse(ApiModel):
+    # The response's ETag.
+    version: str
+    categories: list[MenuCategoryResponse]
+    option_groups: list[OptionGroupResponse]
+    # Most ordered first. Empty until a business day with orders has ended.
+    popular_item_ids: list[UUID]

@@ -1,0 +1,100 @@
+"""Every write to a restaurant's data: lock_restaurant, act, commit_and_publish_changes."""
+
+import logging
+from collections.abc import Iterator
+from contextlib import contextmanager
+from dataclasses import dataclass, field
+from uuid import UUID
+
+from sqlalchemy import bindparam, update
+
+from cloche.adapters.sockets import emit_event, get_restaurant_room
+from cloche.database import db_session
+from cloche.models import DiningTable, KitchenTicket, Restaurant
+from cloche.schemas.events import RevisionEvent
+from cloche.schemas.tables import ChangeSetResponse
+from cloche.services.snapshots import read_tables
+
+logger = logging.getLogger(__name__)
+
+_INCREMENT_REVISION = (
+    update(Restaurant)
+    .where(Restaurant.id == bindparam("restaurant_id"))
+    .values(revision=Restaurant.revision + 1)
+    .returning(Restaurant)
+    .execution_options(populate_existing=True, synchronize_session=False)
+)
+
+
+@dataclass
+class ChangeSet:
+    """What a write changed."""
+
+    restaurant: Restaurant
+    tables: list[DiningTable] = field(default_factory=list)
+    tickets: list[KitchenTicket] = field(default_factory=list)
+    is_menu_changed: bool = False
+    # Settings, zones or members changed, or a table was deleted.
+    is_restaurant_changed: bool = False
+    # An earlier request made this write. `tables` and `tickets` are returned unchanged.
+    is_replay: bool = False
+
+
+def lock_restaurant(restaurant_id: UUID) -> Restaurant:
+    """Increment the revision. Its row lock orders the restaurant's writes until the commit.
+
+    Load the rows to be changed after this call.
+    """
+    return db_session.scalars(_INCREMENT_REVISION, {"restaurant_id": restaurant_id}).one()
+
+
+def commit_and_publish_changes(change_set: ChangeSet) -> ChangeSetResponse:
+    if change_set.is_replay:
+        response = _read_changed_records(change_set)
+        db_session.rollback()
+        return response
+
+    _assign_revision(change_set)
+    response = _read_changed_records(change_set)
+    db_session.commit()
+    with log_failure("publishing events"):
+        _publish_events(change_set, response)
+    return response
+
+
+@contextmanager
+def log_failure(operation_name: str) -> Iterator[None]:
+    """Wrap a step that follows the commit, so that its failure does not fail the request."""
+    try:
+        yield
+    except Exception:
+        logger.exception("%s failed after the commit", operation_name)
+
+
+def _assign_revision(change_set: ChangeSet) -> None:
+    restaurant = change_set.restaurant
+    for table in change_set.tables:
+        table.revision = restaurant.revision
+    for ticket in change_set.tickets:
+        ticket.revision = restaurant.revision
+    if change_set.is_menu_changed:
+        restaurant.menu_revision = restaurant.revision
+
+
+def _read_changed_records(change_set: ChangeSet) -> ChangeSetResponse:
+    db_session.flush()
+    tables = read_tables({table.id for table in change_set.tables})
+    return ChangeSetResponse(tables=tables, tickets=change_set.tickets)
+
+
+def _publish_events(change_set: ChangeSet, response: ChangeSetResponse) -> None:
+    room = get_restaurant_room(change_set.restaurant.id)
+    revision_event = RevisionEvent(revision=change_set.restaurant.revision)
+    for table in response.tables:
+        emit_event("table.changed", table, room)
+    for ticket in response.tickets:
+        emit_event("ticket.changed", ticket, room)
+    if change_set.is_menu_changed:
+        emit_event("menu.changed", revision_event, room)
+    if change_set.is_restaurant_changed:
+        emit_event("restaurant.changed", revision_event, room)

@@ -1,0 +1,73 @@
+from uuid import UUID
+
+from sqlalchemy import update
+
+from cloche.database import db_session
+from cloche.errors import check_limit
+from cloche.limits import MAX_MENU_ITEM_COUNT
+from cloche.models import MenuCategory, MenuItem, OptionGroup, get_current_time
+from cloche.schemas.menu import CreateItemRequest, UpdateItemRequest
+from cloche.services.records import count_records, get_next_sort, get_record, update_record
+
+
+def create_category(restaurant_id: UUID, name: str) -> MenuCategory:
+    sort = get_next_sort(MenuCategory, restaurant_id)
+    category = MenuCategory(restaurant_id=restaurant_id, name=name, sort=sort)
+    db_session.add(category)
+    return category
+
+
+def rename_category(restaurant_id: UUID, category_id: UUID, name: str) -> MenuCategory:
+    category = get_record(MenuCategory, restaurant_id, category_id)
+    category.name = name
+    return category
+
+
+def delete_category(restaurant_id: UUID, category_id: UUID) -> MenuCategory:
+    """Soft-delete the category and its items."""
+    category = get_record(MenuCategory, restaurant_id, category_id)
+    category.deleted_at = get_current_time()
+    db_session.execute(
+        update(MenuItem)
+        .filter_by(restaurant_id=restaurant_id, category_id=category_id, deleted_at=None)
+        .values(deleted_at=category.deleted_at)
+    )
+    return category
+
+
+def create_item(restaurant_id: UUID, request: CreateItemRequest) -> MenuItem:
+    item_count = count_records(MenuItem, restaurant_id)
+    check_limit("name", "menu item count", item_count + 1, MAX_MENU_ITEM_COUNT)
+    _check_references(restaurant_id, request)
+    sort = get_next_sort(MenuItem, restaurant_id)
+    item = MenuItem(restaurant_id=restaurant_id, sort=sort, **request.model_dump())
+    db_session.add(item)
+    return item
+
+
+def update_item(restaurant_id: UUID, item_id: UUID, request: UpdateItemRequest) -> MenuItem:
+    item = get_record(MenuItem, restaurant_id, item_id)
+    _check_references(restaurant_id, request)
+    if request.category_id not in (None, item.category_id):
+        item.sort = get_next_sort(MenuItem, restaurant_id)
+    update_record(item, request.get_changed_fields())
+    return item
+
+
+def set_item_sold_out(restaurant_id: UUID, item_id: UUID, is_sold_out: bool) -> MenuItem:
+    item = get_record(MenuItem, restaurant_id, item_id)
+    item.sold_out = is_sold_out
+    return item
+
+
+def delete_item(restaurant_id: UUID, item_id: UUID) -> MenuItem:
+    item = get_record(MenuItem, restaurant_id, item_id)
+    item.deleted_at = get_current_time()
+    return item
+
+
+def _check_references(restaurant_id: UUID, request: CreateItemRequest | UpdateItemRequest) -> None:
+    if request.category_id is not None:
+        get_record(MenuCategory, restaurant_id, request.category_id)
+    for group_id in request.option_group_ids or []:
+        get_record(OptionGroup, restaurant_id, group_id)

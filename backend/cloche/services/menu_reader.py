@@ -1,0 +1,75 @@
+from collections import defaultdict
+from collections.abc import Sequence
+from uuid import UUID
+
+from cloche.database import db_session
+from cloche.models import (
+    MenuCategory,
+    MenuItem,
+    OptionChoice,
+    OptionGroup,
+    Restaurant,
+    get_current_time,
+)
+from cloche.schemas.menu import MenuCategoryResponse, MenuResponse, OptionGroupResponse
+from cloche.services.business_days import get_business_day, get_business_day_start
+from cloche.services.popular_items import list_popular_item_ids
+from cloche.services.records import select_records
+
+
+def get_menu_version(restaurant: Restaurant) -> str:
+    """The business day is part of the version, because the popular items change with it."""
+    business_day = get_business_day(get_current_time(), restaurant.time_zone)
+    return f"{restaurant.menu_revision}-{business_day}"
+
+
+def read_menu(restaurant: Restaurant) -> MenuResponse:
+    version = get_menu_version(restaurant)
+    business_day = get_business_day(get_current_time(), restaurant.time_zone)
+    day_start = get_business_day_start(business_day, restaurant.time_zone)
+    categories = select_records(MenuCategory, restaurant.id).order_by(MenuCategory.sort)
+    groups = select_records(OptionGroup, restaurant.id).order_by(OptionGroup.name)
+    return MenuResponse(
+        version=version,
+        categories=read_categories(restaurant.id, db_session.scalars(categories).all()),
+        option_groups=read_option_groups(restaurant.id, db_session.scalars(groups).all()),
+        popular_item_ids=list_popular_item_ids(restaurant.id, day_start),
+    )
+
+
+def read_categories(
+    restaurant_id: UUID, categories: Sequence[MenuCategory]
+) -> list[MenuCategoryResponse]:
+    is_in_categories = MenuItem.category_id.in_([category.id for category in categories])
+    query = select_records(MenuItem, restaurant_id).where(is_in_categories)
+    items_by_category_id = defaultdict(list)
+    for item in db_session.scalars(query.order_by(MenuItem.sort)):
+        items_by_category_id[item.category_id].append(item)
+    return [
+        MenuCategoryResponse(
+            id=category.id,
+            name=category.name,
+            sort=category.sort,
+            items=items_by_category_id[category.id],
+        )
+        for category in categories
+    ]
+
+
+def read_option_groups(
+    restaurant_id: UUID, groups: Sequence[OptionGroup]
+) -> list[OptionGroupResponse]:
+    query = select_records(OptionChoice, restaurant_id).order_by(OptionChoice.sort)
+    choices_by_group_id = defaultdict(list)
+    for choice in db_session.scalars(query):
+        choices_by_group_id[choice.group_id].append(choice)
+    return [
+        OptionGroupResponse(
+            id=group.id,
+            name=group.name,
+            is_required=group.is_required,
+            allows_multiple=group.allows_multiple,
+            choices=choices_by_group_id[group.id],
+        )
+        for group in groups
+    ]

@@ -1,0 +1,119 @@
+"""The SQL of the read model.
+
+PostgreSQL nests each tab's rounds, lines and transfers as JSON. One statement therefore reads any
+number of tables, and each table is consistent without a lock or a stricter isolation level.
+"""
+
+from typing import Any
+
+from pydantic import BaseModel
+from sqlalchemy import ColumnElement, Select, bindparam, func, or_, select, text
+from sqlalchemy.orm import InstrumentedAttribute
+
+from cloche.models import (
+    Base,
+    CallStatus,
+    DiningTable,
+    KitchenTicket,
+    Member,
+    Restaurant,
+    Round,
+    Tab,
+    TabLine,
+    TransferLog,
+    WaiterCall,
+)
+from cloche.schemas.calls import CallResponse
+from cloche.schemas.tables import TableResponse
+from cloche.schemas.tabs import LineResponse, RoundResponse, TabResponse, TransferResponse
+
+AnySelect = Select[*tuple[Any, ...]]
+
+
+def _select_fields(model: type[Base], schema: type[BaseModel]) -> AnySelect:
+    """Select the columns of `model` that are fields of `schema`."""
+    return select(*(column for column in model.__table__.c if column.name in schema.model_fields))
+
+
+def _select_member_name(member_id: InstrumentedAttribute[Any]) -> ColumnElement[str]:
+    query = select(Member.display_name).where(Member.id == member_id)
+    return query.correlate_except(Member).scalar_subquery()
+
+
+def _nest_rows(query: AnySelect) -> ColumnElement[Any]:
+    rows = func.json_agg(query.subquery().table_valued())
+    return select(func.coalesce(rows, text("'[]'"))).scalar_subquery()
+
+
+def _nest_row(query: AnySelect) -> ColumnElement[Any]:
+    return select(func.row_to_json(query.subquery().table_valued())).scalar_subquery()
+
+
+_LINES_OF_TAB = (
+    _select_fields(TabLine, LineResponse)
+    .add_columns(_select_member_name(TabLine.cancelled_by).label("cancelled_by_name"))
+    .where(TabLine.tab_id == Tab.id)
+    .order_by(TabLine.round, TabLine.sort, TabLine.cancelled_at.nulls_first())
+    .correlate(Tab)
+)
+
+_ROUNDS_OF_TAB = (
+    _select_fields(Round, RoundResponse)
+    .add_columns(
+        _select_member_name(Round.sent_by).label("sent_by_name"),
+        KitchenTicket.status.label("ticket_status"),
+        _select_member_name(KitchenTicket.dismissed_by).label("ticket_dismissed_by_name"),
+    )
+    .outerjoin_from(Round, KitchenTicket, KitchenTicket.id == Round.id)
+    .where(Round.tab_id == Tab.id)
+    .order_by(Round.number)
+    .correlate(Tab)
+)
+
+_TRANSFERS_OF_TAB = (
+    _select_fields(TransferLog, TransferResponse)
+    .add_columns(_select_member_name(TransferLog.by).label("by_name"))
+    .where(or_(TransferLog.from_tab_id == Tab.id, TransferLog.to_tab_id == Tab.id))
+    .order_by(TransferLog.at)
+    .correlate(Tab)
+)
+
+_TABS = (
+    _select_fields(Tab, TabResponse)
+    .add_columns(
+        func.coalesce(Tab.table_label_snapshot, DiningTable.label).label("table_label"),
+        func.coalesce(Tab.service_fee_pct_snapshot, Restaurant.service_fee_pct).label(
+            "service_fee_pct"
+        ),
+        _select_member_name(Tab.opened_by).label("opened_by_name"),
+        _nest_rows(_LINES_OF_TAB).label("lines"),
+        _nest_rows(_ROUNDS_OF_TAB).label("rounds"),
+        _nest_rows(_TRANSFERS_OF_TAB).label("transfers"),
+    )
+    .where(Tab.table_id == DiningTable.id, Tab.restaurant_id == Restaurant.id)
+)
+
+_OPEN_TAB_OF_TABLE = _TABS.where(Tab.closed_at.is_(None)).correlate(DiningTable)
+
+_OPEN_CALL_OF_TABLE = (
+    _select_fields(WaiterCall, CallResponse)
+    .where(WaiterCall.table_id == DiningTable.id, WaiterCall.status == CallStatus.OPEN)
+    .correlate(DiningTable)
+)
+
+_TABLES = (
+    _select_fields(DiningTable, TableResponse)
+    .add_columns(
+        _nest_row(_OPEN_TAB_OF_TABLE).label("tab"),
+        _nest_row(_OPEN_CALL_OF_TABLE).label("open_call"),
+    )
+    .where(DiningTable.deleted_at.is_(None))
+    # Sorts T2 before T10.
+    .order_by(func.char_length(DiningTable.label), DiningTable.label)
+)
+
+TAB_BY_ID = _TABS.where(
+    Tab.id == bindparam("tab_id"), Tab.restaurant_id == bindparam("restaurant_id")
+)
+TABLES_BY_RESTAURANT = _TABLES.where(DiningTable.restaurant_id == bindparam("restaurant_id"))
+TABLES_BY_ID = _TABLES.where(DiningTable.id.in_(bindparam("table_ids")))

@@ -1,0 +1,77 @@
+"""The read model: GET /tables, write responses and events all use these objects."""
+
+from collections.abc import Collection, Mapping
+from typing import Any
+from uuid import UUID
+
+from pydantic import TypeAdapter
+from sqlalchemy import select
+
+from cloche.database import db_session
+from cloche.errors import NotFoundError
+from cloche.models import KitchenTicket, Restaurant, TabStatus, TicketStatus, Zone
+from cloche.schemas.tables import SnapshotResponse, TableResponse, TableStatus
+from cloche.schemas.tabs import LineResponse, TabResponse
+from cloche.services.records import select_records
+from cloche.services.snapshot_queries import TAB_BY_ID, TABLES_BY_ID, TABLES_BY_RESTAURANT
+from cloche.services.totals import calculate_totals
+
+_LINES_ADAPTER = TypeAdapter(list[LineResponse])
+
+
+def read_snapshot(restaurant: Restaurant) -> SnapshotResponse:
+    """Return records that are at least as new as `restaurant.revision`."""
+    table_rows = db_session.execute(TABLES_BY_RESTAURANT, {"restaurant_id": restaurant.id})
+    zones = db_session.scalars(select_records(Zone, restaurant.id).order_by(Zone.sort))
+    unprinted_tickets = db_session.scalars(
+        select(KitchenTicket)
+        .where(
+            KitchenTicket.restaurant_id == restaurant.id,
+            KitchenTicket.status != TicketStatus.PRINTED,
+            KitchenTicket.dismissed_by.is_(None),
+        )
+        .order_by(KitchenTicket.created_at)
+    )
+    return SnapshotResponse(
+        revision=restaurant.revision,
+        zones=zones.all(),
+        tables=[_build_table(row) for row in table_rows.mappings()],
+        unprinted_tickets=unprinted_tickets.all(),
+    )
+
+
+def read_tables(table_ids: Collection[UUID]) -> list[TableResponse]:
+    if not table_ids:
+        return []
+    rows = db_session.execute(TABLES_BY_ID, {"table_ids": list(table_ids)})
+    return [_build_table(row) for row in rows.mappings()]
+
+
+def read_tab(restaurant_id: UUID, tab_id: UUID) -> TabResponse:
+    rows = db_session.execute(TAB_BY_ID, {"restaurant_id": restaurant_id, "tab_id": tab_id})
+    row = rows.mappings().one_or_none()
+    if row is None:
+        raise NotFoundError("Tab", tab_id)
+    return _build_tab(row)
+
+
+def _build_tab(row: Mapping[Any, Any]) -> TabResponse:
+    lines = _LINES_ADAPTER.validate_python(row["lines"])
+    totals = calculate_totals(lines, row["service_fee_pct"], row["guests"])
+    return TabResponse.model_validate({**row, "lines": lines, "totals": totals})
+
+
+def _build_table(row: Mapping[Any, Any]) -> TableResponse:
+    tab = _build_tab(row["tab"]) if row["tab"] else None
+    current_tab_id = tab.id if tab else None
+    return TableResponse.model_validate(
+        {**row, "tab": tab, "current_tab_id": current_tab_id, "status": _get_table_status(tab)}
+    )
+
+
+def _get_table_status(tab: TabResponse | None) -> TableStatus:
+    if tab is None:
+        return TableStatus.FREE
+    if tab.status == TabStatus.CHECK_PRINTED:
+        return TableStatus.CHECK_PRINTED
+    return TableStatus.OCCUPIED

@@ -1,0 +1,107 @@
+from collections.abc import Iterable
+from uuid import UUID
+
+from cloche.database import db_session
+from cloche.models import (
+    KitchenTicket,
+    Member,
+    Tab,
+    TabLine,
+    TicketKind,
+    TicketStatus,
+    get_current_time,
+)
+from cloche.schemas.tickets import (
+    CheckDetails,
+    TicketContent,
+    TicketLine,
+    TicketReport,
+    TicketWriteRequest,
+)
+from cloche.services.changes import ChangeSet
+from cloche.services.records import find_record, get_record
+from cloche.services.tabs import resolve_tab
+
+
+def find_replay(member: Member, write_id: UUID) -> ChangeSet | None:
+    """Return the current records of an earlier write that created the ticket `write_id`."""
+    ticket = find_record(KitchenTicket, member.restaurant_id, write_id)
+    if ticket is None:
+        return None
+    table = resolve_tab(member.restaurant_id, ticket.tab_id).table
+    return ChangeSet(member.restaurant, tables=[table], tickets=[ticket], is_replay=True)
+
+
+def create_ticket(
+    member: Member,
+    tab: Tab,
+    request: TicketWriteRequest,
+    kind: TicketKind,
+    lines: Iterable[TabLine],
+    *,
+    round_number: int | None = None,
+    preceding_ticket_id: UUID | None = None,
+    cancel_reason: str | None = None,
+    from_table_label: str | None = None,
+    check: CheckDetails | None = None,
+) -> KitchenTicket:
+    """A ticket without lines needs no paper, so it starts as printed."""
+    content = TicketContent(
+        table_label=tab.table.label,
+        waiter_name=member.display_name,
+        guests=tab.guests,
+        allergy_note=tab.allergy_note,
+        occurred_at=request.occurred_at,
+        lines=[_build_ticket_line(line) for line in lines],
+        cancel_reason=cancel_reason,
+        from_table_label=from_table_label,
+        check=check,
+    )
+    ticket = KitchenTicket(
+        id=request.id,
+        restaurant_id=member.restaurant_id,
+        tab_id=tab.id,
+        kind=kind,
+        round=round_number,
+        content=content.model_dump(mode="json"),
+        preceding_ticket_id=preceding_ticket_id,
+        status=TicketStatus.PENDING if content.lines else TicketStatus.PRINTED,
+        attempts=0,
+        printing_device_id=request.printing_device_id,
+        created_by=member.id,
+    )
+    if request.ticket_report is not None:
+        _apply_report(member, ticket, request.ticket_report)
+    db_session.add(ticket)
+    return ticket
+
+
+def report_ticket(member: Member, ticket_id: UUID, report: TicketReport) -> ChangeSet:
+    ticket = get_record(KitchenTicket, member.restaurant_id, ticket_id)
+    table = resolve_tab(member.restaurant_id, ticket.tab_id).table
+    _apply_report(member, ticket, report)
+    return ChangeSet(member.restaurant, tables=[table], tickets=[ticket])
+
+
+def _apply_report(member: Member, ticket: KitchenTicket, report: TicketReport) -> None:
+    # Printed is final: a late report of an earlier failure must not raise a false alarm.
+    if ticket.status == TicketStatus.PRINTED:
+        return
+    ticket.status = report.status
+    ticket.attempts = max(ticket.attempts, report.attempts)
+    ticket.failure_cause = report.failure_cause
+    if report.status == TicketStatus.PRINTED:
+        ticket.printed_at = get_current_time()
+    if report.is_dismissed and ticket.dismissed_by is None:
+        ticket.dismissed_by = member.id
+
+
+def _build_ticket_line(line: TabLine) -> TicketLine:
+    return TicketLine(
+        qty=line.qty,
+        name=line.name_snapshot,
+        options=[option["name"] for option in line.options],
+        seat=line.seat,
+        note=line.note,
+        price_cents=line.price_cents_snapshot,
+    )

@@ -1,0 +1,41 @@
+"""Celery tasks. Each runs in an application context."""
+
+from datetime import timedelta
+
+from celery import Celery, Task, shared_task
+from flask import Flask
+
+from cloche.database import db_session
+from cloche.services.sessions import delete_expired_sessions
+from cloche.services.sign_in_codes import delete_expired_codes
+from cloche.settings import Settings
+
+
+def create_celery(app: Flask, settings: Settings) -> Celery:
+    class AppContextTask(Task):  # type: ignore[type-arg]
+        def __call__(self, *args: object, **kwargs: object) -> object:
+            with app.app_context():
+                return self.run(*args, **kwargs)
+
+    celery: Celery = Celery("cloche", task_cls=AppContextTask)
+    celery.conf.update(
+        broker_url=settings.redis_url or "memory://",
+        task_always_eager=settings.redis_url is None,
+        task_ignore_result=True,
+        task_publish_retry=False,
+        beat_schedule={
+            "delete-expired-credentials": {
+                "task": "cloche.tasks.delete_expired_credentials",
+                "schedule": timedelta(hours=1),
+            }
+        },
+    )
+    celery.set_default()
+    return celery
+
+
+@shared_task
+def delete_expired_credentials() -> None:
+    delete_expired_codes()
+    delete_expired_sessions()
+    db_session.commit()

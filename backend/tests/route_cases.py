@@ -1,0 +1,101 @@
+"""One valid request for each route. test_route_access.py fails for a route without one."""
+
+from collections.abc import Callable
+from dataclasses import dataclass
+from enum import Enum, auto
+from uuid import uuid4
+
+
+class Access(Enum):
+    PUBLIC = auto()
+    ACCOUNT = auto()
+    MEMBER = auto()
+    MANAGER = auto()
+
+
+@dataclass(frozen=True)
+class RouteCase:
+    """`route` and `build_body` take their IDs from create_record_ids in test_route_access.py."""
+
+    route: str
+    access: Access
+    build_body: Callable = lambda ids: None
+    has_id_in_body: bool = False
+
+
+def build_option_group_body(ids):
+    return {"name": "Size", "choices": [{"name": "Glass"}]}
+
+
+def build_expected_tab(ids):
+    return {"tableId": ids["occupied_table_id"], "totalCents": 1980, "itemCount": 1}
+
+
+ROUTE_CASES = [
+    # Health
+    RouteCase("GET /health", Access.PUBLIC),
+    # Accounts and restaurants
+    RouteCase("POST /auth/codes", Access.PUBLIC),
+    RouteCase("POST /auth/sessions", Access.PUBLIC),
+    RouteCase("DELETE /auth/sessions/current", Access.ACCOUNT),
+    RouteCase("GET /me", Access.ACCOUNT),
+    RouteCase("POST /restaurants", Access.ACCOUNT),
+    # Menu
+    RouteCase("GET /menu", Access.MEMBER),
+    RouteCase("POST /menu/categories", Access.MANAGER, lambda ids: {"name": "Mains"}),
+    RouteCase("PATCH /menu/categories/{category_id}", Access.MANAGER, lambda ids: {"name": "Bar"}),
+    RouteCase("DELETE /menu/categories/{category_id}", Access.MANAGER),
+    RouteCase(
+        "POST /menu/items",
+        Access.MANAGER,
+        lambda ids: {"categoryId": ids["category_id"], "name": "Soup", "priceCents": 1000},
+        has_id_in_body=True,
+    ),
+    RouteCase("PATCH /menu/items/{item_id}", Access.MANAGER, lambda ids: {"name": "Broth"}),
+    RouteCase(
+        "PUT /menu/items/{item_id}/availability", Access.MEMBER, lambda ids: {"soldOut": True}
+    ),
+    RouteCase("DELETE /menu/items/{item_id}", Access.MANAGER),
+    RouteCase("POST /menu/option-groups", Access.MANAGER, build_option_group_body),
+    RouteCase("PUT /menu/option-groups/{group_id}", Access.MANAGER, build_option_group_body),
+    RouteCase("DELETE /menu/option-groups/{group_id}", Access.MANAGER),
+    # Tables and zones
+    RouteCase("GET /tables", Access.MEMBER),
+    RouteCase(
+        "POST /tables",
+        Access.MANAGER,
+        lambda ids: {"label": "T9", "zoneId": ids["zone_id"]},
+        has_id_in_body=True,
+    ),
+    # Tabs
+    RouteCase(
+        "POST /tabs",
+        Access.MEMBER,
+        lambda ids: {"id": uuid4(), "tableId": ids["table_id"], "guests": 2},
+        has_id_in_body=True,
+    ),
+    RouteCase("GET /tabs/{tab_id}", Access.MEMBER),
+    RouteCase("PATCH /tabs/{tab_id}", Access.MEMBER, lambda ids: {"guests": 4}),
+    RouteCase(
+        "POST /tabs/{tab_id}/rounds",
+        Access.MEMBER,
+        lambda ids: {
+            "id": uuid4(),
+            "lines": [{"id": uuid4(), "menuItemId": ids["item_id"], "qty": 1}],
+        },
+    ),
+    RouteCase(
+        "POST /lines/{line_id}/cancel",
+        Access.MEMBER,
+        lambda ids: {"id": uuid4(), "reason": "Sold out", "qty": 1, "expectedQty": 1},
+    ),
+    # Checks, transfers and history
+    RouteCase(
+        "POST /tabs/{tab_id}/check",
+        Access.MEMBER,
+        lambda ids: {"id": uuid4(), "expectedTab": build_expected_tab(ids)},
+    ),
+    # Tickets
+    RouteCase("PATCH /tickets/{ticket_id}", Access.MEMBER, lambda ids: {"status": "printed"}),
+    # Calls
+]

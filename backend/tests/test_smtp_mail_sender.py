@@ -1,0 +1,59 @@
+import email
+import email.policy
+import socket
+
+import pytest
+from aiosmtpd.controller import Controller
+
+from cloche.adapters.mail import Mail, MailDeliveryError, SmtpMailSender, SmtpSettings
+
+MAIL = Mail(to="ana@bistro.example", subject="Votre code à usage unique", text="Crème 123456")
+
+
+class RecordingHandler:
+    def __init__(self):
+        self.messages = []
+
+    async def handle_DATA(self, server, session, envelope):  # noqa: N802 (aiosmtpd's hook name)
+        self.messages.append(
+            email.message_from_bytes(envelope.content, policy=email.policy.default)
+        )
+        return "250 OK"
+
+
+@pytest.fixture
+def unused_port():
+    with socket.create_server(("127.0.0.1", 0)) as listener:
+        return listener.getsockname()[1]
+
+
+@pytest.fixture
+def smtp_server(unused_port):
+    controller = Controller(RecordingHandler(), hostname="127.0.0.1", port=unused_port)
+    controller.start()
+    yield controller
+    controller.stop()
+
+
+def create_sender(port, security="none"):
+    sender = "Cloche <hello@cloche.example>"
+    return SmtpMailSender(
+        SmtpSettings(host="127.0.0.1", port=port, security=security, sender=sender)
+    )
+
+
+def test_send_delivers_recipient_subject_and_text(smtp_server):
+    create_sender(smtp_server.port).send(MAIL)
+
+    [message] = smtp_server.handler.messages
+    assert Mail(message["To"], message["Subject"], message.get_content().strip()) == MAIL
+
+
+def test_send_fails_when_the_server_is_unreachable(unused_port):
+    with pytest.raises(MailDeliveryError):
+        create_sender(unused_port).send(MAIL)
+
+
+def test_send_fails_when_the_server_lacks_starttls(smtp_server):
+    with pytest.raises(MailDeliveryError):
+        create_sender(smtp_server.port, security="starttls").send(MAIL)
