@@ -6,8 +6,8 @@ from cloche.adapters.push import PushSender
 from cloche.database import close_session, create_database_engine
 from cloche.dependencies import Dependencies
 from cloche.limits import MAX_JSON_BODY_BYTES
-from cloche.routes import BLUEPRINTS
 from cloche.routes.access import create_login_manager
+from cloche.routes.blueprints import BLUEPRINTS
 from cloche.routes.error_handlers import register_error_handlers
 from cloche.routes.sockets import register_socket_handlers
 from cloche.settings import Settings

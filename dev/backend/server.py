@@ -2,6 +2,7 @@ import logging
 import os
 import socket
 import sys
+from contextlib import suppress
 
 from flask import Flask, Response
 from sqlalchemy.exc import ArgumentError, DBAPIError
@@ -18,7 +19,7 @@ DEV_SECRET_KEY = "dev-only-secret-key-dev-only-secret-key"
 
 
 def run_server() -> None:
-    logging.basicConfig(format="%(message)s")
+    logging.basicConfig(format="%(message)s", stream=sys.stdout)
     logging.getLogger("dev").setLevel(logging.INFO)
     host = os.environ.get("HOST", "0.0.0.0")
     port = int(os.environ.get("PORT", "8000"))
@@ -37,7 +38,8 @@ def run_server() -> None:
         if not has_restaurants():
             seed_demo_restaurant(DEMO_EMAIL_DOMAIN)
     print(f"Cloche dev server: http://{host}:{port}", flush=True)
-    app.extensions["socketio"].run(app, host=host, port=port)
+    with suppress(KeyboardInterrupt):
+        app.extensions["socketio"].run(app, host=host, port=port)
 
 
 def _prepare_database(database_url: str) -> None:
