@@ -39,6 +39,8 @@ module.exports = defineConfig([
     rules: {
       'no-nested-ternary': 'error',
       'no-empty': 'error',
+      // Playwright requires an object pattern as a fixture's first parameter.
+      'no-empty-pattern': ['error', { allowObjectPatternsAsParameters: true }],
       'import/order': ['error', { alphabetize: { order: 'asc' }, 'newlines-between': 'never' }],
       // tsc reports the same errors, and these rules parse every imported package.
       'import/default': 'off',

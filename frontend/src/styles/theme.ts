@@ -2,7 +2,7 @@ import { createContext, useContext } from 'react';
 import { StyleSheet } from 'react-native';
 import tokens from './tokens.json';
 
-export const { spacing, radius, size, categoryColors } = tokens;
+export const { spacing, radius, size } = tokens;
 
 export type ColorScheme = keyof typeof tokens.colors;
 export type Colors = typeof tokens.colors.light;
@@ -25,4 +25,13 @@ export function createThemedStyles<Styles extends StyleSheet.NamedStyles<Styles>
   return function useStyles() {
     return stylesByScheme[useContext(ColorSchemeContext)];
   };
+}
+
+/** Colors that are the same in both schemes: the brand's backdrop, paper and QR codes. */
+export const fixedColors = tokens.fixedColors;
+export const ANIMATION_DURATION_MS = 200;
+
+export function getCategoryColor(categoryIndex: number): string {
+  const { categoryColors } = tokens;
+  return categoryColors[categoryIndex % categoryColors.length] ?? fixedColors.brandNavy;
 }

@@ -21,3 +21,15 @@ export function getTextStyle(preset: TextPreset): TextStyle {
   const { family, weight, size, lineHeight } = tokens.typography[preset];
   return { fontFamily: `${family}${weight}`, fontSize: size, lineHeight };
 }
+
+/** Has no lineHeight, which misaligns the text of a single-line input on iOS. */
+export const INPUT_TEXT_STYLE: TextStyle = {
+  ...getTextStyle('body'),
+  lineHeight: undefined,
+  flex: 1,
+  minWidth: 0,
+  padding: 0,
+  // The enclosing frame shows the focus.
+  outlineStyle: 'solid',
+  outlineWidth: 0,
+};

@@ -1,0 +1,12 @@
+import type { DocumentExporter } from './documents';
+import type { Network } from './network';
+import type { KeyValueStorage, TokenStorage } from './storage';
+
+/** Everything that the app needs from the device. The entry point passes it to App. */
+export interface Adapters {
+  documentExporter: DocumentExporter;
+  generateId(): string;
+  network: Network;
+  storage: KeyValueStorage;
+  tokenStorage: TokenStorage;
+}

@@ -1,0 +1,20 @@
+/** In points, at 72 per inch. */
+export const PAGE_SIZES = {
+  a4: { width: 595, height: 842 },
+  letter: { width: 612, height: 792 },
+};
+
+export type PageFormat = keyof typeof PAGE_SIZES;
+
+export interface HtmlDocument {
+  /** The name of the shared file, without its extension. */
+  title: string;
+  html: string;
+  pageFormat: PageFormat;
+}
+
+/** The system's print dialog and share sheet. Cancelling either is not an error. */
+export interface DocumentExporter {
+  printDocument(htmlDocument: HtmlDocument): Promise<void>;
+  sharePdf(htmlDocument: HtmlDocument): Promise<void>;
+}

@@ -1,0 +1,39 @@
+import { z } from 'zod';
+import { i18n } from '../i18n';
+import { parseDecimalInput } from './decimalInput';
+import { MAX_PRICE_CENTS, MAX_RESTAURANT_NAME_LENGTH } from './limits';
+
+// Messages are functions, so that they use the language at the time of validation.
+
+export const emailRule = z
+  .string()
+  .trim()
+  .toLowerCase()
+  .regex(z.regexes.unicodeEmail, { error: () => i18n.t('common.validation.email') });
+
+export const restaurantNameRule = createTextRule(MAX_RESTAURANT_NAME_LENGTH, 2);
+
+export function createTextRule(maxLength: number, minLength = 1): z.ZodString {
+  const getTooShortMessage = (): string =>
+    minLength === 1
+      ? i18n.t('common.validation.required')
+      : i18n.t('common.validation.tooShort', { minLength });
+  return z
+    .string()
+    .trim()
+    .min(minLength, { error: getTooShortMessage })
+    .max(maxLength, { error: () => i18n.t('common.validation.tooLong', { maxLength }) });
+}
+
+/** Converts a typed price to cents. */
+export function createPriceRule(currencyDecimals: number): z.ZodType<number, string> {
+  const example = (12).toFixed(currencyDecimals);
+  return z
+    .string()
+    .transform((text) => parseDecimalInput(text, currencyDecimals))
+    .pipe(
+      z
+        .number({ error: () => i18n.t('common.validation.price', { example }) })
+        .max(MAX_PRICE_CENTS, { error: () => i18n.t('common.validation.priceTooHigh') }),
+    );
+}

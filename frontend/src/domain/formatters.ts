@@ -1,0 +1,53 @@
+import type { Restaurant } from '../api/types';
+
+export interface Formatters {
+  formatMoney(cents: number): string;
+  formatPercent(percent: number): string;
+  /** The time of day in the restaurant's time zone. */
+  formatTime(instant: string | number): string;
+  formatDateTime(instant: string | number): string;
+}
+
+export type FormatSettings = Pick<Restaurant, 'currency' | 'currencyDecimals' | 'timeZone'>;
+
+// Constructing an Intl formatter is slow on Hermes.
+const formattersByKey = new Map<string, Formatters>();
+
+export function getFormatters(settings: FormatSettings, locale: string): Formatters {
+  const key = [locale, settings.currency, settings.timeZone].join();
+  const formatters = formattersByKey.get(key) ?? createFormatters(settings, locale);
+  formattersByKey.set(key, formatters);
+  return formatters;
+}
+
+/** Joins the present parts of a detail line, as in "Medium rare · Seat 1". */
+export function joinDetails(parts: (string | false | null | undefined)[]): string {
+  return parts.filter(Boolean).join(' · ');
+}
+
+function createFormatters(settings: FormatSettings, locale: string): Formatters {
+  const { currency, currencyDecimals, timeZone } = settings;
+  const moneyFormat = new Intl.NumberFormat(locale, {
+    style: 'currency',
+    currency,
+    minimumFractionDigits: currencyDecimals,
+    maximumFractionDigits: currencyDecimals,
+  });
+  const percentFormat = new Intl.NumberFormat(locale, {
+    style: 'percent',
+    maximumFractionDigits: 2,
+  });
+  const timeOptions = { hour: 'numeric', minute: '2-digit', timeZone } as const;
+  const timeFormat = new Intl.DateTimeFormat(locale, timeOptions);
+  const dateTimeFormat = new Intl.DateTimeFormat(locale, {
+    ...timeOptions,
+    day: 'numeric',
+    month: 'short',
+  });
+  return {
+    formatMoney: (cents) => moneyFormat.format(cents / 10 ** currencyDecimals),
+    formatPercent: (percent) => percentFormat.format(percent / 100),
+    formatTime: (instant) => timeFormat.format(new Date(instant)),
+    formatDateTime: (instant) => dateTimeFormat.format(new Date(instant)),
+  };
+}

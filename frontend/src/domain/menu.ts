@@ -1,0 +1,68 @@
+import type { Menu, MenuCategory, MenuItem, OptionGroup } from '../api/types';
+import { createSearchMatcher, normalizeSearchText } from './search';
+
+export const POPULAR_ITEM_COUNT = 6;
+
+interface MenuEntry {
+  item: MenuItem;
+  categoryIndex: number;
+  searchText: string;
+}
+
+const entriesByMenu = new WeakMap<Menu, Map<string, MenuEntry>>();
+
+export function findMenuItem(menu: Menu, itemId: string | null): MenuItem | undefined {
+  return findMenuEntry(menu, itemId)?.item;
+}
+
+/** A custom or deleted item sorts after every category. */
+export function getCategoryIndex(menu: Menu, itemId: string | null): number {
+  return findMenuEntry(menu, itemId)?.categoryIndex ?? menu.categories.length;
+}
+
+export function listOptionGroups(menu: Menu, item: MenuItem): OptionGroup[] {
+  return item.optionGroupIds.flatMap(
+    (id) => menu.optionGroups.find((group) => group.id === id) ?? [],
+  );
+}
+
+export function hasRequiredOptions(menu: Menu, item: MenuItem): boolean {
+  return listOptionGroups(menu, item).some((group) => group.isRequired);
+}
+
+/** Returns the most ordered active items, filled up with the first ones of the menu. */
+export function listPopularItems(menu: Menu): MenuItem[] {
+  const itemIds = new Set([...menu.popularItemIds, ...getMenuEntries(menu).keys()]);
+  return [...itemIds]
+    .flatMap((itemId) => findMenuItem(menu, itemId) ?? [])
+    .filter((item) => item.active)
+    .slice(0, POPULAR_ITEM_COUNT);
+}
+
+/** Returns every category, with only the items whose name matches `query`. */
+export function searchMenu(menu: Menu, query: string): MenuCategory[] {
+  const isMatch = createSearchMatcher(query);
+  return menu.categories.map((category) => ({
+    ...category,
+    items: category.items.filter((item) => isMatch(findMenuEntry(menu, item.id)?.searchText ?? '')),
+  }));
+}
+
+function findMenuEntry(menu: Menu, itemId: string | null): MenuEntry | undefined {
+  return itemId === null ? undefined : getMenuEntries(menu).get(itemId);
+}
+
+/** Builds the index by item ID once for each version of the menu. */
+function getMenuEntries(menu: Menu): Map<string, MenuEntry> {
+  const cachedEntries = entriesByMenu.get(menu);
+  if (cachedEntries) return cachedEntries;
+
+  const entries = new Map<string, MenuEntry>();
+  menu.categories.forEach((category, categoryIndex) => {
+    for (const item of category.items) {
+      entries.set(item.id, { item, categoryIndex, searchText: normalizeSearchText(item.name) });
+    }
+  });
+  entriesByMenu.set(menu, entries);
+  return entries;
+}

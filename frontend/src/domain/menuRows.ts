@@ -1,0 +1,54 @@
+import type { Menu, MenuItem } from '../api/types';
+import { listPopularItems, searchMenu } from './menu';
+
+export const POPULAR_SECTION_ID = 'popular';
+
+export interface MenuSection {
+  id: string;
+  name: string;
+  /** Null for the popular items. */
+  categoryIndex: number | null;
+}
+
+/** One row of the Menu Picker: a section's heading, or a row of its tiles. */
+export type MenuRow = { key: string; section: MenuSection } & (
+  { kind: 'heading' } | { kind: 'tiles'; items: MenuItem[] }
+);
+
+interface MenuRowOptions {
+  query: string;
+  columnCount: number;
+  popularTitle: string;
+}
+
+export function buildMenuRows(
+  menu: Menu,
+  { query, columnCount, popularTitle }: MenuRowOptions,
+): MenuRow[] {
+  function buildSectionRows(section: MenuSection, items: MenuItem[]): MenuRow[] {
+    if (items.length === 0) return [];
+    const tileRows = splitIntoRows(items, columnCount).map((rowItems, rowIndex): MenuRow => ({
+      kind: 'tiles',
+      key: `${section.id}.${rowIndex}`,
+      section,
+      items: rowItems,
+    }));
+    return [{ kind: 'heading', key: section.id, section }, ...tileRows];
+  }
+
+  const categoryRows = searchMenu(menu, query).flatMap(({ id, name, items }, categoryIndex) =>
+    buildSectionRows(
+      { id, name, categoryIndex },
+      items.filter((item) => item.active),
+    ),
+  );
+  if (query.trim() !== '') return categoryRows;
+  const popularSection = { id: POPULAR_SECTION_ID, name: popularTitle, categoryIndex: null };
+  return [...buildSectionRows(popularSection, listPopularItems(menu)), ...categoryRows];
+}
+
+export function splitIntoRows<Item>(items: Item[], columnCount: number): Item[][] {
+  return Array.from({ length: Math.ceil(items.length / columnCount) }, (_row, rowIndex) =>
+    items.slice(rowIndex * columnCount, (rowIndex + 1) * columnCount),
+  );
+}

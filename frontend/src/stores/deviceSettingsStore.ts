@@ -1,0 +1,23 @@
+import { z } from 'zod';
+import type { StoreApi } from 'zustand';
+import type { KeyValueStorage } from '../adapters/storage';
+import { LANGUAGES } from '../i18n';
+import { createPersistedStore } from './persistedStore';
+
+const deviceSettingsSchema = z.object({
+  appearance: z.enum(['system', 'light', 'dark']),
+  language: z.enum(['system', ...LANGUAGES]),
+  tableView: z.enum(['map', 'list']),
+});
+
+export type DeviceSettings = z.infer<typeof deviceSettingsSchema>;
+
+export function createDeviceSettingsStore(storage: KeyValueStorage): StoreApi<DeviceSettings> {
+  return createPersistedStore<DeviceSettings>({
+    storage,
+    key: 'deviceSettings',
+    version: 1,
+    schema: deviceSettingsSchema,
+    initialState: { appearance: 'system', language: 'system', tableView: 'map' },
+  });
+}

@@ -1,0 +1,71 @@
+import { QueryClient } from '@tanstack/react-query';
+import type { StoreApi } from 'zustand';
+import type { Adapters } from '../adapters/adapters';
+import { createApiClient, type ApiClient } from '../api/client';
+import {
+  createConnectionStore,
+  recordOffline,
+  recordResponse,
+  type ConnectionStore,
+} from '../stores/connectionStore';
+import { createDeviceSettingsStore, type DeviceSettings } from '../stores/deviceSettingsStore';
+import { createSessionStore, type SessionState } from '../stores/sessionStore';
+import { createQueryStorage, type QueryStorage } from './queryStorage';
+
+export const DEVICE_ID_KEY = 'deviceId';
+
+/** The objects that live as long as the app's process. */
+export interface AppServices {
+  adapters: Adapters;
+  api: ApiClient;
+  connectionStore: ConnectionStore;
+  /** Identifies this installation. */
+  deviceId: string;
+  deviceSettingsStore: StoreApi<DeviceSettings>;
+  queryClient: QueryClient;
+  queryStorage: QueryStorage;
+  sessionStore: StoreApi<SessionState>;
+}
+
+export function createAppServices(adapters: Adapters): AppServices {
+  const { storage, tokenStorage, network } = adapters;
+  const connectionStore = createConnectionStore();
+  const sessionStore = createSessionStore(tokenStorage);
+  const queryClient = new QueryClient({
+    defaultOptions: {
+      // The connection store decides what is offline, and live sync decides when to refetch.
+      queries: { networkMode: 'always', retry: false, refetchOnWindowFocus: false },
+      mutations: { networkMode: 'always' },
+    },
+  });
+  const queryStorage = createQueryStorage(queryClient, storage);
+  // Server state belongs to one session. Drafts and the outbox wait for their user's return.
+  sessionStore.subscribe(queryStorage.clearQueries);
+
+  let deviceId = storage.getItem(DEVICE_ID_KEY);
+  if (deviceId === null) {
+    deviceId = adapters.generateId();
+    storage.setItem(DEVICE_ID_KEY, deviceId);
+    // The iOS keychain survives a reinstall, and a new installation must start signed out.
+    sessionStore.setState({ token: null });
+  }
+
+  const api = createApiClient({
+    network,
+    getToken: () => sessionStore.getState().token,
+    onResponse: (response) => recordResponse(connectionStore, response),
+    onNetworkFailure: () => recordOffline(connectionStore),
+    onTokenRefused: () => sessionStore.setState({ token: null, hasExpired: true }),
+  });
+  const deviceSettingsStore = createDeviceSettingsStore(storage);
+  return {
+    adapters,
+    api,
+    connectionStore,
+    deviceId,
+    deviceSettingsStore,
+    queryClient,
+    queryStorage,
+    sessionStore,
+  };
+}

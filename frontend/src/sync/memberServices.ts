@@ -1,0 +1,47 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
+import type { Account, Membership } from '../api/types';
+import type { Floor } from '../domain/floor';
+import { createOrdersStore, type OrdersStore } from '../stores/ordersStore';
+import type { AppServices } from './appServices';
+import { startDraftForwarding } from './draftForwarding';
+import { readFloor, startFloorUpdates } from './floorUpdates';
+import { startLiveSync } from './liveSync';
+import { startOutboxProcessor } from './outboxProcessor';
+import { ACCOUNT_QUERY_KEY } from './queries';
+
+/** The objects that live as long as one member is signed in. */
+export interface MemberServices extends AppServices {
+  floorStore: StoreApi<Floor>;
+  getMembership(): Membership;
+  ordersStore: OrdersStore;
+}
+
+export function createMemberServices(
+  appServices: AppServices,
+  initialMembership: Membership,
+): MemberServices {
+  const { adapters, queryClient } = appServices;
+
+  function getMembership(): Membership {
+    const account = queryClient.getQueryData<Account>(ACCOUNT_QUERY_KEY);
+    return {
+      member: account?.member ?? initialMembership.member,
+      restaurant: account?.restaurant ?? initialMembership.restaurant,
+    };
+  }
+
+  const ordersStore = createOrdersStore(adapters.storage, initialMembership.member);
+  const floorStore = createStore(() => readFloor({ queryClient, ordersStore, getMembership }));
+  return { ...appServices, floorStore, getMembership, ordersStore };
+}
+
+/** Starts the background processes, and returns the function that stops them. */
+export function startMemberServices(services: MemberServices): () => void {
+  const stopFunctions = [
+    startFloorUpdates(services),
+    startLiveSync(services),
+    startOutboxProcessor(services),
+    startDraftForwarding(services),
+  ];
+  return () => stopFunctions.forEach((stopProcess) => stopProcess());
+}

@@ -1,0 +1,21 @@
+import { randomUUID } from 'node:crypto';
+import type { Adapters } from '../../src/adapters/adapters';
+import { DEVICE_ID_KEY } from '../../src/sync/appServices';
+import { FakeServer } from './FakeServer';
+import { createMemoryStorage, createMemoryTokenStorage } from './memoryStorage';
+
+export type ServerState = Partial<
+  Pick<FakeServer, 'account' | 'isReachable' | 'menu' | 'snapshot'>
+>;
+export type FakeAdapters = ReturnType<typeof createFakeAdapters>;
+
+/** Returns the adapters of a signed-in phone. Reuse them to simulate a restart. */
+export function createFakeAdapters(serverState: ServerState = {}) {
+  return {
+    documentExporter: { printDocument: jest.fn(async () => {}), sharePdf: jest.fn(async () => {}) },
+    generateId: () => randomUUID(),
+    network: Object.assign(new FakeServer(), serverState),
+    storage: createMemoryStorage({ [DEVICE_ID_KEY]: 'device-1' }),
+    tokenStorage: createMemoryTokenStorage('token-1'),
+  } satisfies Adapters;
+}
