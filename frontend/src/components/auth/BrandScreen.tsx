@@ -1,0 +1,110 @@
+import { useId, useState, type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import Svg, { Defs, RadialGradient, Rect, Stop } from 'react-native-svg';
+import { createThemedStyles, fixedColors, radius, size, spacing } from '../../styles/theme';
+import { IconButton } from '../ui/IconButton';
+import { Logo } from '../ui/Logo';
+import { Text } from '../ui/Text';
+import { ToastHost } from '../ui/ToastHost';
+
+// Below this height, as with the keyboard open, the logo gives its space to the text.
+const MIN_HERO_HEIGHT_WITH_LOGO = 260;
+
+interface BrandScreenProps {
+  title: string;
+  message: string;
+  onBack?(): void;
+  /** The form, in a panel that stays above the keyboard. */
+  children: ReactNode;
+}
+
+/** The frame of the screens that come before the Table Map. */
+export function BrandScreen({ title, message, onBack, children }: BrandScreenProps): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const [heroHeight, setHeroHeight] = useState(MIN_HERO_HEIGHT_WITH_LOGO);
+  return (
+    <KeyboardAvoidingView
+      behavior="padding"
+      keyboardVerticalOffset={-insets.bottom}
+      style={styles.screen}
+    >
+      <BrandBackdrop />
+      <View
+        style={[styles.hero, { marginTop: insets.top }]}
+        onLayout={(event) => setHeroHeight(event.nativeEvent.layout.height)}
+      >
+        {heroHeight >= MIN_HERO_HEIGHT_WITH_LOGO && <Logo width={104} />}
+        <Text preset="display" color="onHeader" role="heading" isCentered>
+          {title}
+        </Text>
+        <Text color="onHeaderMuted" isCentered style={styles.message}>
+          {message}
+        </Text>
+        {onBack && (
+          <View style={styles.backButton}>
+            <IconButton
+              icon="chevron-back"
+              accessibilityLabel={t('common.back')}
+              onPress={onBack}
+            />
+          </View>
+        )}
+        <ToastHost />
+      </View>
+      <ScrollView
+        keyboardShouldPersistTaps="handled"
+        alwaysBounceVertical={false}
+        style={styles.panel}
+        contentContainerStyle={[styles.panelContent, { paddingBottom: insets.bottom + spacing.lg }]}
+      >
+        {children}
+      </ScrollView>
+    </KeyboardAvoidingView>
+  );
+}
+
+function BrandBackdrop(): ReactElement {
+  const gradientId = useId();
+  return (
+    <Svg width="100%" height="100%" style={StyleSheet.absoluteFill} aria-hidden>
+      <Defs>
+        <RadialGradient id={gradientId} cx="50%" cy="32%" r="70%">
+          <Stop offset="0" stopColor={fixedColors.brandGlow} />
+          <Stop offset="0.45" stopColor={fixedColors.brandNavy} />
+          <Stop offset="1" stopColor={fixedColors.brandNight} />
+        </RadialGradient>
+      </Defs>
+      <Rect width="100%" height="100%" fill={`url(#${gradientId})`} />
+    </Svg>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  screen: { flex: 1, backgroundColor: fixedColors.brandNight },
+  hero: {
+    flex: 1,
+    minHeight: 110,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.md,
+    paddingHorizontal: spacing.xl,
+    overflow: 'hidden',
+  },
+  message: { maxWidth: 300 },
+  backButton: { position: 'absolute', top: spacing.sm, left: spacing.lg },
+  panel: {
+    flexGrow: 0,
+    width: '100%',
+    maxWidth: size.maxContentWidth,
+    alignSelf: 'center',
+    borderTopLeftRadius: radius.sheet,
+    borderTopRightRadius: radius.sheet,
+    backgroundColor: colors.surface,
+  },
+  panelContent: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingTop: spacing.xl },
+}));

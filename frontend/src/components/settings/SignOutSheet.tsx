@@ -1,0 +1,34 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useSignOut } from '../../hooks/account';
+import { useOrders } from '../../hooks/outbox';
+import { Banner } from '../ui/Banner';
+import { ConfirmationSheet } from '../ui/ConfirmationSheet';
+
+export function SignOutSheet({ onClose }: { onClose(): void }): ReactElement {
+  const { t } = useTranslation();
+  const signOut = useSignOut();
+  const tableLabels = useOrders(({ drafts, outbox }) => [
+    ...new Set([...outbox, ...drafts].map(({ tab }) => tab.tableLabel)),
+  ]);
+  return (
+    <ConfirmationSheet
+      title={t('auth.signOut.title')}
+      message={t('auth.signOut.message')}
+      confirmLabel={t('auth.signOut.action')}
+      isDestructive={tableLabels.length > 0}
+      isSubmitting={signOut.isPending}
+      onConfirm={signOut.mutate}
+      onCancel={onClose}
+    >
+      {tableLabels.length > 0 && (
+        <Banner
+          tone="warning"
+          icon="cloud-upload-outline"
+          title={t('auth.signOut.pendingTitle', { tables: tableLabels.join(', ') })}
+          message={t('auth.signOut.pendingMessage')}
+        />
+      )}
+    </ConfirmationSheet>
+  );
+}

@@ -1,0 +1,53 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useIsManager } from '../../hooks/services';
+import { createThemedStyles, radius, spacing } from '../../styles/theme';
+import { EmptyState } from '../ui/EmptyState';
+import { Logo } from '../ui/Logo';
+import { Row } from '../ui/Row';
+import { MapSurface } from './MapSurface';
+
+export function EmptyMap(): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const isManager = useIsManager();
+  const illustration = (
+    <Row gap="md">
+      <View style={styles.tableOutline} />
+      <View style={styles.logoCircle}>
+        <Logo width={44} color="primary" />
+      </View>
+      <View style={styles.tableOutline} />
+    </Row>
+  );
+  return (
+    <MapSurface style={styles.surface}>
+      <EmptyState
+        illustration={illustration}
+        title={t('tables.empty.title')}
+        message={t(isManager ? 'tables.empty.managerMessage' : 'tables.empty.waiterMessage')}
+      />
+    </MapSurface>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  surface: { marginVertical: spacing.md },
+  tableOutline: {
+    width: 60,
+    height: 60,
+    borderRadius: radius.card,
+    borderWidth: 2,
+    borderStyle: 'dashed',
+    borderColor: colors.freeBorder,
+  },
+  logoCircle: {
+    width: 84,
+    height: 84,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.pill,
+    backgroundColor: colors.primarySoft,
+  },
+}));

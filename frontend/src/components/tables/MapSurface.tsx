@@ -1,0 +1,43 @@
+import { useId, type ReactElement } from 'react';
+import { StyleSheet, View, type ViewProps } from 'react-native';
+import Svg, { Circle, Defs, Pattern, Rect } from 'react-native-svg';
+import { createThemedStyles, radius, spacing, useColors } from '../../styles/theme';
+
+const DOT_SPACING = 20;
+
+/** The dotted card on which tables are drawn. */
+export function MapSurface({ children, style, ...viewProps }: ViewProps): ReactElement {
+  const styles = useStyles();
+  const colors = useColors();
+  const patternId = useId();
+  return (
+    <View {...viewProps} style={[styles.surface, style]}>
+      <Svg width="100%" height="100%" style={StyleSheet.absoluteFill} aria-hidden>
+        <Defs>
+          <Pattern
+            id={patternId}
+            width={DOT_SPACING}
+            height={DOT_SPACING}
+            patternUnits="userSpaceOnUse"
+          >
+            <Circle cx={DOT_SPACING / 2} cy={DOT_SPACING / 2} r={1} fill={colors.border} />
+          </Pattern>
+        </Defs>
+        <Rect width="100%" height="100%" fill={`url(#${patternId})`} />
+      </Svg>
+      {children}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  surface: {
+    flex: 1,
+    marginHorizontal: spacing.lg,
+    borderRadius: radius.card,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.surface,
+    overflow: 'hidden',
+  },
+}));

@@ -1,0 +1,160 @@
+import { memo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import Animated, { useAnimatedStyle } from 'react-native-reanimated';
+import type { Table } from '../../api/types';
+import { joinDetails } from '../../domain/formatters';
+import type { MapLayout } from '../../domain/mapGeometry';
+import type { DisplayStatus } from '../../domain/tables';
+import { usePulse } from '../../hooks/animation';
+import { useFormatters } from '../../hooks/formatters';
+import { useTableSummary } from '../../hooks/tableSummary';
+import { createThemedStyles, radius, spacing } from '../../styles/theme';
+import { Badge } from '../ui/Badge';
+import { Icon, type IconName } from '../ui/Icon';
+import { Row } from '../ui/Row';
+import { Text } from '../ui/Text';
+import { Touchable } from '../ui/Touchable';
+import { TEXT_COLORS_BY_STATUS } from './statusColors';
+
+const ICONS_BY_STATUS: Partial<Record<DisplayStatus, IconName>> = {
+  checkPrinted: 'receipt-outline',
+  openCall: 'notifications',
+};
+const MAX_LARGE_LABEL_LENGTH = 6;
+const MAX_LARGE_TOTAL_LENGTH = 8;
+const RING_WIDTH = 8;
+// The shape has a fixed size, so its text shrinks instead of growing with the font scale.
+const FITTED_TEXT_PROPS = {
+  numberOfLines: 1,
+  adjustsFontSizeToFit: true,
+  maxFontSizeMultiplier: 1.1,
+};
+
+interface MapTableProps extends Omit<MapLayout, 'contentSize'> {
+  table: Table;
+  onPress(table: Table): void;
+}
+
+export const MapTable = memo(function MapTable({
+  table,
+  scale,
+  offsetX,
+  offsetY,
+  onPress,
+}: MapTableProps): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { formatMoney } = useFormatters();
+  const { status, elapsedMinutes, flag, accessibilityLabel } = useTableSummary(table);
+  const color = TEXT_COLORS_BY_STATUS[status];
+  const statusIcon = ICONS_BY_STATUS[status];
+  const isRound = table.shape === 'round';
+  const total = formatMoney(table.tab?.totals.totalCents ?? 0);
+  const frameStyle = {
+    left: table.x * scale + offsetX,
+    top: table.y * scale + offsetY,
+    width: table.w * scale,
+    height: table.h * scale,
+    borderRadius: isRound ? radius.pill : radius.card,
+  };
+
+  return (
+    <Touchable
+      accessibilityLabel={accessibilityLabel}
+      onPress={() => onPress(table)}
+      style={[styles.table, styles[status], frameStyle]}
+    >
+      {status === 'openCall' && <CallRing borderRadius={frameStyle.borderRadius + RING_WIDTH} />}
+      <Text
+        preset={table.label.length > MAX_LARGE_LABEL_LENGTH ? 'badge' : 'heading'}
+        color={color}
+        {...FITTED_TEXT_PROPS}
+      >
+        {table.label}
+      </Text>
+      {table.tab && (
+        <>
+          <Text
+            preset={total.length > MAX_LARGE_TOTAL_LENGTH ? 'badge' : 'label'}
+            color={color}
+            isTabular
+            {...FITTED_TEXT_PROPS}
+          >
+            {total}
+          </Text>
+          <Row style={styles.details}>
+            <Icon name="people" size={12} color={color} />
+            <Text preset="badge" color={color} style={styles.detailText} {...FITTED_TEXT_PROPS}>
+              {joinDetails([
+                String(table.tab.guests),
+                t('common.minutesShort', { minutes: elapsedMinutes }),
+              ])}
+            </Text>
+          </Row>
+        </>
+      )}
+      {statusIcon && (
+        <View style={[styles.statusIcon, isRound && styles.roundStatusIcon]}>
+          <Icon name={statusIcon} size={14} />
+        </View>
+      )}
+      {flag && (
+        <View style={styles.flag}>
+          <Badge {...flag} />
+        </View>
+      )}
+    </Touchable>
+  );
+});
+
+function CallRing({ borderRadius }: { borderRadius: number }): ReactElement {
+  const styles = useStyles();
+  const pulse = usePulse();
+  const pulseStyle = useAnimatedStyle(() => ({ opacity: 0.5 - 0.45 * pulse.get() }));
+  return <Animated.View style={[styles.ring, { borderRadius }, pulseStyle]} />;
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  table: {
+    position: 'absolute',
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: 2,
+  },
+  free: { borderWidth: 1, borderColor: colors.freeBorder, backgroundColor: colors.free },
+  occupied: { backgroundColor: colors.occupied },
+  checkPrinted: { backgroundColor: colors.checkPrinted },
+  openCall: { backgroundColor: colors.openCall },
+  details: { gap: 3, maxWidth: '100%' },
+  detailText: { flexShrink: 1, letterSpacing: -0.2 },
+  ring: {
+    position: 'absolute',
+    inset: -RING_WIDTH,
+    borderWidth: RING_WIDTH + 1,
+    borderColor: colors.openCall,
+    pointerEvents: 'none',
+  },
+  statusIcon: {
+    position: 'absolute',
+    top: -6,
+    right: -6,
+    width: 26,
+    height: 26,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.pill,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.surface,
+  },
+  roundStatusIcon: { top: 0, right: 0 },
+  flag: {
+    position: 'absolute',
+    bottom: -spacing.md,
+    left: -spacing.md,
+    right: -spacing.md,
+    alignItems: 'center',
+    pointerEvents: 'none',
+  },
+}));

@@ -1,0 +1,125 @@
+import { FlashList } from '@shopify/flash-list';
+import { memo, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import type { Table } from '../../api/types';
+import { joinDetails } from '../../domain/formatters';
+import { isServedBy } from '../../domain/tables';
+import { useFloor, useZoneName } from '../../hooks/floor';
+import { useFormatters } from '../../hooks/formatters';
+import { useMembership } from '../../hooks/services';
+import { useTableSummary } from '../../hooks/tableSummary';
+import { radius, spacing, useColors } from '../../styles/theme';
+import { Badge } from '../ui/Badge';
+import { CardSegment } from '../ui/Card';
+import { Chip, ChipBar } from '../ui/Chip';
+import { EmptyState } from '../ui/EmptyState';
+import { ListRow } from '../ui/ListRow';
+import { Text } from '../ui/Text';
+import { MAP_BANNER_INSET } from './MapBanners';
+import { TEXT_COLORS_BY_STATUS } from './statusColors';
+
+/** Every zone's tables as rows, the open ones first. */
+export function TableList({ onPressTable }: { onPressTable(table: Table): void }): ReactElement {
+  const { t } = useTranslation();
+  const { member } = useMembership();
+  const [isFiltered, setIsFiltered] = useState(false);
+  const tables = useFloor((floor) =>
+    floor.tables
+      .filter((table) => !isFiltered || isServedBy(table, member.id))
+      .sort((first, second) => Number(first.tab === null) - Number(second.tab === null)),
+  );
+
+  return (
+    <>
+      <ChipBar>
+        <Chip
+          label={t('tables.list.all')}
+          isSelected={!isFiltered}
+          onPress={() => setIsFiltered(false)}
+        />
+        <Chip
+          label={t('tables.list.mine')}
+          isSelected={isFiltered}
+          onPress={() => setIsFiltered(true)}
+        />
+      </ChipBar>
+      {tables.length === 0 ? (
+        <EmptyState
+          icon="person-outline"
+          title={t('tables.list.emptyTitle')}
+          message={t('tables.list.emptyMessage')}
+        />
+      ) : (
+        <FlashList
+          data={tables}
+          keyExtractor={(table) => table.id}
+          maintainVisibleContentPosition={{ disabled: true }}
+          contentContainerStyle={styles.list}
+          renderItem={({ item, index }) => (
+            <CardSegment isFirst={index === 0} isLast={index === tables.length - 1}>
+              <TableRow table={item} onPress={onPressTable} />
+            </CardSegment>
+          )}
+        />
+      )}
+    </>
+  );
+}
+
+const TableRow = memo(function TableRow({
+  table,
+  onPress,
+}: {
+  table: Table;
+  onPress(table: Table): void;
+}): ReactElement {
+  const { t } = useTranslation();
+  const colors = useColors();
+  const { formatMoney } = useFormatters();
+  const zoneName = useZoneName(table.zoneId);
+  const { status, elapsedMinutes, flag, accessibilityLabel } = useTableSummary(table);
+  const { tab } = table;
+  return (
+    <ListRow
+      title={joinDetails([t(`tables.list.status.${status}`), tab?.customerName])}
+      subtitle={joinDetails([
+        zoneName,
+        tab && t('common.guestCount', { count: tab.guests }),
+        tab && t('common.minutesShort', { minutes: elapsedMinutes }),
+      ])}
+      accessibilityLabel={accessibilityLabel}
+      onPress={() => onPress(table)}
+      leading={
+        <View style={[styles.label, { backgroundColor: colors[status] }]}>
+          <Text preset="label" color={TEXT_COLORS_BY_STATUS[status]}>
+            {table.label}
+          </Text>
+        </View>
+      }
+      trailing={
+        tab && (
+          <View style={styles.total}>
+            <Text preset="bodyStrong" isTabular>
+              {formatMoney(tab.totals.totalCents)}
+            </Text>
+            {flag && <Badge {...flag} />}
+          </View>
+        )
+      }
+    />
+  );
+});
+
+const styles = StyleSheet.create({
+  list: { paddingHorizontal: spacing.lg, paddingBottom: MAP_BANNER_INSET },
+  label: {
+    minWidth: 44,
+    height: 44,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: spacing.xs,
+    borderRadius: radius.control,
+  },
+  total: { alignItems: 'flex-end' },
+});

@@ -1,0 +1,109 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Gesture, GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import Modal from 'react-native-modal';
+import { useReducedMotion } from 'react-native-reanimated';
+import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
+import {
+  ANIMATION_DURATION_MS,
+  createThemedStyles,
+  radius,
+  size,
+  spacing,
+  useColors,
+} from '../../styles/theme';
+import { Fill } from './Row';
+import { TapGuard } from './TapGuard';
+import { ToastHost } from './ToastHost';
+import { Touchable } from './Touchable';
+
+const CLOSING_SWIPE_DISTANCE = 24;
+
+interface BottomSheetProps {
+  onClose(): void;
+  /** The sheet is open while it has content, which is a component that renders SheetContent. */
+  children: ReactElement | false | null | undefined;
+}
+
+/**
+ * A screen has one BottomSheet and replaces its content to go from one dialog to the next, because
+ * iOS cannot present a modal while it dismisses another.
+ */
+export function BottomSheet({ onClose, children }: BottomSheetProps): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const colors = useColors();
+  const insets = useSafeAreaInsets();
+  const frame = useSafeAreaFrame();
+  const animationMs = useReducedMotion() ? 1 : ANIMATION_DURATION_MS;
+  // Keeps the last content on screen while the sheet slides out.
+  const [lastContent, setLastContent] = useState(children);
+  if (children && children !== lastContent) setLastContent(children);
+  const swipeDown = Gesture.Pan()
+    .activeOffsetY(CLOSING_SWIPE_DISTANCE)
+    .runOnJS(true)
+    .onStart(() => onClose());
+
+  return (
+    <Modal
+      isVisible={Boolean(children)}
+      onBackButtonPress={onClose}
+      backdropColor={colors.scrim}
+      backdropOpacity={1}
+      animationInTiming={animationMs}
+      animationOutTiming={animationMs}
+      backdropTransitionInTiming={animationMs}
+      backdropTransitionOutTiming={animationMs}
+      useNativeDriver
+      useNativeDriverForBackdrop
+      statusBarTranslucent
+      deviceHeight={frame.height}
+      style={styles.modal}
+    >
+      <GestureHandlerRootView style={[styles.root, !children && styles.closingRoot]}>
+        <KeyboardAvoidingView
+          behavior="padding"
+          keyboardVerticalOffset={-insets.bottom}
+          style={styles.root}
+        >
+          <Fill style={{ minHeight: insets.top + size.headerHeight }}>
+            <Touchable
+              accessibilityLabel={t('common.dismiss')}
+              onPress={onClose}
+              style={StyleSheet.absoluteFill}
+            />
+            {children ? <ToastHost /> : null}
+          </Fill>
+          <View style={[styles.sheet, { paddingBottom: insets.bottom + spacing.md }]}>
+            <GestureDetector gesture={swipeDown}>
+              <View collapsable={false} style={styles.handleArea}>
+                <View style={styles.handle} />
+              </View>
+            </GestureDetector>
+            {lastContent}
+          </View>
+        </KeyboardAvoidingView>
+        <TapGuard />
+      </GestureHandlerRootView>
+    </Modal>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  modal: { margin: 0 },
+  root: { flex: 1 },
+  closingRoot: { pointerEvents: 'none' },
+  sheet: {
+    flexShrink: 1,
+    width: '100%',
+    maxWidth: size.maxContentWidth,
+    alignSelf: 'center',
+    borderTopLeftRadius: radius.sheet,
+    borderTopRightRadius: radius.sheet,
+    backgroundColor: colors.surface,
+  },
+  handleArea: { alignItems: 'center', paddingTop: spacing.sm, paddingBottom: 14 },
+  handle: { width: 40, height: 4, borderRadius: radius.pill, backgroundColor: colors.freeBorder },
+}));

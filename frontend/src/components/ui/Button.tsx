@@ -1,0 +1,103 @@
+import type { ReactElement, ReactNode } from 'react';
+import { ActivityIndicator, StyleSheet } from 'react-native';
+import { radius, size, spacing, useColors, type ColorName } from '../../styles/theme';
+import { Icon, type IconName } from './Icon';
+import { Text } from './Text';
+import { Touchable, type TouchableProps } from './Touchable';
+
+const COLORS_BY_VARIANT = {
+  primary: { background: 'primary', content: 'onPrimary' },
+  secondary: { background: 'primarySoft', content: 'primary' },
+  neutral: { background: 'surfaceMuted', content: 'text' },
+  accent: { background: 'accent', content: 'onAccent' },
+  danger: { background: 'openCall', content: 'onOpenCall' },
+  dangerSoft: { background: 'dangerSoft', content: 'danger' },
+  onHeader: { background: 'headerControl', content: 'onHeader' },
+  onAlert: { background: 'onOpenCall', content: 'openCall' },
+} satisfies Record<string, { background: ColorName; content: ColorName }>;
+
+export type ButtonVariant = keyof typeof COLORS_BY_VARIANT;
+
+export interface ButtonProps extends Pick<
+  TouchableProps,
+  'onPress' | 'unavailableReason' | 'style'
+> {
+  label: string;
+  /** Defaults to `label`. */
+  accessibilityLabel?: string;
+  variant?: ButtonVariant;
+  /** `action` is the rectangular shape of a row of secondary actions. */
+  shape?: 'large' | 'compact' | 'small' | 'action';
+  icon?: IconName;
+  isLoading?: boolean;
+  /** Takes the free width of its row. */
+  isExpanded?: boolean;
+  /** Follows the label. */
+  children?: ReactNode;
+}
+
+export function Button({
+  label,
+  accessibilityLabel = label,
+  variant = 'primary',
+  shape = 'large',
+  icon,
+  isLoading = false,
+  isExpanded = false,
+  children,
+  style,
+  ...touchableProps
+}: ButtonProps): ReactElement {
+  const colors = useColors();
+  const { background, content } = COLORS_BY_VARIANT[variant];
+  const isLarge = shape === 'large';
+  return (
+    <Touchable
+      {...touchableProps}
+      accessibilityLabel={accessibilityLabel}
+      aria-busy={isLoading}
+      disabled={isLoading}
+      hitSlop={Math.max(0, (size.minTouchTarget - styles[shape].minHeight) / 2)}
+      style={[
+        styles.button,
+        styles[shape],
+        isExpanded && styles.expanded,
+        { backgroundColor: colors[background] },
+        style,
+      ]}
+    >
+      {isLoading && <ActivityIndicator color={colors[content]} />}
+      {!isLoading && icon && <Icon name={icon} size={isLarge ? 20 : 18} color={content} />}
+      <Text
+        preset={isLarge ? 'bodyStrong' : 'label'}
+        color={content}
+        numberOfLines={2}
+        isCentered
+        style={styles.label}
+      >
+        {label}
+      </Text>
+      {children}
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 6,
+    borderRadius: radius.pill,
+  },
+  large: { minHeight: size.buttonHeight, paddingHorizontal: 18, gap: spacing.sm },
+  compact: { minHeight: size.compactButtonHeight, paddingHorizontal: spacing.lg },
+  small: { minHeight: 32, paddingHorizontal: spacing.md },
+  action: {
+    minHeight: size.minTouchTarget,
+    paddingHorizontal: spacing.xs,
+    borderRadius: radius.control,
+  },
+  expanded: { flexGrow: 1, flexShrink: 1, paddingHorizontal: spacing.sm },
+  label: { flexShrink: 1 },
+});

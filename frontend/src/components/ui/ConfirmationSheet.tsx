@@ -1,0 +1,58 @@
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { getErrorMessage } from '../../api/errors';
+import { Button } from './Button';
+import { ErrorText } from './ErrorText';
+import { Row } from './Row';
+import { SheetContent } from './SheetContent';
+import { Text } from './Text';
+
+interface ConfirmationSheetProps {
+  title: string;
+  message?: string;
+  /** Names the action and its object, as in "Close T1 · $68.20". */
+  confirmLabel: string;
+  cancelLabel?: string;
+  isDestructive?: boolean;
+  isSubmitting?: boolean;
+  error?: Error | null;
+  onConfirm(): void;
+  onCancel(): void;
+  children?: ReactNode;
+}
+
+export function ConfirmationSheet({
+  title,
+  message,
+  confirmLabel,
+  cancelLabel,
+  isDestructive,
+  isSubmitting,
+  error,
+  onConfirm,
+  onCancel,
+  children,
+}: ConfirmationSheetProps): ReactElement {
+  const { t } = useTranslation();
+  const footer = (
+    <>
+      <ErrorText message={error ? getErrorMessage(error) : undefined} />
+      <Row>
+        <Button label={cancelLabel ?? t('common.cancel')} variant="secondary" onPress={onCancel} />
+        <Button
+          label={confirmLabel}
+          variant={isDestructive ? 'danger' : 'primary'}
+          isLoading={isSubmitting}
+          isExpanded
+          onPress={onConfirm}
+        />
+      </Row>
+    </>
+  );
+  return (
+    <SheetContent title={title} footer={footer}>
+      {message ? <Text color="textMuted">{message}</Text> : null}
+      {children}
+    </SheetContent>
+  );
+}

@@ -1,0 +1,22 @@
+import type { ReactElement } from 'react';
+import Svg, { Path } from 'react-native-svg';
+import { LOGO_HEIGHT, LOGO_PATH, LOGO_WIDTH } from '../../styles/logo';
+import { useColors, type ColorName } from '../../styles/theme';
+
+interface LogoProps {
+  width: number;
+  color?: ColorName;
+}
+
+export function Logo({ width, color = 'accent' }: LogoProps): ReactElement {
+  return (
+    <Svg
+      width={width}
+      height={(width * LOGO_HEIGHT) / LOGO_WIDTH}
+      viewBox={`0 0 ${LOGO_WIDTH} ${LOGO_HEIGHT}`}
+      aria-hidden
+    >
+      <Path d={LOGO_PATH} fillRule="evenodd" fill={useColors()[color]} />
+    </Svg>
+  );
+}

@@ -1,0 +1,59 @@
+import type { ReactElement, ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { spacing } from '../../styles/theme';
+import { Fill, Row } from './Row';
+import { TapGuard } from './TapGuard';
+import { Text } from './Text';
+
+interface SheetContentProps {
+  title: string;
+  subtitle?: string;
+  /** Sits at the end of the title's row. */
+  accessory?: ReactNode;
+  /** Holds the buttons, and stays visible while the children scroll. */
+  footer?: ReactNode;
+  children?: ReactNode;
+}
+
+export function SheetContent({
+  title,
+  subtitle,
+  accessory,
+  footer,
+  children,
+}: SheetContentProps): ReactElement {
+  return (
+    <>
+      <Row gap="md" style={styles.titleRow}>
+        <Fill>
+          <Text preset="title" role="heading" numberOfLines={3}>
+            {title}
+          </Text>
+          {subtitle ? (
+            <Text preset="caption" color="textMuted">
+              {subtitle}
+            </Text>
+          ) : null}
+        </Fill>
+        {accessory}
+      </Row>
+      <ScrollView
+        keyboardShouldPersistTaps="handled"
+        alwaysBounceVertical={false}
+        style={styles.body}
+        contentContainerStyle={styles.bodyContent}
+      >
+        {children}
+      </ScrollView>
+      {footer ? <View style={styles.footer}>{footer}</View> : null}
+      <TapGuard />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  titleRow: { paddingHorizontal: spacing.lg, paddingBottom: 10 },
+  body: { flexGrow: 0 },
+  bodyContent: { gap: 14, paddingHorizontal: spacing.lg, paddingVertical: spacing.xs },
+  footer: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingTop: 10 },
+});

@@ -1,0 +1,111 @@
+import { useState, type ReactElement, type Ref } from 'react';
+import {
+  useController,
+  type Control,
+  type FieldPathByValue,
+  type FieldValues,
+} from 'react-hook-form';
+import { TextInput, View, type TextInputProps } from 'react-native';
+import { createThemedStyles, radius, spacing, useColors } from '../../styles/theme';
+import { INPUT_TEXT_STYLE } from '../../styles/typography';
+import { ErrorText } from './ErrorText';
+import { Icon, type IconName } from './Icon';
+import { Row } from './Row';
+import { Text } from './Text';
+
+export interface TextFieldProps extends Omit<TextInputProps, 'style'> {
+  label: string;
+  /** Shows `label` as the placeholder instead of above the field. */
+  isLabelInside?: boolean;
+  icon?: IconName;
+  /** A unit or a character count at the end of the field. */
+  suffix?: string;
+  errorMessage?: string;
+  ref?: Ref<TextInput>;
+}
+
+export function TextField({
+  label,
+  isLabelInside,
+  icon,
+  suffix,
+  errorMessage,
+  ...inputProps
+}: TextFieldProps): ReactElement {
+  const styles = useStyles();
+  const colors = useColors();
+  const [isFocused, setIsFocused] = useState(false);
+  return (
+    <View style={styles.container}>
+      {!isLabelInside && <Text preset="label">{label}</Text>}
+      <Row
+        style={[
+          styles.frame,
+          isFocused && styles.focusedFrame,
+          Boolean(errorMessage) && styles.invalidFrame,
+        ]}
+      >
+        {icon && <Icon name={icon} color="textMuted" />}
+        <TextInput
+          accessibilityLabel={label}
+          placeholder={isLabelInside ? label : undefined}
+          placeholderTextColor={colors.textMuted}
+          {...inputProps}
+          onFocus={() => setIsFocused(true)}
+          onBlur={() => setIsFocused(false)}
+          style={styles.input}
+        />
+        {suffix ? (
+          <Text preset="caption" color="textMuted" isTabular>
+            {suffix}
+          </Text>
+        ) : null}
+      </Row>
+      <ErrorText message={errorMessage} />
+    </View>
+  );
+}
+
+interface FormTextFieldProps<Input extends FieldValues, Output> extends Omit<
+  TextFieldProps,
+  'ref'
+> {
+  control: Control<Input, unknown, Output>;
+  name: FieldPathByValue<Input, string>;
+}
+
+/** A TextField whose value and error belong to a form from useValidatedForm. */
+export function FormTextField<Input extends FieldValues, Output>({
+  control,
+  name,
+  ...fieldProps
+}: FormTextFieldProps<Input, Output>): ReactElement {
+  const {
+    field: { ref, value, onChange },
+    fieldState,
+  } = useController({ control, name });
+  return (
+    <TextField
+      {...fieldProps}
+      ref={ref}
+      value={value}
+      onChangeText={onChange}
+      errorMessage={fieldState.error?.message}
+    />
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  container: { gap: spacing.sm },
+  frame: {
+    gap: 10,
+    paddingHorizontal: 14,
+    borderRadius: radius.control,
+    borderWidth: 1,
+    borderColor: colors.freeBorder,
+    backgroundColor: colors.surface,
+  },
+  focusedFrame: { borderColor: colors.primary },
+  invalidFrame: { borderColor: colors.danger },
+  input: { ...INPUT_TEXT_STYLE, minHeight: 50, color: colors.text },
+}));

@@ -1,0 +1,47 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { radius, spacing, useColors } from '../../styles/theme';
+import { COLORS_BY_TONE, type Tone } from './Badge';
+import { Icon, type IconName } from './Icon';
+import { Text } from './Text';
+
+interface ThumbnailProps {
+  icon?: IconName;
+  /** A quantity, an initial or a table label, instead of `icon`. */
+  text?: string;
+  tone?: Tone;
+  size?: number;
+  isRound?: boolean;
+}
+
+/** The tinted square at the start of a row. */
+export function Thumbnail({
+  icon,
+  text,
+  tone = 'primary',
+  size = 36,
+  isRound,
+}: ThumbnailProps): ReactElement {
+  const { background, content } = COLORS_BY_TONE[tone];
+  const frameStyle = {
+    minWidth: size,
+    minHeight: size,
+    borderRadius: isRound ? radius.pill : size * 0.3,
+    backgroundColor: useColors()[background],
+  };
+  return (
+    <View style={[styles.thumbnail, frameStyle]}>
+      {icon ? (
+        <Icon name={icon} size={Math.round(size * 0.54)} color={content} />
+      ) : (
+        <Text preset={size >= 44 ? 'heading' : 'label'} color={content} numberOfLines={1}>
+          {text}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  thumbnail: { alignItems: 'center', justifyContent: 'center', paddingHorizontal: spacing.xs },
+});

@@ -1,0 +1,86 @@
+import { useEffect, useId, type ReactElement } from 'react';
+import { View } from 'react-native';
+import Animated, { FadeIn } from 'react-native-reanimated';
+import { useStore } from 'zustand';
+import { hideToast, registerToastHost, toastStore, type Toast } from '../../stores/toastStore';
+import {
+  ANIMATION_DURATION_MS,
+  createThemedStyles,
+  radius,
+  size,
+  spacing,
+} from '../../styles/theme';
+import { Button } from './Button';
+import { Icon, type IconName } from './Icon';
+import { Row } from './Row';
+import { Text } from './Text';
+
+const ICONS_BY_TONE: Record<Toast['tone'], IconName> = {
+  success: 'checkmark-circle',
+  info: 'information-circle',
+  error: 'alert-circle',
+};
+
+/**
+ * Shows the current toast at an edge of its parent. A sheet is a separate native window, so
+ * screens and sheets each have a host, and the one that mounted last shows the toast.
+ */
+export function ToastHost({ edge = 'bottom' }: { edge?: 'top' | 'bottom' }): ReactElement | null {
+  const styles = useStyles();
+  const hostId = useId();
+  const toast = useStore(toastStore, (state) =>
+    state.hostIds.at(-1) === hostId ? state.toast : null,
+  );
+  useEffect(() => registerToastHost(hostId), [hostId]);
+  if (!toast) return null;
+
+  const { message, tone, action } = toast;
+  const color = tone === 'error' ? 'onOpenCall' : 'background';
+
+  function runAction(): void {
+    hideToast();
+    action?.onPress();
+  }
+
+  return (
+    <View style={[styles.host, { [edge]: spacing.sm }]}>
+      <Animated.View
+        entering={FadeIn.duration(ANIMATION_DURATION_MS)}
+        style={[styles.toast, tone === 'error' && styles.errorToast]}
+      >
+        <Row style={styles.message}>
+          <Icon name={ICONS_BY_TONE[tone]} color={color} />
+          <Text preset="label" color={color} role="status" style={styles.text}>
+            {message}
+          </Text>
+        </Row>
+        {action && (
+          <Button label={action.label} variant="accent" shape="small" onPress={runAction} />
+        )}
+      </Animated.View>
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  host: {
+    position: 'absolute',
+    left: spacing.lg,
+    right: spacing.lg,
+    alignItems: 'center',
+    pointerEvents: 'box-none',
+  },
+  toast: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    maxWidth: '100%',
+    minHeight: size.minTouchTarget,
+    padding: spacing.sm,
+    borderRadius: radius.sheet,
+    backgroundColor: colors.text,
+    pointerEvents: 'box-none',
+  },
+  errorToast: { backgroundColor: colors.openCall },
+  message: { flexShrink: 1, paddingLeft: 6, paddingRight: 10, pointerEvents: 'none' },
+  text: { flexShrink: 1 },
+}));

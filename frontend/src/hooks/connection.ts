@@ -1,0 +1,16 @@
+import { useStore } from 'zustand';
+import { isOnline } from '../stores/connectionStore';
+import { useHasTimePassed } from './clock';
+import { useAppServices } from './services';
+
+export const OFFLINE_NOTICE_DELAY_MS = 3000;
+
+export function useIsOnline(): boolean {
+  return useStore(useAppServices().connectionStore, isOnline);
+}
+
+/** Becomes true after OFFLINE_NOTICE_DELAY_MS, so that a transient disconnect shows nothing. */
+export function useIsOfflineNoticeDue(): boolean {
+  const offlineSince = useStore(useAppServices().connectionStore, (state) => state.offlineSince);
+  return useHasTimePassed(offlineSince === null ? null : offlineSince + OFFLINE_NOTICE_DELAY_MS);
+}

@@ -1,0 +1,60 @@
+import { StackActions, useIsFocused, useNavigation } from '@react-navigation/native';
+import { useQuery } from '@tanstack/react-query';
+import { useEffect, useRef, useState } from 'react';
+import type { Tab } from '../api/types';
+import { i18n } from '../i18n';
+import { showToast } from '../stores/toastStore';
+import { fetchFinalTab } from '../sync/draftForwarding';
+import { useOpenTab } from './floor';
+import { useMemberServices } from './services';
+
+/**
+ * Returns the open tab that a screen is about. If the tab is moved, merged, closed or rejected, it
+ * tells the waiter and follows the guests, and returns the last known tab until the screen is gone.
+ */
+export function useRouteTab(tabId: string): Tab | undefined {
+  const openTab = useOpenTab(tabId);
+  const [lastKnownTab, setLastKnownTab] = useState(openTab);
+  if (openTab && openTab !== lastKnownTab) setLastKnownTab(openTab);
+
+  const isFocused = useIsFocused();
+  useMoveNotice(openTab, isFocused);
+  useMissingTabRedirect(tabId, isFocused && !openTab);
+  return lastKnownTab;
+}
+
+function useMoveNotice(tab: Tab | undefined, isFocused: boolean): void {
+  const previousTab = useRef(tab);
+  useEffect(() => {
+    const hasMoved =
+      tab && previousTab.current?.id === tab.id && previousTab.current.tableId !== tab.tableId;
+    if (hasMoved && isFocused)
+      showToast(i18n.t('sync.tabMoved', { table: tab.tableLabel }), 'info');
+    previousTab.current = tab ?? previousTab.current;
+  }, [isFocused, tab]);
+}
+
+function useMissingTabRedirect(tabId: string, isMissing: boolean): void {
+  const navigation = useNavigation();
+  const services = useMemberServices();
+  const { data: finalTab, isFetching } = useQuery({
+    queryKey: ['finalTab', tabId],
+    queryFn: () => fetchFinalTab(services, tabId),
+    enabled: isMissing,
+  });
+
+  useEffect(() => {
+    if (!isMissing || isFetching) return;
+    if (!finalTab) {
+      showToast(i18n.t('errors.table_changed'), 'error');
+      navigation.dispatch(StackActions.popToTop());
+    } else if (finalTab.status === 'closed') {
+      showToast(i18n.t('sync.tabClosed', { table: finalTab.tableLabel }), 'info');
+      navigation.dispatch(StackActions.popToTop());
+    } else if (finalTab.id !== tabId) {
+      showToast(i18n.t('sync.tabMerged', { table: finalTab.tableLabel }), 'info');
+      navigation.dispatch(StackActions.popTo('TabDetail', { tabId: finalTab.id }));
+    }
+    // Otherwise the tab has moved, and the event of its new table is about to arrive.
+  }, [finalTab, isFetching, isMissing, navigation, tabId]);
+}

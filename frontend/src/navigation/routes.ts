@@ -1,0 +1,36 @@
+import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { StackScreenProps } from '@react-navigation/stack';
+
+export type AuthStackParams = {
+  SignIn: undefined;
+  EnterCode: { email: string };
+};
+
+export type HomeTabParams = {
+  Tables: undefined;
+  More: undefined;
+};
+
+export type MemberStackParams = {
+  AssignOrder: { tabId: string };
+  Home: NavigatorScreenParams<HomeTabParams> | undefined;
+  MenuPicker: { tabId: string };
+  TabDetail: { tabId: string };
+};
+
+export type AuthScreenProps<Name extends keyof AuthStackParams> = StackScreenProps<
+  AuthStackParams,
+  Name
+>;
+
+export type MemberScreenProps<Name extends keyof MemberStackParams> = StackScreenProps<
+  MemberStackParams,
+  Name
+>;
+
+declare global {
+  namespace ReactNavigation {
+    // eslint-disable-next-line @typescript-eslint/no-empty-object-type -- Types useNavigation().
+    interface RootParamList extends MemberStackParams {}
+  }
+}
