@@ -1,0 +1,11 @@
+import type { DocumentExporter, HtmlDocument } from '../../../frontend/src/adapters/documents';
+
+async function openDocument({ html }: HtmlDocument): Promise<void> {
+  window.open(URL.createObjectURL(new Blob([html], { type: 'text/html;charset=utf-8' })));
+}
+
+/** Opens the document in a new browser tab, from where it can be printed or saved as a PDF. */
+export const browserDocumentExporter: DocumentExporter = {
+  printDocument: openDocument,
+  sharePdf: openDocument,
+};

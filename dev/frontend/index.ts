@@ -1,0 +1,15 @@
+// The dev entry for Expo Go.
+import Constants from 'expo-constants';
+import { systemDocumentExporter } from '../../frontend/src/adapters/native/documents';
+import { secureTokenStorage, sqliteStorage } from '../../frontend/src/adapters/native/storage';
+import { startDevApp } from './startDevApp';
+
+startDevApp({
+  apiUrl: `http://${new URL(`http://${Constants.expoConfig?.hostUri}`).hostname}:8000`,
+  isPanelVisible: true,
+  platformAdapters: {
+    documentExporter: systemDocumentExporter,
+    storage: sqliteStorage,
+    tokenStorage: secureTokenStorage,
+  },
+});

@@ -1,0 +1,16 @@
+// The dev entry for the browser preview. Query parameters: apiPort=PORT, devPanel=off.
+import { browserDocumentExporter } from './browser/documents';
+import { browserTokenStorage } from './browser/storage';
+import { startDevApp } from './startDevApp';
+
+const parameters = new URLSearchParams(location.search);
+
+startDevApp({
+  apiUrl: `http://${location.hostname}:${parameters.get('apiPort') ?? 8000}`,
+  isPanelVisible: parameters.get('devPanel') !== 'off',
+  platformAdapters: {
+    documentExporter: browserDocumentExporter,
+    storage: localStorage,
+    tokenStorage: browserTokenStorage,
+  },
+});

@@ -1,0 +1,36 @@
+import { registerRootComponent } from 'expo';
+import { getRandomBytes } from 'expo-crypto';
+import { useState, type ReactElement } from 'react';
+import { v4 as createUuid } from 'uuid';
+import { App } from '../../frontend/src/App';
+import type { Adapters } from '../../frontend/src/adapters/adapters';
+import { createNetwork } from '../../frontend/src/adapters/network';
+import { DevPanel } from './DevPanel';
+import { TestLogins } from './TestLogins';
+
+interface DevAppOptions {
+  apiUrl: string;
+  isPanelVisible: boolean;
+  /** The adapters that differ between Expo Go and the browser. */
+  platformAdapters: Pick<Adapters, 'documentExporter' | 'storage' | 'tokenStorage'>;
+}
+
+export function startDevApp({ apiUrl, isPanelVisible, platformAdapters }: DevAppOptions): void {
+  const adapters: Adapters = {
+    ...platformAdapters,
+    // A browser has crypto.randomUUID only on localhost or over HTTPS.
+    generateId: () => createUuid({ random: getRandomBytes(16) }),
+    network: createNetwork(apiUrl),
+  };
+
+  function DevApp(): ReactElement {
+    const [launchCount, setLaunchCount] = useState(0);
+    return (
+      <DevPanel key={launchCount} isVisible={isPanelVisible} app={<App adapters={adapters} />}>
+        <TestLogins adapters={adapters} onSignIn={() => setLaunchCount(launchCount + 1)} />
+      </DevPanel>
+    );
+  }
+
+  registerRootComponent(DevApp);
+}

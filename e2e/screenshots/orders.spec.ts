@@ -1,0 +1,94 @@
+import { test } from '../support/fixtures';
+import { captureScreen } from '../support/screenshots';
+
+test('opening a table', async ({ managerPhone: phone }) => {
+  await phone.getTile('T2').waitFor();
+  await captureScreen(phone.page, 'map');
+  await phone.tapTile('T2');
+  await captureScreen(phone.page, 'open-table');
+  await phone.tapControl('More guests');
+  await captureScreen(phone.page, 'open-table-stepper');
+  await phone.tapControl('Open for 12 guests');
+  await captureScreen(phone.page, 'tab-new');
+  await phone.tapTile('Still water');
+  await phone.tapTile('Still water');
+  await phone.tapTile('Lemonade');
+  await captureScreen(phone.page, 'tab-new-draft');
+  await phone.tapControl('Back');
+  await captureScreen(phone.page, 'map-draft');
+  await phone.tapControl('Show as a list');
+  await captureScreen(phone.page, 'table-list');
+});
+
+test('menu picker', async ({ managerPhone: phone }) => {
+  await phone.tapTile('T1');
+  await phone.tapControl('Add items');
+  await captureScreen(phone.page, 'picker');
+  await phone.tapControl('Mains');
+  await phone.tapTile('Steak frites');
+  await phone.tapControl('Medium rare');
+  await phone.tapControl(/^Pepper sauce/);
+  await phone.tapControl('Seat 1');
+  await captureScreen(phone.page, 'item-sheet');
+  await phone.tapControl(/^Add · /);
+  await phone.tapControl('Starters');
+  await phone.tapTile('Burrata');
+  await phone.tapTile('Burrata');
+  await captureScreen(phone.page, 'picker-draft');
+  await phone.tapControl('Note');
+  await phone.getField('Note for the kitchen').fill('No basil');
+  await phone.tapControl(/^Save · /);
+  await captureScreen(phone.page, 'note-scope');
+  await phone.tapControl('For one');
+  await phone.tapControl(/^Review round/);
+  await captureScreen(phone.page, 'tab-draft');
+});
+
+test('menu picker sheets', async ({ managerPhone: phone }) => {
+  await phone.tapTile('T1');
+  await phone.tapControl('Add items');
+  await phone.tapControl('Any seat');
+  await captureScreen(phone.page, 'seat-sheet');
+  await phone.tapControl('Seat 2');
+  await phone.searchMenu('oys');
+  await phone.tapTile('Oysters, half dozen');
+  await captureScreen(phone.page, 'item-sheet-sold-out');
+  await phone.tapControl('Dismiss');
+  await phone.searchMenu('Corkage');
+  await captureScreen(phone.page, 'picker-no-results');
+  await phone.tapControl('Add a custom item');
+  await phone.tapControl('Add to the round');
+  await captureScreen(phone.page, 'custom-item');
+});
+
+test('tab sheets', async ({ managerPhone: phone }) => {
+  await phone.tapTile('T5');
+  await captureScreen(phone.page, 'tab-allergy');
+  await phone.tapControl(/^2× Sea bass/);
+  await phone.tapControl('Entered by mistake');
+  await captureScreen(phone.page, 'cancel-line');
+  await phone.tapControl('Keep it');
+  await phone.tapControl(/^Allergy: /);
+  await captureScreen(phone.page, 'party-sheet');
+});
+
+test('offline and rejected work', async ({ managerPhone: phone, waiterApi }) => {
+  await phone.waitForCache();
+  await phone.disconnectServer();
+  await phone.openTable('T2', 3);
+  await phone.tapTile('Soup');
+  await phone.tapControl('Send to kitchen');
+  await phone
+    .getText(/^Offline/)
+    .last()
+    .waitFor();
+  await captureScreen(phone.page, 'tab-offline');
+  await phone.tapControl('Back');
+  await captureScreen(phone.page, 'map-offline');
+  await waiterApi.openTable('T2');
+  await phone.reconnectServer();
+  await phone.getControl('Review').waitFor();
+  await captureScreen(phone.page, 'map-rejected');
+  await phone.tapControl('Review');
+  await captureScreen(phone.page, 'assign-order');
+});
