@@ -7,6 +7,8 @@ import type { Adapters } from '../../frontend/src/adapters/adapters';
 import { createNetwork } from '../../frontend/src/adapters/network';
 import { DevPanel } from './DevPanel';
 import { TestLogins } from './TestLogins';
+import { DevPrinter } from './printer/DevPrinter';
+import { DevPrinterSection } from './printer/DevPrinterSection';
 
 interface DevAppOptions {
   apiUrl: string;
@@ -16,11 +18,15 @@ interface DevAppOptions {
 }
 
 export function startDevApp({ apiUrl, isPanelVisible, platformAdapters }: DevAppOptions): void {
+  const devPrinter = new DevPrinter(platformAdapters.storage);
+  // The end-to-end tests control the printer through this global.
+  globalThis.devPrinterStore = devPrinter.store;
   const adapters: Adapters = {
     ...platformAdapters,
     // A browser has crypto.randomUUID only on localhost or over HTTPS.
     generateId: () => createUuid({ random: getRandomBytes(16) }),
     network: createNetwork(apiUrl),
+    printerDriver: devPrinter,
   };
 
   function DevApp(): ReactElement {
@@ -28,6 +34,7 @@ export function startDevApp({ apiUrl, isPanelVisible, platformAdapters }: DevApp
     return (
       <DevPanel key={launchCount} isVisible={isPanelVisible} app={<App adapters={adapters} />}>
         <TestLogins adapters={adapters} onSignIn={() => setLaunchCount(launchCount + 1)} />
+        <DevPrinterSection store={devPrinter.store} />
       </DevPanel>
     );
   }

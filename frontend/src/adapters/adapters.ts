@@ -1,5 +1,6 @@
 import type { DocumentExporter } from './documents';
 import type { Network } from './network';
+import type { PrinterDriver } from './printers';
 import type { KeyValueStorage, TokenStorage } from './storage';
 
 /** Everything that the app needs from the device. The entry point passes it to App. */
@@ -7,6 +8,7 @@ export interface Adapters {
   documentExporter: DocumentExporter;
   generateId(): string;
   network: Network;
+  printerDriver: PrinterDriver;
   storage: KeyValueStorage;
   tokenStorage: TokenStorage;
 }

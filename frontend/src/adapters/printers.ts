@@ -1,4 +1,6 @@
-import type { Schemas } from '../api/types';
+import type { Restaurant, Schemas } from '../api/types';
+import type { PairedPrinter, PaperWidthMm } from '../domain/printers';
+import type { PrintableTicket } from '../domain/tickets';
 
 export type PrintFailureCause = Schemas['PrintFailureCause'];
 
@@ -16,4 +18,18 @@ export class PrintError extends Error {
     this.failureCause = failureCause;
     this.mayHavePrinted = options.mayHavePrinted ?? false;
   }
+}
+
+export interface PrintContext {
+  printer: PairedPrinter;
+  paperWidthMm: PaperWidthMm;
+  restaurant: Restaurant;
+}
+
+/** Each method opens one connection to the printer, closes it, and rejects with a PrintError. */
+export interface PrinterDriver {
+  print(ticket: PrintableTicket, context: PrintContext): Promise<void>;
+  printTestTicket(context: PrintContext): Promise<void>;
+  /** Resolves if `printer` is reachable and supported. Uses no paper. */
+  verifyPrinter(printer: PairedPrinter): Promise<void>;
 }

@@ -2,6 +2,8 @@ import { QueryClient } from '@tanstack/react-query';
 import type { StoreApi } from 'zustand';
 import type { Adapters } from '../adapters/adapters';
 import { createApiClient, type ApiClient } from '../api/client';
+import type { Account } from '../api/types';
+import { PairedKitchenPrinter } from '../printing/PairedKitchenPrinter';
 import {
   createConnectionStore,
   recordOffline,
@@ -9,7 +11,9 @@ import {
   type ConnectionStore,
 } from '../stores/connectionStore';
 import { createDeviceSettingsStore, type DeviceSettings } from '../stores/deviceSettingsStore';
+import { createPrinterSettingsStore, type PrinterSettings } from '../stores/printerSettingsStore';
 import { createSessionStore, type SessionState } from '../stores/sessionStore';
+import { ACCOUNT_QUERY_KEY } from './queries';
 import { createQueryStorage, type QueryStorage } from './queryStorage';
 
 export const DEVICE_ID_KEY = 'deviceId';
@@ -22,6 +26,8 @@ export interface AppServices {
   /** Identifies this installation. */
   deviceId: string;
   deviceSettingsStore: StoreApi<DeviceSettings>;
+  kitchenPrinter: PairedKitchenPrinter;
+  printerSettingsStore: StoreApi<PrinterSettings>;
   queryClient: QueryClient;
   queryStorage: QueryStorage;
   sessionStore: StoreApi<SessionState>;
@@ -58,12 +64,20 @@ export function createAppServices(adapters: Adapters): AppServices {
     onTokenRefused: () => sessionStore.setState({ token: null, hasExpired: true }),
   });
   const deviceSettingsStore = createDeviceSettingsStore(storage);
+  const printerSettingsStore = createPrinterSettingsStore(storage);
+  const kitchenPrinter = new PairedKitchenPrinter(
+    adapters.printerDriver,
+    printerSettingsStore,
+    () => queryClient.getQueryData<Account>(ACCOUNT_QUERY_KEY)?.restaurant ?? null,
+  );
   return {
     adapters,
     api,
     connectionStore,
     deviceId,
     deviceSettingsStore,
+    kitchenPrinter,
+    printerSettingsStore,
     queryClient,
     queryStorage,
     sessionStore,

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import type { Adapters } from '../../src/adapters/adapters';
 import { DEVICE_ID_KEY } from '../../src/sync/appServices';
+import { FakeKitchenPrinter } from './FakeKitchenPrinter';
 import { FakeServer } from './FakeServer';
 import { createMemoryStorage, createMemoryTokenStorage } from './memoryStorage';
 
@@ -15,6 +16,7 @@ export function createFakeAdapters(serverState: ServerState = {}) {
     documentExporter: { printDocument: jest.fn(async () => {}), sharePdf: jest.fn(async () => {}) },
     generateId: () => randomUUID(),
     network: Object.assign(new FakeServer(), serverState),
+    printerDriver: new FakeKitchenPrinter(),
     storage: createMemoryStorage({ [DEVICE_ID_KEY]: 'device-1' }),
     tokenStorage: createMemoryTokenStorage('token-1'),
   } satisfies Adapters;
