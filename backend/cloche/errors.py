@@ -5,6 +5,7 @@ from http import HTTPStatus
 class ErrorCode(StrEnum):
     """The app maps each code to a translated sentence."""
 
+    ALREADY_ATTENDED = auto()
     ALREADY_CALLED = auto()
     ALREADY_MEMBER = auto()
     BAD_REQUEST = auto()

@@ -98,4 +98,7 @@ ROUTE_CASES = [
     # Tickets
     RouteCase("PATCH /tickets/{ticket_id}", Access.MEMBER, lambda ids: {"status": "printed"}),
     # Calls
+    RouteCase("POST /calls/{call_id}/attend", Access.MEMBER),
+    RouteCase("GET /calls/attended", Access.MEMBER),
+    RouteCase("PUT /me/push-token", Access.MEMBER, lambda ids: {"token": "a", "isEnabled": True}),
 ]

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import type {
   Account,
+  Call,
   Line,
   Member,
   Membership,
@@ -181,6 +182,19 @@ export function buildTable(overrides: Partial<Table> = {}): Table {
     currentTabId: tab?.id ?? null,
     tab,
     openCall: null,
+    ...overrides,
+  };
+}
+
+export function buildCall(overrides: Partial<Call> = {}): Call {
+  return {
+    id: 'call-1',
+    tableId: 'table-1',
+    status: 'open',
+    request: null,
+    repeatCount: 0,
+    createdAt: SERVICE_TIME,
+    attendedBy: null,
     ...overrides,
   };
 }

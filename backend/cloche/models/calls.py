@@ -30,6 +30,8 @@ class WaiterCall(RestaurantRecord):
     tab_id: Mapped[UUID] = mapped_column(ForeignKey("tabs.id"), index=True)
     status: Mapped[CallStatus] = mapped_column(default=CallStatus.OPEN)
     request: Mapped[GuestRequest | None]
+    # How often the guest called again while this call was open.
+    repeat_count: Mapped[int] = mapped_column(default=0)
     created_at: Mapped[datetime] = mapped_column(default=get_current_time)
     attended_by: Mapped[UUID | None] = mapped_column(ForeignKey("members.id"))
     attended_at: Mapped[datetime | None]

@@ -7,6 +7,8 @@ from cloche.schemas.auth import CreateCodeRequest, CreateSessionRequest, Session
 from cloche.schemas.base import OkResponse
 from cloche.services import sessions as session_service
 from cloche.services import sign_in_codes as code_service
+from cloche.services.changes import commit_and_publish_changes, lock_restaurant
+from cloche.services.push_tokens import clear_push_token
 
 blueprint = APIBlueprint("auth", __name__)
 
@@ -38,6 +40,10 @@ def create_session(body: CreateSessionRequest) -> SessionResponse:
 @require_account
 @blueprint.output(OkResponse)
 def delete_session() -> OkResponse:
-    """Sign out: revoke the token and disconnect its sockets."""
-    session_service.delete_session(get_current_account().session_id)
+    """Sign out: revoke the token, disconnect its sockets and clear the push token."""
+    account = get_current_account()
+    session_service.delete_session(account.session_id)
+    if account.member is not None:
+        lock_restaurant(account.member.restaurant_id)
+        commit_and_publish_changes(clear_push_token(account.member))
     return OkResponse(ok=True)

@@ -1,6 +1,7 @@
 from cloche.routes import (
     account,
     auth,
+    calls,
     checks,
     health,
     menu,
@@ -15,6 +16,7 @@ from cloche.routes import (
 BLUEPRINTS = [
     account.blueprint,
     auth.blueprint,
+    calls.blueprint,
     checks.blueprint,
     health.blueprint,
     menu.blueprint,

@@ -1,8 +1,9 @@
 from datetime import datetime
+from typing import Annotated
 from uuid import UUID
 
 from cloche.models import CallStatus, GuestRequest
-from cloche.schemas.base import ApiModel
+from cloche.schemas.base import ApiModel, constrain_name
 
 
 class CallResponse(ApiModel):
@@ -10,5 +11,27 @@ class CallResponse(ApiModel):
     table_id: UUID
     status: CallStatus
     request: GuestRequest | None
+    repeat_count: int
     created_at: datetime
     attended_by: UUID | None
+
+
+class AttendedCallResponse(ApiModel):
+    id: UUID
+    table_label: str
+    request: GuestRequest | None
+    created_at: datetime
+    attended_at: datetime
+    attended_by: UUID
+    attended_by_name: str
+
+
+class AttendedCallsResponse(ApiModel):
+    calls: list[AttendedCallResponse]
+
+
+class PushTokenRequest(ApiModel):
+    """`token` is the phone's installation ID."""
+
+    token: Annotated[str, constrain_name(200)]
+    is_enabled: bool

@@ -436,6 +436,7 @@ def upgrade() -> None:
         sa.Column("tab_id", sa.Uuid(), nullable=False),
         sa.Column("status", sa.Enum("open", "attended", name="callstatus"), nullable=False),
         sa.Column("request", sa.Enum("check", "water", "menu", name="guestrequest"), nullable=True),
+        sa.Column("repeat_count", sa.Integer(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("attended_by", sa.Uuid(), nullable=True),
         sa.Column("attended_at", sa.DateTime(timezone=True), nullable=True),

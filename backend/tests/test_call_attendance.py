@@ -1,0 +1,115 @@
+from datetime import timedelta
+
+import pytest
+
+from cloche.models import CallStatus, WaiterCall, get_current_time
+from tests import factories
+from tests.api import list_event_payloads, run_concurrently
+
+
+@pytest.fixture
+def call(tab):
+    return factories.create_call(tab)
+
+
+def attend_call(client, call):
+    return client.post(f"/calls/{call.id}/attend")
+
+
+def fetch_attended_calls(client):
+    return client.get("/calls/attended").json["calls"]
+
+
+def create_attended_call(tab, member, age_minutes):
+    attended_at = get_current_time() - timedelta(minutes=age_minutes)
+    return factories.create_call(
+        tab, status=CallStatus.ATTENDED, attended_by=member.id, attended_at=attended_at
+    )
+
+
+def test_attend_records_the_member(waiter_client, waiter, call):
+    attend_call(waiter_client, call)
+
+    [stored_call] = factories.list_records(WaiterCall)
+    assert (stored_call.status, stored_call.attended_by) == (CallStatus.ATTENDED, waiter.id)
+
+
+def test_attend_returns_the_table_without_its_call(waiter_client, call):
+    response = attend_call(waiter_client, call)
+
+    assert response.json["tables"][0]["openCall"] is None
+
+
+def test_attend_clears_the_call_on_other_phones(manager_client, waiter_socket, call):
+    attend_call(manager_client, call)
+
+    [table] = list_event_payloads(waiter_socket, "table.changed")
+    assert table["openCall"] is None
+
+
+def test_retry_by_the_same_member_returns_the_same_response(waiter_client, call):
+    first_response = attend_call(waiter_client, call)
+
+    second_response = attend_call(waiter_client, call)
+
+    assert (second_response.status_code, second_response.json) == (200, first_response.json)
+
+
+def test_retry_leaves_a_newer_call_open(waiter_client, tab, call):
+    attend_call(waiter_client, call)
+    newer_call = factories.create_call(tab)
+
+    response = attend_call(waiter_client, call)
+
+    assert response.json["tables"][0]["openCall"]["id"] == str(newer_call.id)
+
+
+def test_second_member_gets_a_conflict_that_names_the_first(waiter_client, manager_client, call):
+    attend_call(waiter_client, call)
+
+    response = attend_call(manager_client, call)
+
+    assert (response.status_code, response.json["code"]) == (409, "already_attended")
+    assert response.json["message"].endswith("Leo")
+
+
+def test_only_one_of_two_concurrent_members_attends(waiter_client, manager_client, call):
+    responses = run_concurrently(
+        lambda: attend_call(waiter_client, call), lambda: attend_call(manager_client, call)
+    )
+
+    assert sorted(response.status_code for response in responses) == [200, 409]
+
+
+def test_attended_call_names_its_table_and_member(waiter_client, manager_client, call):
+    attend_call(waiter_client, call)
+
+    [attended_call] = fetch_attended_calls(manager_client)
+
+    assert (attended_call["tableLabel"], attended_call["attendedByName"]) == ("T1", "Leo")
+
+
+def test_attended_calls_are_newest_first(waiter_client, waiter, tab):
+    older_call = create_attended_call(tab, waiter, age_minutes=59)
+    newer_call = create_attended_call(tab, waiter, age_minutes=1)
+
+    calls = fetch_attended_calls(waiter_client)
+
+    assert [call["id"] for call in calls] == [str(newer_call.id), str(older_call.id)]
+
+
+def test_attended_calls_exclude_those_older_than_an_hour(waiter_client, waiter, tab):
+    create_attended_call(tab, waiter, age_minutes=61)
+
+    assert fetch_attended_calls(waiter_client) == []
+
+
+def test_attended_calls_exclude_open_ones(waiter_client, call):
+    assert fetch_attended_calls(waiter_client) == []
+
+
+def test_attended_calls_exclude_other_restaurants(create_client, waiter, tab):
+    create_attended_call(tab, waiter, age_minutes=1)
+    foreign_member = factories.create_member(factories.create_restaurant())
+
+    assert fetch_attended_calls(create_client(factories.create_token(foreign_member.user_id))) == []
