@@ -45,6 +45,14 @@ def print_check(client, tab, **fields):
     return client.post(f"/tabs/{tab.id}/check", json=body | fields)
 
 
+def call_waiter(client, table):
+    return client.post("/public/call", json={"token": table.call_token})
+
+
+def fetch_public_table(client, table):
+    return client.get(f"/public/tables/{table.call_token}")
+
+
 def get_changed_tab(response):
     return response.json["tables"][0]["tab"]
 

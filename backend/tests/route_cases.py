@@ -34,6 +34,12 @@ def build_expected_tab(ids):
 ROUTE_CASES = [
     # Health
     RouteCase("GET /health", Access.PUBLIC),
+    # Guests and QR codes
+    RouteCase("GET /public/tables/{token}", Access.PUBLIC),
+    RouteCase("POST /public/call", Access.PUBLIC),
+    RouteCase("PATCH /public/call", Access.PUBLIC),
+    RouteCase("GET /tables/qr-codes", Access.MANAGER),
+    RouteCase("POST /tables/{table_id}/qr-code", Access.MANAGER),
     # Accounts and restaurants
     RouteCase("POST /auth/codes", Access.PUBLIC),
     RouteCase("POST /auth/sessions", Access.PUBLIC),
