@@ -53,6 +53,36 @@ def fetch_public_table(client, table):
     return client.get(f"/public/tables/{table.call_token}")
 
 
+def close_tab(client, tab, **fields):
+    body = {"id": uuid4(), "expectedTab": fetch_expected_tab(client, tab)}
+    return client.post(f"/tabs/{tab.id}/close", json=body | fields)
+
+
+def transfer_tab(client, tab, **fields):
+    body = {"id": uuid4(), "expectedTab": fetch_expected_tab(client, tab)}
+    return client.post(f"/tabs/{tab.id}/transfer", json=body | fields)
+
+
+def move_tab(client, tab, free_table, **fields):
+    return transfer_tab(client, tab, toTableId=free_table.id, expectedTargetTabId=None, **fields)
+
+
+def merge_tab(client, tab, target_tab, **fields):
+    return transfer_tab(
+        client, tab, toTableId=target_tab.table_id, expectedTargetTabId=target_tab.id, **fields
+    )
+
+
+def move_lines(client, tab, target_tab, *lines, **fields):
+    selections = [{"id": line["id"], "qty": line["qty"]} for line in lines]
+    return merge_tab(client, tab, target_tab, lines=selections, **fields)
+
+
+def fetch_table(client, table):
+    tables = client.get("/tables").json["tables"]
+    return next(candidate for candidate in tables if candidate["id"] == str(table.id))
+
+
 def get_changed_tab(response):
     return response.json["tables"][0]["tab"]
 

@@ -121,3 +121,13 @@ def menu_item(restaurant):
 @pytest.fixture
 def tab(table, waiter):
     return factories.create_tab(table, waiter, guests=3)
+
+
+@pytest.fixture
+def target_table(restaurant):
+    return factories.create_table(restaurant, label="T2")
+
+
+@pytest.fixture
+def target_tab(target_table, waiter):
+    return factories.create_tab(target_table, waiter, guests=2)

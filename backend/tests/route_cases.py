@@ -101,6 +101,21 @@ ROUTE_CASES = [
         Access.MEMBER,
         lambda ids: {"id": uuid4(), "expectedTab": build_expected_tab(ids)},
     ),
+    RouteCase(
+        "POST /tabs/{tab_id}/transfer",
+        Access.MEMBER,
+        lambda ids: {
+            "id": uuid4(),
+            "expectedTab": build_expected_tab(ids),
+            "toTableId": ids["table_id"],
+            "expectedTargetTabId": None,
+        },
+    ),
+    RouteCase(
+        "POST /tabs/{tab_id}/close",
+        Access.MEMBER,
+        lambda ids: {"id": uuid4(), "expectedTab": build_expected_tab(ids)},
+    ),
     # Tickets
     RouteCase("PATCH /tickets/{ticket_id}", Access.MEMBER, lambda ids: {"status": "printed"}),
     # Calls

@@ -18,10 +18,10 @@ from cloche.models import (
 )
 from cloche.schemas.rounds import CancelLineRequest, RoundLineRequest, SendRoundRequest
 from cloche.schemas.tickets import TicketReport
+from cloche.services.closing import mark_tab_closed
 from cloche.services.lines import cancel_line
 from cloche.services.records import select_records
 from cloche.services.rounds import send_round
-from cloche.services.snapshots import read_tab
 from dev.backend.demo_tabs import DemoLine, DemoTab
 
 RecordT = TypeVar("RecordT", bound=SoftDeletableRecord)
@@ -59,7 +59,8 @@ def seed_tab(restaurant_id: UUID, demo_tab: DemoTab) -> None:
         )
     db_session.flush()
     if demo_tab.duration_minutes is not None:
-        _close_tab(tab, tab.opened_at + timedelta(minutes=demo_tab.duration_minutes), waiter)
+        closed_at = tab.opened_at + timedelta(minutes=demo_tab.duration_minutes)
+        mark_tab_closed(waiter.restaurant, tab, closed_at)
 
 
 def _seed_round(waiter: Member, tab: Tab, lines: list[DemoLine], sent_at: datetime) -> None:
@@ -95,16 +96,6 @@ def _build_line_request(restaurant_id: UUID, line: DemoLine) -> RoundLineRequest
             _get_record_by(OptionChoice, restaurant_id, name=name).id for name in line.choice_names
         ],
     )
-
-
-def _close_tab(tab: Tab, closed_at: datetime, waiter: Member) -> None:
-    totals = read_tab(tab.restaurant_id, tab.id).totals
-    tab.status = TabStatus.CLOSED
-    tab.closed_at = closed_at
-    tab.table_label_snapshot = tab.table.label
-    tab.service_fee_pct_snapshot = waiter.restaurant.service_fee_pct
-    tab.fee_cents = totals.fee_cents
-    tab.total_cents = totals.total_cents
 
 
 def _get_record_by(model: type[RecordT], restaurant_id: UUID, **values: str) -> RecordT:

@@ -13,6 +13,7 @@ from cloche.routes import (
     tables,
     tabs,
     tickets,
+    transfers,
 )
 
 BLUEPRINTS = [
@@ -30,4 +31,5 @@ BLUEPRINTS = [
     tables.blueprint,
     tabs.blueprint,
     tickets.blueprint,
+    transfers.blueprint,
 ]

@@ -37,6 +37,12 @@ class ExpectedTab(ApiModel):
     item_count: int = Field(strict=True, ge=0)
 
 
+class CloseTabRequest(ApiModel):
+    # Identifies the write, so that a replay changes nothing.
+    id: UUID
+    expected_tab: ExpectedTab
+
+
 class Totals(ApiModel):
     subtotal_cents: int
     fee_cents: int
