@@ -1,20 +1,43 @@
 from typing import cast
 
 from flask import g
+from pydantic_core import from_json
 from sqlalchemy import URL, Engine, create_engine, make_url
 from sqlalchemy.orm import Session
 from werkzeug.local import LocalProxy
 
 from cloche.dependencies import get_dependencies
 
+CONNECTION_TIMEOUT_SECONDS = 5
+SESSION_PARAMETERS = {
+    "timezone": "UTC",
+    # Shorter than the app's request timeout. It also bounds the wait for a lock.
+    "statement_timeout": "10s",
+    # Releases a restaurant's lock if its holder stalls.
+    "idle_in_transaction_session_timeout": "30s",
+    # Compiling the snapshot query of a large map takes longer than running it.
+    "jit": "off",
+}
+
 
 def create_database_engine(database_url: str | URL) -> Engine:
     # SQLAlchemy maps a plain postgresql:// URL to psycopg 3.
     url = make_url(database_url).set(drivername="postgresql+psycopg2")
+    options = " ".join(f"-c {name}={value}" for name, value in SESSION_PARAMETERS.items())
     return create_engine(
         url,
         hide_parameters=True,
-        connect_args={"connect_timeout": 5, "options": "-c timezone=UTC -c jit=off"},
+        json_deserializer=from_json,
+        pool_pre_ping=True,
+        pool_size=10,
+        max_overflow=10,
+        pool_timeout=CONNECTION_TIMEOUT_SECONDS,
+        connect_args={
+            "connect_timeout": CONNECTION_TIMEOUT_SECONDS,
+            "tcp_user_timeout": CONNECTION_TIMEOUT_SECONDS * 1000,
+            "keepalives_idle": CONNECTION_TIMEOUT_SECONDS,
+            "options": options,
+        },
     )
 
 

@@ -5,6 +5,7 @@ from datetime import timedelta
 from celery import Celery, Task, shared_task
 from flask import Flask
 
+from cloche.adapters.message_queue import REDIS_TIMEOUT_SECONDS
 from cloche.database import db_session
 from cloche.services.sessions import delete_expired_sessions
 from cloche.services.sign_in_codes import delete_expired_codes
@@ -22,7 +23,16 @@ def create_celery(app: Flask, settings: Settings) -> Celery:
         broker_url=settings.redis_url or "memory://",
         task_always_eager=settings.redis_url is None,
         task_ignore_result=True,
+        # A request that queues a task must not wait for a Redis that is down or frozen.
         task_publish_retry=False,
+        broker_connection_timeout=REDIS_TIMEOUT_SECONDS,
+        broker_transport_options={
+            "max_retries": 0,
+            "socket_timeout": REDIS_TIMEOUT_SECONDS,
+            "socket_connect_timeout": REDIS_TIMEOUT_SECONDS,
+        },
+        broker_connection_max_retries=None,
+        worker_hijack_root_logger=False,
         beat_schedule={
             "delete-expired-credentials": {
                 "task": "cloche.tasks.delete_expired_credentials",

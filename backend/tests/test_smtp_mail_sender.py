@@ -1,8 +1,10 @@
 import email
 import email.policy
 import socket
+import ssl
 
 import pytest
+import trustme
 from aiosmtpd.controller import Controller
 
 from cloche.adapters.mail import Mail, MailDeliveryError, SmtpMailSender, SmtpSettings
@@ -35,6 +37,32 @@ def smtp_server(unused_port):
     controller.stop()
 
 
+@pytest.fixture
+def certificate_authority():
+    return trustme.CA()
+
+
+@pytest.fixture
+def trusted_authority(certificate_authority, monkeypatch):
+    with certificate_authority.cert_pem.tempfile() as certificate_path:
+        monkeypatch.setenv("SSL_CERT_FILE", certificate_path)
+        yield
+
+
+@pytest.fixture(params=["starttls", "tls"])
+def encrypting_sender(request, certificate_authority, unused_port):
+    """Yield a sender, and the messages of a server that `certificate_authority` certified."""
+    context = ssl.create_default_context(ssl.Purpose.CLIENT_AUTH)
+    certificate_authority.issue_cert("127.0.0.1").configure_cert(context)
+    option_name = "tls_context" if request.param == "starttls" else "ssl_context"
+    controller = Controller(
+        RecordingHandler(), hostname="127.0.0.1", port=unused_port, **{option_name: context}
+    )
+    controller.start()
+    yield create_sender(unused_port, request.param), controller.handler.messages
+    controller.stop()
+
+
 def create_sender(port, security="none"):
     sender = "Cloche <hello@cloche.example>"
     return SmtpMailSender(
@@ -57,3 +85,18 @@ def test_send_fails_when_the_server_is_unreachable(unused_port):
 def test_send_fails_when_the_server_lacks_starttls(smtp_server):
     with pytest.raises(MailDeliveryError):
         create_sender(smtp_server.port, security="starttls").send(MAIL)
+
+
+def test_send_refuses_an_untrusted_certificate(encrypting_sender):
+    sender, _ = encrypting_sender
+
+    with pytest.raises(MailDeliveryError, match="CERTIFICATE_VERIFY_FAILED"):
+        sender.send(MAIL)
+
+
+def test_send_delivers_with_a_trusted_certificate(trusted_authority, encrypting_sender):
+    sender, messages = encrypting_sender
+
+    sender.send(MAIL)
+
+    assert len(messages) == 1

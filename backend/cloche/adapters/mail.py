@@ -28,7 +28,7 @@ class MailSender(Protocol):
 
 
 class SmtpSettings(BaseSettings):
-    model_config = SettingsConfigDict(env_prefix="SMTP_")
+    model_config = SettingsConfigDict(env_prefix="SMTP_", env_ignore_empty=True)
 
     host: str
     port: int = 587

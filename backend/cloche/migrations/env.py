@@ -9,6 +9,7 @@ database_url = context.config.attributes.get("database_url") or os.environ["DATA
 engine = create_database_engine(database_url)
 
 with engine.begin() as connection:
+    connection.exec_driver_sql("SET LOCAL statement_timeout = 0")
     context.configure(connection=connection, target_metadata=Base.metadata)
     context.run_migrations()
 engine.dispose()

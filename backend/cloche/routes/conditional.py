@@ -11,7 +11,8 @@ def create_conditional_response(etag: str, read_body: Callable[[], BaseModel]) -
         response = Response(status=HTTPStatus.NOT_MODIFIED)
     else:
         response = Response(read_body().model_dump_json(by_alias=True), mimetype="application/json")
-    response.set_etag(etag)
+    # Weak, so that it is the same for every content encoding.
+    response.set_etag(etag, weak=True)
     # The app has its own cache. The platform's HTTP cache would be shared between accounts.
     response.cache_control.no_store = True
     return response

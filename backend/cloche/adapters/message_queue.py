@@ -1,0 +1,88 @@
+"""Relays Socket.IO events between server processes through Redis."""
+
+import json
+import logging
+import time
+from collections.abc import Iterator
+from queue import Full, Queue
+from typing import Any
+
+from redis import Redis, RedisError
+from socketio import PubSubManager, Server
+
+logger = logging.getLogger(__name__)
+
+CHANNEL_NAME = "cloche.events"
+REDIS_TIMEOUT_SECONDS = 1
+RETRY_DELAY_SECONDS = 1
+HEALTH_CHECK_INTERVAL_SECONDS = 5
+MAX_QUEUED_MESSAGE_COUNT = 1_000
+
+
+class RedisMessageQueue(PubSubManager):  # type: ignore[misc]  # python-socketio has no types.
+    """Unlike socketio.RedisManager, never makes a request wait for Redis."""
+
+    def __init__(self, redis_url: str) -> None:
+        super().__init__(channel=CHANNEL_NAME, logger=logger)
+        self._redis = Redis.from_url(
+            redis_url,
+            socket_timeout=REDIS_TIMEOUT_SECONDS,
+            socket_connect_timeout=REDIS_TIMEOUT_SECONDS,
+            health_check_interval=HEALTH_CHECK_INTERVAL_SECONDS,
+        )
+        self._outgoing_messages: Queue[dict[str, Any]] = Queue(MAX_QUEUED_MESSAGE_COUNT)
+        self._is_publisher_started = False
+
+    def _publish(self, message: dict[str, Any]) -> None:
+        if not self._is_publisher_started:
+            self._is_publisher_started = True
+            self.server.start_background_task(self._run_publisher)
+        try:
+            self._outgoing_messages.put_nowait(message)
+        except Full:
+            logger.warning("dropped an event: %d are waiting for Redis", MAX_QUEUED_MESSAGE_COUNT)
+
+    def _run_publisher(self) -> None:
+        while True:
+            message_json = json.dumps(self._outgoing_messages.get())
+            while not self._send_message(message_json):
+                time.sleep(RETRY_DELAY_SECONDS)
+
+    def _send_message(self, message_json: str) -> bool:
+        try:
+            self._redis.publish(CHANNEL_NAME, message_json)
+        except RedisError as error:
+            logger.error("publishing to Redis failed: %s", error)
+            return False
+        return True
+
+    def _listen(self) -> Iterator[bytes]:
+        has_missed_messages = False
+        while True:
+            try:
+                for message in self._receive_messages():
+                    if message["type"] == "message":
+                        yield message["data"]
+                    elif message["type"] == "subscribe":
+                        # A missed message may have been a sign-out. Reconnecting makes each phone
+                        # authenticate again and refetch.
+                        if has_missed_messages:
+                            close_connections(self.server)
+                        has_missed_messages = True
+            except RedisError as error:
+                logger.error("receiving from Redis failed: %s", error)
+                has_missed_messages = True
+                time.sleep(RETRY_DELAY_SECONDS)
+
+    def _receive_messages(self) -> Iterator[dict[str, Any]]:
+        with self._redis.pubsub() as subscription:
+            subscription.subscribe(CHANNEL_NAME)
+            while True:
+                if message := subscription.get_message(timeout=HEALTH_CHECK_INTERVAL_SECONDS):
+                    yield message
+
+
+def close_connections(server: Server) -> None:
+    """Close the WebSocket connections of this process. The phones reconnect by themselves."""
+    for connection_id in list(server.eio.sockets):
+        server.start_background_task(server.eio.disconnect, connection_id)
