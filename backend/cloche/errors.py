@@ -11,6 +11,7 @@ class ErrorCode(StrEnum):
     BAD_REQUEST = auto()
     BODY_TOO_LARGE = auto()
     DUPLICATE = auto()
+    FILE_TOO_LARGE = auto()
     FORBIDDEN = auto()
     INTERNAL_ERROR = auto()
     INVALID_CODE = auto()
@@ -18,6 +19,7 @@ class ErrorCode(StrEnum):
     LABEL_TAKEN = auto()
     LIMIT_EXCEEDED = auto()
     MAIL_FAILED = auto()
+    MISSING_COLUMNS = auto()
     NOT_FOUND = auto()
     NOT_MEMBER = auto()
     NOT_OPEN = auto()
@@ -25,6 +27,7 @@ class ErrorCode(StrEnum):
     TABLE_CHANGED = auto()
     UNAUTHORIZED = auto()
     UNAVAILABLE = auto()
+    UNREADABLE_FILE = auto()
 
 
 class ApiError(Exception):

@@ -62,6 +62,19 @@ ROUTE_CASES = [
         "PUT /menu/items/{item_id}/availability", Access.MEMBER, lambda ids: {"soldOut": True}
     ),
     RouteCase("DELETE /menu/items/{item_id}", Access.MANAGER),
+    RouteCase(
+        "PUT /menu/category-order",
+        Access.MANAGER,
+        lambda ids: {"ids": [ids["category_id"]]},
+        has_id_in_body=True,
+    ),
+    RouteCase(
+        "PUT /menu/categories/{category_id}/item-order",
+        Access.MANAGER,
+        lambda ids: {"ids": [ids["item_id"]]},
+    ),
+    RouteCase("POST /menu/imports", Access.MANAGER),
+    RouteCase("GET /menu/export", Access.MANAGER),
     RouteCase("POST /menu/option-groups", Access.MANAGER, build_option_group_body),
     RouteCase("PUT /menu/option-groups/{group_id}", Access.MANAGER, build_option_group_body),
     RouteCase("DELETE /menu/option-groups/{group_id}", Access.MANAGER),

@@ -3,11 +3,7 @@ from datetime import timedelta
 from cloche.models import TabLine, get_current_time
 from tests import factories
 from tests.api import list_event_payloads, send_line
-
-
-def list_items(client):
-    categories = client.get("/menu").json["categories"]
-    return [item for category in categories for item in category["items"]]
+from tests.menu_files import fetch_items
 
 
 def test_new_item_appears_in_its_new_category(manager_client):
@@ -22,7 +18,7 @@ def test_new_item_appears_in_its_new_category(manager_client):
 def test_deleted_item_leaves_the_menu(manager_client, menu_item):
     manager_client.delete(f"/menu/items/{menu_item.id}")
 
-    assert list_items(manager_client) == []
+    assert fetch_items(manager_client) == []
 
 
 def test_deleting_a_category_deletes_its_items(manager_client, menu_item):
@@ -34,7 +30,7 @@ def test_deleting_a_category_deletes_its_items(manager_client, menu_item):
 def test_waiter_marks_an_item_sold_out(waiter_client, menu_item):
     waiter_client.put(f"/menu/items/{menu_item.id}/availability", json={"soldOut": True})
 
-    assert list_items(waiter_client)[0]["soldOut"] is True
+    assert fetch_items(waiter_client)[0]["soldOut"] is True
 
 
 def test_menu_write_emits_menu_changed(manager_client, waiter_socket, menu_item):
@@ -55,7 +51,7 @@ def test_item_lists_its_distinct_notes_newest_first(waiter_client, tab, menu_ite
     for note in ["No croutons", "Extra hot", "Extra hot"]:
         send_line(waiter_client, tab, menu_item, note=note)
 
-    assert list_items(waiter_client)[0]["recentNotes"] == ["Extra hot", "No croutons"]
+    assert fetch_items(waiter_client)[0]["recentNotes"] == ["Extra hot", "No croutons"]
 
 
 def test_popular_items_are_ranked_by_quantity(waiter_client, restaurant, tab, menu_item):

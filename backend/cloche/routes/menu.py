@@ -6,6 +6,7 @@ from flask import Response
 from cloche.models import MenuCategory, MenuItem, Restaurant
 from cloche.routes.access import get_current_member, require_manager, require_member
 from cloche.routes.conditional import create_conditional_response
+from cloche.schemas.base import OkResponse
 from cloche.schemas.menu import (
     AvailabilityRequest,
     CategoryRequest,
@@ -13,6 +14,7 @@ from cloche.schemas.menu import (
     MenuCategoryResponse,
     MenuItemResponse,
     MenuResponse,
+    ReorderRequest,
     UpdateItemRequest,
 )
 from cloche.services import menu as menu_service
@@ -60,6 +62,30 @@ def delete_category(category_id: UUID) -> MenuCategoryResponse:
     """Delete a category and its items. Sent lines keep their snapshots."""
     restaurant = lock_restaurant(get_current_member().restaurant_id)
     return _commit_category(restaurant, menu_service.delete_category(restaurant.id, category_id))
+
+
+@blueprint.put("/menu/category-order")
+@require_manager
+@blueprint.input(ReorderRequest, arg_name="body")
+@blueprint.output(OkResponse)
+def reorder_categories(body: ReorderRequest) -> OkResponse:
+    """Set the order of the categories."""
+    restaurant = lock_restaurant(get_current_member().restaurant_id)
+    menu_service.reorder_categories(restaurant.id, body.ids)
+    commit_and_publish_changes(ChangeSet(restaurant, is_menu_changed=True))
+    return OkResponse(ok=True)
+
+
+@blueprint.put("/menu/categories/<uuid:category_id>/item-order")
+@require_manager
+@blueprint.input(ReorderRequest, arg_name="body")
+@blueprint.output(OkResponse)
+def reorder_items(category_id: UUID, body: ReorderRequest) -> OkResponse:
+    """Set the order of a category's items."""
+    restaurant = lock_restaurant(get_current_member().restaurant_id)
+    menu_service.reorder_items(restaurant.id, category_id, body.ids)
+    commit_and_publish_changes(ChangeSet(restaurant, is_menu_changed=True))
+    return OkResponse(ok=True)
 
 
 @blueprint.post("/menu/items")

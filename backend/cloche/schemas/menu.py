@@ -3,9 +3,10 @@ from uuid import UUID
 
 from pydantic import Field
 
+from cloche.limits import MAX_MENU_NAME_LENGTH
 from cloche.schemas.base import ApiModel, DistinctIds, PatchModel, PriceCents, constrain_name
 
-MenuName = Annotated[str, constrain_name(60)]
+MenuName = Annotated[str, constrain_name(MAX_MENU_NAME_LENGTH)]
 OptionGroupIds = Annotated[DistinctIds, Field(max_length=10)]
 
 
@@ -18,6 +19,7 @@ class CreateItemRequest(ApiModel):
     name: MenuName
     price_cents: PriceCents
     active: bool = True
+    sold_out: bool = False
     print_to_kitchen: bool = True
     option_group_ids: OptionGroupIds = Field(default_factory=list)
 
@@ -27,8 +29,14 @@ class UpdateItemRequest(PatchModel):
     name: MenuName | None = None
     price_cents: PriceCents | None = None
     active: bool | None = None
+    sold_out: bool | None = None
     print_to_kitchen: bool | None = None
     option_group_ids: OptionGroupIds | None = None
+
+
+class ReorderRequest(ApiModel):
+    # An omitted record, such as one that another manager has just added, sorts last.
+    ids: DistinctIds
 
 
 class AvailabilityRequest(ApiModel):

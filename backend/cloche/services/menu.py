@@ -1,3 +1,4 @@
+from collections.abc import Sequence
 from uuid import UUID
 
 from sqlalchemy import update
@@ -7,7 +8,16 @@ from cloche.errors import check_limit
 from cloche.limits import MAX_MENU_ITEM_COUNT
 from cloche.models import MenuCategory, MenuItem, OptionGroup, get_current_time
 from cloche.schemas.menu import CreateItemRequest, UpdateItemRequest
-from cloche.services.records import count_records, get_next_sort, get_record, update_record
+from cloche.services.records import (
+    count_records,
+    get_next_sort,
+    get_record,
+    get_records_by_id,
+    select_records,
+    update_record,
+)
+
+Sortable = MenuCategory | MenuItem
 
 
 def create_category(restaurant_id: UUID, name: str) -> MenuCategory:
@@ -33,6 +43,21 @@ def delete_category(restaurant_id: UUID, category_id: UUID) -> MenuCategory:
         .values(deleted_at=category.deleted_at)
     )
     return category
+
+
+def reorder_categories(restaurant_id: UUID, category_ids: list[UUID]) -> None:
+    query = select_records(MenuCategory, restaurant_id).order_by(MenuCategory.sort)
+    categories_by_id = get_records_by_id(MenuCategory, restaurant_id, category_ids)
+    _assign_sort([categories_by_id[id_] for id_ in category_ids], db_session.scalars(query).all())
+
+
+def reorder_items(restaurant_id: UUID, category_id: UUID, item_ids: list[UUID]) -> None:
+    category = get_record(MenuCategory, restaurant_id, category_id)
+    query = (
+        select_records(MenuItem, restaurant_id).filter_by(category=category).order_by(MenuItem.sort)
+    )
+    items_by_id = get_records_by_id(MenuItem, restaurant_id, item_ids)
+    _assign_sort([items_by_id[id_] for id_ in item_ids], db_session.scalars(query).all())
 
 
 def create_item(restaurant_id: UUID, request: CreateItemRequest) -> MenuItem:
@@ -64,6 +89,14 @@ def delete_item(restaurant_id: UUID, item_id: UUID) -> MenuItem:
     item = get_record(MenuItem, restaurant_id, item_id)
     item.deleted_at = get_current_time()
     return item
+
+
+def _assign_sort(requested_order: Sequence[Sortable], current_order: Sequence[Sortable]) -> None:
+    """Ignore a requested record that was deleted or moved, and append the omitted ones."""
+    current_records = set(current_order)
+    for index, record in enumerate(dict.fromkeys([*requested_order, *current_order])):
+        if record in current_records:
+            record.sort = index
 
 
 def _check_references(restaurant_id: UUID, request: CreateItemRequest | UpdateItemRequest) -> None:

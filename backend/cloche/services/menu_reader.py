@@ -2,6 +2,8 @@ from collections import defaultdict
 from collections.abc import Sequence
 from uuid import UUID
 
+from sqlalchemy.orm import contains_eager
+
 from cloche.database import db_session
 from cloche.models import (
     MenuCategory,
@@ -73,3 +75,14 @@ def read_option_groups(
         )
         for group in groups
     ]
+
+
+def list_items_in_menu_order(restaurant_id: UUID) -> Sequence[MenuItem]:
+    """Return the items with their `category` loaded."""
+    query = (
+        select_records(MenuItem, restaurant_id)
+        .join(MenuItem.category)
+        .options(contains_eager(MenuItem.category))
+        .order_by(MenuCategory.sort, MenuItem.sort)
+    )
+    return db_session.scalars(query).all()

@@ -1,0 +1,1 @@
+"""Import of the menu from CSV or XLSX (sheets, then rows, then importer), and its CSV export."""
