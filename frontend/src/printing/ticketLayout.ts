@@ -4,6 +4,7 @@ import type { Restaurant, Schemas } from '../api/types';
 import { getFormatters, joinDetails } from '../domain/formatters';
 import { getTicketCode, type PrintableTicket } from '../domain/tickets';
 import { i18n } from '../i18n';
+import { buildCheckRows } from './checkLayout';
 import {
   createBannerRow,
   createColumnsRow,
@@ -20,7 +21,10 @@ const ACCENT_SAMPLE = '2× Pão, crème brûlée, jalapeño';
 /** The one layout of a ticket, on paper and on screen, in the restaurant's language and time zone. */
 export function buildTicketRows(ticket: PrintableTicket, restaurant: Restaurant): TicketRow[] {
   const t = i18n.getFixedT(restaurant.language);
-  const rows = buildKitchenRows(ticket, restaurant);
+  const rows =
+    ticket.kind === 'check'
+      ? buildCheckRows(ticket.content, restaurant)
+      : buildKitchenRows(ticket, restaurant);
   return ticket.isReprint ? [createBannerRow(t('printer.ticket.reprint'), 'large'), ...rows] : rows;
 }
 
