@@ -33,6 +33,8 @@ const FITTED_TEXT_PROPS = {
 
 interface MapTableProps extends Omit<MapLayout, 'contentSize'> {
   table: Table;
+  isSource?: boolean;
+  isTarget?: boolean;
   onPress(table: Table): void;
 }
 
@@ -41,6 +43,8 @@ export const MapTable = memo(function MapTable({
   scale,
   offsetX,
   offsetY,
+  isSource,
+  isTarget,
   onPress,
 }: MapTableProps): ReactElement {
   const { t } = useTranslation();
@@ -62,9 +66,13 @@ export const MapTable = memo(function MapTable({
   return (
     <Touchable
       accessibilityLabel={accessibilityLabel}
+      unavailableReason={isSource && t('transfers.sourceUnavailable', { table: table.label })}
       onPress={() => onPress(table)}
       style={[styles.table, styles[status], frameStyle]}
     >
+      {isTarget && (
+        <View style={[styles.targetRing, { borderRadius: frameStyle.borderRadius + RING_WIDTH }]} />
+      )}
       {status === 'openCall' && <CallRing borderRadius={frameStyle.borderRadius + RING_WIDTH} />}
       <Text
         preset={table.label.length > MAX_LARGE_LABEL_LENGTH ? 'badge' : 'heading'}
@@ -133,6 +141,13 @@ const useStyles = createThemedStyles((colors) => ({
     inset: -RING_WIDTH,
     borderWidth: RING_WIDTH + 1,
     borderColor: colors.openCall,
+    pointerEvents: 'none',
+  },
+  targetRing: {
+    position: 'absolute',
+    inset: -RING_WIDTH,
+    borderWidth: 3,
+    borderColor: colors.accent,
     pointerEvents: 'none',
   },
   statusIcon: {

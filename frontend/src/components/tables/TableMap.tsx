@@ -18,9 +18,18 @@ interface TableMapProps {
   onPressTable(table: Table): void;
   /** The height at the bottom that banners may cover. */
   bottomInset?: number;
+  /** A transfer's source is dimmed and cannot be picked, and its target has a ring. */
+  sourceTableId?: string;
+  targetTableId?: string;
 }
 
-export function TableMap({ zoneId, onPressTable, bottomInset = 0 }: TableMapProps): ReactElement {
+export function TableMap({
+  zoneId,
+  onPressTable,
+  bottomInset = 0,
+  sourceTableId,
+  targetTableId,
+}: TableMapProps): ReactElement {
   const { t } = useTranslation();
   const tables = useFloor((floor) => floor.tables.filter((table) => table.zoneId === zoneId));
   const { size, isMeasured, onLayout } = useMeasuredSize();
@@ -49,7 +58,14 @@ export function TableMap({ zoneId, onPressTable, bottomInset = 0 }: TableMapProp
         >
           <Animated.View style={[styles.content, contentSize, contentStyle]}>
             {tables.map((table) => (
-              <MapTable key={table.id} table={table} {...placement} onPress={onPressTable} />
+              <MapTable
+                key={table.id}
+                table={table}
+                {...placement}
+                isSource={table.id === sourceTableId}
+                isTarget={table.id === targetTableId}
+                onPress={onPressTable}
+              />
             ))}
           </Animated.View>
         </View>
