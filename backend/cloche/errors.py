@@ -17,6 +17,7 @@ class ErrorCode(StrEnum):
     INVALID_CODE = auto()
     INVALID_INPUT = auto()
     LABEL_TAKEN = auto()
+    LAST_ZONE = auto()
     LIMIT_EXCEEDED = auto()
     MAIL_FAILED = auto()
     MISSING_COLUMNS = auto()
@@ -25,9 +26,11 @@ class ErrorCode(StrEnum):
     NOT_OPEN = auto()
     RATE_LIMITED = auto()
     TABLE_CHANGED = auto()
+    TABLE_OCCUPIED = auto()
     UNAUTHORIZED = auto()
     UNAVAILABLE = auto()
     UNREADABLE_FILE = auto()
+    ZONE_NAME_TAKEN = auto()
 
 
 class ApiError(Exception):

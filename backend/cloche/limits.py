@@ -1,6 +1,7 @@
 """Limits that the request schemas, the services and the database constraints share."""
 
 MAX_TABLE_COUNT = 500
+MAX_ZONE_COUNT = 30
 MAX_MENU_ITEM_COUNT = 5_000
 MAX_MENU_NAME_LENGTH = 60
 MAX_MEMBER_COUNT = 200

@@ -86,6 +86,17 @@ ROUTE_CASES = [
         lambda ids: {"label": "T9", "zoneId": ids["zone_id"]},
         has_id_in_body=True,
     ),
+    RouteCase(
+        "POST /tables/batch",
+        Access.MANAGER,
+        lambda ids: {"labels": ["T8", "T9"], "zoneId": ids["zone_id"]},
+        has_id_in_body=True,
+    ),
+    RouteCase("PATCH /tables/{table_id}", Access.MANAGER, lambda ids: {"x": 120}),
+    RouteCase("DELETE /tables/{table_id}", Access.MANAGER),
+    RouteCase("POST /zones", Access.MANAGER, lambda ids: {"name": "Bar"}),
+    RouteCase("PATCH /zones/{zone_id}", Access.MANAGER, lambda ids: {"name": "Garden"}),
+    RouteCase("DELETE /zones/{zone_id}", Access.MANAGER),
     # Tabs
     RouteCase(
         "POST /tabs",
@@ -109,6 +120,8 @@ ROUTE_CASES = [
         lambda ids: {"id": uuid4(), "reason": "Sold out", "qty": 1, "expectedQty": 1},
     ),
     # Checks, transfers and history
+    RouteCase("GET /history/tabs", Access.MEMBER),
+    RouteCase("GET /history/summary", Access.MANAGER),
     RouteCase(
         "POST /tabs/{tab_id}/check",
         Access.MEMBER,

@@ -4,6 +4,7 @@ from cloche.routes import (
     calls,
     checks,
     health,
+    history,
     menu,
     menu_files,
     option_groups,
@@ -15,6 +16,7 @@ from cloche.routes import (
     tabs,
     tickets,
     transfers,
+    zones,
 )
 
 BLUEPRINTS = [
@@ -23,6 +25,7 @@ BLUEPRINTS = [
     calls.blueprint,
     checks.blueprint,
     health.blueprint,
+    history.blueprint,
     menu.blueprint,
     menu_files.blueprint,
     option_groups.blueprint,
@@ -34,4 +37,5 @@ BLUEPRINTS = [
     tabs.blueprint,
     tickets.blueprint,
     transfers.blueprint,
+    zones.blueprint,
 ]

@@ -4,8 +4,9 @@ from uuid import UUID
 
 from pydantic import Field
 
+from cloche.limits import MAX_TABLE_COUNT
 from cloche.models import TableShape
-from cloche.schemas.base import ApiModel, constrain_name
+from cloche.schemas.base import ApiModel, PatchModel, constrain_name
 from cloche.schemas.calls import CallResponse
 from cloche.schemas.tabs import TabResponse
 from cloche.schemas.tickets import TicketResponse
@@ -34,6 +35,28 @@ class CreateTableRequest(ApiModel):
     h: TableSize = DEFAULT_TABLE_SIZE
     shape: TableShape = TableShape.SQUARE
     zone_id: UUID | None = None
+
+
+class CreateTableBatchRequest(ApiModel):
+    labels: list[TableLabel] = Field(min_length=1, max_length=MAX_TABLE_COUNT)
+    shape: TableShape = TableShape.SQUARE
+    zone_id: UUID | None = None
+
+
+class UpdateTableRequest(PatchModel):
+    """With a new `zoneId` and without `x` and `y`, the table gets the first free position."""
+
+    label: TableLabel | None = None
+    x: MapCoordinate | None = None
+    y: MapCoordinate | None = None
+    w: TableSize | None = None
+    h: TableSize | None = None
+    shape: TableShape | None = None
+    zone_id: UUID | None = None
+
+
+class ZoneRequest(ApiModel):
+    name: Annotated[str, constrain_name(30)]
 
 
 class ZoneResponse(ApiModel):
