@@ -9,3 +9,7 @@ export const MAX_NOTE_LENGTH = 120;
 export const MAX_ALLERGY_NOTE_LENGTH = 1000;
 export const MAX_DISPLAY_NAME_LENGTH = 40;
 export const MAX_RESTAURANT_NAME_LENGTH = 60;
+export const MAX_TABLE_COUNT = 500;
+export const MAX_TABLE_LABEL_LENGTH = 10;
+export const MAX_TABLE_SIZE = 2000;
+export const MAX_ZONE_NAME_LENGTH = 30;

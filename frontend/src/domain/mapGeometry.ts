@@ -2,6 +2,8 @@ import type { Table } from '../api/types';
 
 export type Frame = Pick<Table, 'x' | 'y' | 'w' | 'h'>;
 
+export type Point = Pick<Frame, 'x' | 'y'>;
+
 export interface Size {
   width: number;
   height: number;
@@ -22,15 +24,16 @@ const MIN_LEGIBLE_SIDE = 78;
 const MAX_FIT_SCALE = 1.6;
 // A zone with few tables is laid out as if it were as wide as three default tables.
 const MIN_ROOM_WIDTH = 340;
+// Keeps the smallest table as large as a touch target.
+const MIN_EDITOR_SCALE = 0.6;
+// The free map units that the editor offers to the right of the tables and below them.
+const EDITOR_MARGIN = 240;
 
 /** Fits `frames` into `viewport`, but never below the scale at which each one is legible. */
 export function calculateMapLayout(frames: Frame[], viewport: Size): MapLayout {
   const bounds = calculateBounds(frames);
   const roomWidth = Math.max(bounds.w, MIN_ROOM_WIDTH);
-  const fitScale = Math.min(
-    (viewport.width - 2 * MAP_PADDING) / roomWidth,
-    (viewport.height - 2 * MAP_PADDING) / bounds.h,
-  );
+  const fitScale = calculateFitScale(roomWidth, bounds.h, viewport);
   const smallestSide = Math.min(...frames.flatMap((frame) => [frame.w, frame.h]));
   const scale = Math.min(MAX_FIT_SCALE, Math.max(fitScale, MIN_LEGIBLE_SIDE / smallestSide));
 
@@ -42,6 +45,54 @@ export function calculateMapLayout(frames: Frame[], viewport: Size): MapLayout {
     offsetY: MAP_PADDING - bounds.y * scale,
     contentSize: { width, height },
   };
+}
+
+/** Fits the area from the map's origin to the farthest of `frames` into `viewport`. */
+export function calculateEditorScale(frames: Frame[], viewport: Size): number {
+  const { x, y, w, h } = calculateBounds(frames);
+  const fitScale = calculateFitScale(Math.max(x + w, MIN_ROOM_WIDTH), y + h, viewport);
+  return Math.min(MAX_FIT_SCALE, Math.max(fitScale, MIN_EDITOR_SCALE));
+}
+
+/** Returns the size, in points, of an editor canvas that holds `frames` and a free margin. */
+export function calculateCanvasSize(frames: Frame[], scale: number, minSize: Size): Size {
+  const { x, y, w, h } = calculateBounds(frames);
+  return {
+    width: Math.max(minSize.width, (x + w + EDITOR_MARGIN) * scale + 2 * MAP_PADDING),
+    height: Math.max(minSize.height, (y + h + EDITOR_MARGIN) * scale + 2 * MAP_PADDING),
+  };
+}
+
+/** Returns the area of the editor canvas, in points, that shows `frame` with padding around it. */
+export function getPaddedCanvasFrame({ x, y, w, h }: Frame, scale: number): Frame {
+  return {
+    x: x * scale,
+    y: y * scale,
+    w: w * scale + 2 * MAP_PADDING,
+    h: h * scale + 2 * MAP_PADDING,
+  };
+}
+
+export function isSameFrame(first: Frame, second: Frame): boolean {
+  return (['x', 'y', 'w', 'h'] as const).every((key) => first[key] === second[key]);
+}
+
+/** A table's label is at its center, so it is hidden once another table covers that point. */
+export function isEitherCenterCovered(first: Frame, second: Frame): boolean {
+  return containsCenter(first, second) || containsCenter(second, first);
+}
+
+function containsCenter(outer: Frame, inner: Frame): boolean {
+  const offsetX = inner.x + inner.w / 2 - outer.x;
+  const offsetY = inner.y + inner.h / 2 - outer.y;
+  return offsetX >= 0 && offsetX <= outer.w && offsetY >= 0 && offsetY <= outer.h;
+}
+
+function calculateFitScale(roomWidth: number, roomHeight: number, viewport: Size): number {
+  return Math.min(
+    (viewport.width - 2 * MAP_PADDING) / roomWidth,
+    (viewport.height - 2 * MAP_PADDING) / roomHeight,
+  );
 }
 
 function calculateBounds(frames: Frame[]): Frame {

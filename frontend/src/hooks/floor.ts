@@ -1,7 +1,7 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
-import type { Tab } from '../api/types';
+import type { Tab, Table } from '../api/types';
 import { findOpenTab, type Floor } from '../domain/floor';
 import { createSnapshotQuery } from '../sync/queries';
 import { useMemberServices } from './services';
@@ -23,4 +23,8 @@ export function useFloorQuery(): UseQueryResult<boolean> {
 
 export function useZoneName(zoneId: string): string | undefined {
   return useFloor(({ zones }) => zones.find((zone) => zone.id === zoneId)?.name);
+}
+
+export function useZoneTables(zoneId: string | undefined): Table[] {
+  return useFloor(({ tables }) => tables.filter((table) => table.zoneId === zoneId));
 }

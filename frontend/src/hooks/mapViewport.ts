@@ -6,10 +6,12 @@ import {
   useAnimatedStyle,
   useSharedValue,
   withDecay,
+  withTiming,
   type AnimatedStyle,
   type SharedValue,
 } from 'react-native-reanimated';
-import type { Size } from '../domain/mapGeometry';
+import type { Frame, Size } from '../domain/mapGeometry';
+import { ANIMATION_DURATION_MS } from '../styles/theme';
 
 const MAX_ZOOM = 2;
 
@@ -18,6 +20,8 @@ export interface MapViewport {
   /** Apply it to content whose transform origin is its top left corner. */
   contentStyle: AnimatedStyle<ViewStyle>;
   zoom: SharedValue<number>;
+  /** Pans by the least distance that shows `frame`, which is in the content's points. */
+  revealFrame(frame: Frame): void;
 }
 
 // A worklet is not hoisted, so it must precede the functions that call it.
@@ -45,6 +49,8 @@ export function useMapViewport(viewport: Size, content: Size): MapViewport {
   };
 
   const pan = Gesture.Pan()
+    .withTestId('map-pan')
+    .averageTouches(true)
     .minDistance(10)
     .onChange((event) => moveContent(offsetX.get() + event.changeX, offsetY.get() + event.changeY))
     .onEnd((event) => {
@@ -54,16 +60,32 @@ export function useMapViewport(viewport: Size, content: Size): MapViewport {
       offsetY.set(withDecay({ velocity: event.velocityY, clamp: [minY, 0] }));
     });
 
-  const pinch = Gesture.Pinch().onChange(({ scaleChange, focalX, focalY }) => {
-    const newZoom = clamp(zoom.get() * scaleChange, minZoom, MAX_ZOOM);
-    const ratio = newZoom / zoom.get();
-    zoom.set(newZoom);
-    // Keeps the point between the fingers stationary.
-    moveContent(
-      focalX - (focalX - offsetX.get()) * ratio,
-      focalY - (focalY - offsetY.get()) * ratio,
-    );
-  });
+  const pinch = Gesture.Pinch()
+    .withTestId('map-pinch')
+    .onChange(({ scaleChange, focalX, focalY }) => {
+      const newZoom = clamp(zoom.get() * scaleChange, minZoom, MAX_ZOOM);
+      const ratio = newZoom / zoom.get();
+      zoom.set(newZoom);
+      // Keeps the point between the fingers stationary.
+      moveContent(
+        focalX - (focalX - offsetX.get()) * ratio,
+        focalY - (focalY - offsetY.get()) * ratio,
+      );
+    });
+
+  function revealFrame({ x, y, w, h }: Frame): void {
+    const revealRange = (
+      offset: SharedValue<number>,
+      start: number,
+      end: number,
+      length: number,
+    ): void => {
+      const target = clamp(offset.get(), -start * zoom.get(), length - end * zoom.get());
+      offset.set(withTiming(target, { duration: ANIMATION_DURATION_MS }));
+    };
+    revealRange(offsetX, x, x + w, viewport.width);
+    revealRange(offsetY, y, y + h, viewport.height);
+  }
 
   const contentStyle = useAnimatedStyle(() => ({
     transform: [
@@ -72,5 +94,5 @@ export function useMapViewport(viewport: Size, content: Size): MapViewport {
       { scale: zoom.get() },
     ],
   }));
-  return { gesture: Gesture.Simultaneous(pan, pinch), contentStyle, zoom };
+  return { gesture: Gesture.Simultaneous(pan, pinch), contentStyle, zoom, revealFrame };
 }

@@ -2,6 +2,7 @@ import { createNavigationContainerRef, NavigationContainer } from '@react-naviga
 import { createStackNavigator } from '@react-navigation/stack';
 import type { ReactElement } from 'react';
 import { AssignOrderScreen } from '../screens/tables/AssignOrderScreen';
+import { EditLayoutScreen } from '../screens/tables/EditLayoutScreen';
 import { MenuPickerScreen } from '../screens/tabs/MenuPickerScreen';
 import { TabDetailScreen } from '../screens/tabs/TabDetailScreen';
 import { HomeTabs } from './HomeTabs';
@@ -17,6 +18,7 @@ export function MemberNavigator(): ReactElement {
     <NavigationContainer ref={navigationRef} theme={useNavigationTheme()}>
       <Stack.Navigator initialRouteName="Home" screenOptions={useStackOptions()}>
         <Stack.Screen name="AssignOrder" component={AssignOrderScreen} />
+        <Stack.Screen name="EditLayout" component={EditLayoutScreen} />
         <Stack.Screen name="Home" component={HomeTabs} />
         <Stack.Screen name="MenuPicker" component={MenuPickerScreen} />
         <Stack.Screen name="TabDetail" component={TabDetailScreen} />

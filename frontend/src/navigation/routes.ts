@@ -13,6 +13,7 @@ export type HomeTabParams = {
 
 export type MemberStackParams = {
   AssignOrder: { tabId: string };
+  EditLayout: { addedTableId?: string; isAddingSeveral?: boolean } | undefined;
   Home: NavigatorScreenParams<HomeTabParams> | undefined;
   MenuPicker: { tabId: string };
   TabDetail: { tabId: string };

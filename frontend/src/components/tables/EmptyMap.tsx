@@ -1,8 +1,11 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useIsManager } from '../../hooks/services';
 import { createThemedStyles, radius, spacing } from '../../styles/theme';
+import { AddTableButton } from '../layoutEditor/AddTableButton';
+import { Button } from '../ui/Button';
 import { EmptyState } from '../ui/EmptyState';
 import { Logo } from '../ui/Logo';
 import { Row } from '../ui/Row';
@@ -11,6 +14,7 @@ import { MapSurface } from './MapSurface';
 export function EmptyMap(): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
+  const navigation = useNavigation();
   const isManager = useIsManager();
   const illustration = (
     <Row gap="md">
@@ -27,7 +31,20 @@ export function EmptyMap(): ReactElement {
         illustration={illustration}
         title={t('tables.empty.title')}
         message={t(isManager ? 'tables.empty.managerMessage' : 'tables.empty.waiterMessage')}
-      />
+      >
+        {isManager && (
+          <>
+            <AddTableButton
+              onAdded={(addedTableId) => navigation.navigate('EditLayout', { addedTableId })}
+            />
+            <Button
+              label={t('tables.batch.title')}
+              variant="secondary"
+              onPress={() => navigation.navigate('EditLayout', { isAddingSeveral: true })}
+            />
+          </>
+        )}
+      </EmptyState>
     </MapSurface>
   );
 }

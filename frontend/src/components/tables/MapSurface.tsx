@@ -1,7 +1,12 @@
 import { useId, type ReactElement } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
+import Animated from 'react-native-reanimated';
 import Svg, { Circle, Defs, Pattern, Rect } from 'react-native-svg';
+import type { Size } from '../../domain/mapGeometry';
+import type { MapViewport } from '../../hooks/mapViewport';
 import { createThemedStyles, radius, spacing, useColors } from '../../styles/theme';
+import { Fill } from '../ui/Row';
 
 const DOT_SPACING = 20;
 
@@ -30,6 +35,30 @@ export function MapSurface({ children, style, ...viewProps }: ViewProps): ReactE
   );
 }
 
+interface MapContentProps extends ViewProps {
+  viewport: MapViewport;
+  size: Size;
+}
+
+/** Fills a MapSurface, and pans and zooms its children. */
+export function MapContent({
+  viewport,
+  size,
+  children,
+  ...viewProps
+}: MapContentProps): ReactElement {
+  const styles = useStyles();
+  return (
+    <GestureDetector gesture={viewport.gesture}>
+      <Fill {...viewProps} collapsable={false}>
+        <Animated.View style={[styles.content, size, viewport.contentStyle]}>
+          {children}
+        </Animated.View>
+      </Fill>
+    </GestureDetector>
+  );
+}
+
 const useStyles = createThemedStyles((colors) => ({
   surface: {
     flex: 1,
@@ -40,4 +69,5 @@ const useStyles = createThemedStyles((colors) => ({
     backgroundColor: colors.surface,
     overflow: 'hidden',
   },
+  content: { position: 'absolute', transformOrigin: 'top left' },
 }));

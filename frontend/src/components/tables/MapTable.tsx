@@ -15,21 +15,15 @@ import { Icon, type IconName } from '../ui/Icon';
 import { Row } from '../ui/Row';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
+import { FITTED_TEXT_PROPS, TableLabel, useTableShapeStyles } from './TableShape';
 import { TEXT_COLORS_BY_STATUS } from './statusColors';
 
 const ICONS_BY_STATUS: Partial<Record<DisplayStatus, IconName>> = {
   checkPrinted: 'receipt-outline',
   openCall: 'notifications',
 };
-const MAX_LARGE_LABEL_LENGTH = 6;
 const MAX_LARGE_TOTAL_LENGTH = 8;
 const RING_WIDTH = 8;
-// The shape has a fixed size, so its text shrinks instead of growing with the font scale.
-const FITTED_TEXT_PROPS = {
-  numberOfLines: 1,
-  adjustsFontSizeToFit: true,
-  maxFontSizeMultiplier: 1.1,
-};
 
 interface MapTableProps extends Omit<MapLayout, 'contentSize'> {
   table: Table;
@@ -49,6 +43,7 @@ export const MapTable = memo(function MapTable({
 }: MapTableProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
+  const shapeStyles = useTableShapeStyles();
   const { formatMoney } = useFormatters();
   const { status, elapsedMinutes, flag, accessibilityLabel } = useTableSummary(table);
   const color = TEXT_COLORS_BY_STATUS[status];
@@ -68,19 +63,13 @@ export const MapTable = memo(function MapTable({
       accessibilityLabel={accessibilityLabel}
       unavailableReason={isSource && t('transfers.sourceUnavailable', { table: table.label })}
       onPress={() => onPress(table)}
-      style={[styles.table, styles[status], frameStyle]}
+      style={[styles.table, shapeStyles.table, shapeStyles[status], frameStyle]}
     >
       {isTarget && (
         <View style={[styles.targetRing, { borderRadius: frameStyle.borderRadius + RING_WIDTH }]} />
       )}
       {status === 'openCall' && <CallRing borderRadius={frameStyle.borderRadius + RING_WIDTH} />}
-      <Text
-        preset={table.label.length > MAX_LARGE_LABEL_LENGTH ? 'badge' : 'heading'}
-        color={color}
-        {...FITTED_TEXT_PROPS}
-      >
-        {table.label}
-      </Text>
+      <TableLabel label={table.label} color={color} />
       {table.tab && (
         <>
           <Text
@@ -124,16 +113,7 @@ function CallRing({ borderRadius }: { borderRadius: number }): ReactElement {
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  table: {
-    position: 'absolute',
-    alignItems: 'center',
-    justifyContent: 'center',
-    paddingHorizontal: 2,
-  },
-  free: { borderWidth: 1, borderColor: colors.freeBorder, backgroundColor: colors.free },
-  occupied: { backgroundColor: colors.occupied },
-  checkPrinted: { backgroundColor: colors.checkPrinted },
-  openCall: { backgroundColor: colors.openCall },
+  table: { position: 'absolute' },
   details: { gap: 3, maxWidth: '100%' },
   detailText: { flexShrink: 1, letterSpacing: -0.2 },
   ring: {

@@ -1,15 +1,13 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { GestureDetector } from 'react-native-gesture-handler';
-import Animated from 'react-native-reanimated';
+import { StyleSheet } from 'react-native';
 import type { Table } from '../../api/types';
 import { calculateMapLayout } from '../../domain/mapGeometry';
-import { useFloor } from '../../hooks/floor';
+import { useZoneTables } from '../../hooks/floor';
 import { useMeasuredSize } from '../../hooks/layout';
 import { useMapViewport } from '../../hooks/mapViewport';
-import { EmptyState } from '../ui/EmptyState';
-import { MapSurface } from './MapSurface';
+import { EmptyZone } from './EmptyZone';
+import { MapContent, MapSurface } from './MapSurface';
 import { MapTable } from './MapTable';
 
 interface TableMapProps {
@@ -31,51 +29,34 @@ export function TableMap({
   targetTableId,
 }: TableMapProps): ReactElement {
   const { t } = useTranslation();
-  const tables = useFloor((floor) => floor.tables.filter((table) => table.zoneId === zoneId));
+  const tables = useZoneTables(zoneId);
   const { size, isMeasured, onLayout } = useMeasuredSize();
   const viewport = { width: size.width, height: size.height - bottomInset };
   const { contentSize, ...placement } = calculateMapLayout(tables, viewport);
-  const { gesture, contentStyle } = useMapViewport(viewport, contentSize);
+  const mapViewport = useMapViewport(viewport, contentSize);
 
-  if (tables.length === 0) {
-    return (
-      <MapSurface>
-        <EmptyState
-          icon="grid-outline"
-          title={t('tables.emptyZone.title')}
-          message={t('tables.emptyZone.message')}
-        />
-      </MapSurface>
-    );
-  }
+  if (tables.length === 0) return <EmptyZone message={t('tables.emptyZone.message')} />;
   return (
     <MapSurface>
-      <GestureDetector gesture={gesture}>
-        <View
-          collapsable={false}
-          onLayout={onLayout}
-          style={[styles.viewport, !isMeasured && styles.hidden]}
-        >
-          <Animated.View style={[styles.content, contentSize, contentStyle]}>
-            {tables.map((table) => (
-              <MapTable
-                key={table.id}
-                table={table}
-                {...placement}
-                isSource={table.id === sourceTableId}
-                isTarget={table.id === targetTableId}
-                onPress={onPressTable}
-              />
-            ))}
-          </Animated.View>
-        </View>
-      </GestureDetector>
+      <MapContent
+        viewport={mapViewport}
+        size={contentSize}
+        onLayout={onLayout}
+        style={!isMeasured && styles.hidden}
+      >
+        {tables.map((table) => (
+          <MapTable
+            key={table.id}
+            table={table}
+            {...placement}
+            isSource={table.id === sourceTableId}
+            isTarget={table.id === targetTableId}
+            onPress={onPressTable}
+          />
+        ))}
+      </MapContent>
     </MapSurface>
   );
 }
 
-const styles = StyleSheet.create({
-  viewport: { flex: 1 },
-  hidden: { opacity: 0 },
-  content: { position: 'absolute', transformOrigin: 'top left' },
-});
+const styles = StyleSheet.create({ hidden: { opacity: 0 } });

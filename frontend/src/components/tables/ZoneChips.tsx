@@ -1,5 +1,6 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { Zone } from '../../api/types';
 import { useFloor } from '../../hooks/floor';
 import { useColors } from '../../styles/theme';
 import { Dot } from '../ui/Badge';
@@ -8,7 +9,7 @@ import { Chip, ChipBar } from '../ui/Chip';
 /** The selection falls back to the first zone, also when the selected one is deleted. */
 export function useSelectedZone(
   initialZoneId?: string,
-): [string | undefined, (zoneId: string) => void] {
+): [string | undefined, (zoneId: string | undefined) => void] {
   const [selectedZoneId, setSelectedZoneId] = useState(initialZoneId);
   const zoneId = useFloor(
     ({ zones }) => (zones.find(({ id }) => id === selectedZoneId) ?? zones[0])?.id,
@@ -19,11 +20,18 @@ export function useSelectedZone(
 interface ZoneChipsProps {
   selectedZoneId: string | undefined;
   onSelect(zoneId: string): void;
+  /** Gives the selected chip a pencil, and handles a tap on that chip. */
+  onEditSelected?(zone: Zone): void;
   /** Chips that follow the zones. */
   children?: ReactNode;
 }
 
-export function ZoneChips({ selectedZoneId, onSelect, children }: ZoneChipsProps): ReactElement {
+export function ZoneChips({
+  selectedZoneId,
+  onSelect,
+  onEditSelected,
+  children,
+}: ZoneChipsProps): ReactElement {
   const { t } = useTranslation();
   const colors = useColors();
   const zones = useFloor((floor) => floor.zones);
@@ -34,14 +42,22 @@ export function ZoneChips({ selectedZoneId, onSelect, children }: ZoneChipsProps
     <ChipBar>
       {zones.map(({ id, name }) => {
         const isCalling = callingZoneIds.includes(id);
+        const isEditable = onEditSelected !== undefined && id === selectedZoneId;
         return (
           <Chip
             key={id}
             label={name}
-            accessibilityLabel={isCalling ? `${name}, ${t('tables.status.openCall')}` : name}
+            accessibilityLabel={[
+              name,
+              isCalling && t('tables.status.openCall'),
+              isEditable && t('tables.zone.edit'),
+            ]
+              .filter(Boolean)
+              .join(', ')}
+            icon={isEditable ? 'pencil' : undefined}
             isSelected={id === selectedZoneId}
             trailing={isCalling && <Dot color={colors.openCall} />}
-            onPress={() => onSelect(id)}
+            onPress={() => (isEditable ? onEditSelected({ id, name }) : onSelect(id))}
           />
         );
       })}

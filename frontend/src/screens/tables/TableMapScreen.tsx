@@ -22,7 +22,7 @@ import { joinDetails } from '../../domain/formatters';
 import { useIsOfflineNoticeDue } from '../../hooks/connection';
 import { useDeviceSetting } from '../../hooks/deviceSettings';
 import { useFloor, useFloorQuery } from '../../hooks/floor';
-import { useMemberServices, useMembership } from '../../hooks/services';
+import { useIsManager, useMemberServices, useMembership } from '../../hooks/services';
 import { showToast } from '../../stores/toastStore';
 import { openTab, type Party } from '../../sync/orderActions';
 
@@ -31,6 +31,7 @@ export function TableMapScreen(): ReactElement {
   const navigation = useNavigation();
   const services = useMemberServices();
   const { restaurant } = useMembership();
+  const isManager = useIsManager();
   const floorQuery = useFloorQuery();
   const { tableCount, openTableCount, guestCount } = useFloor(summarizeFloor);
   const isOffline = useIsOfflineNoticeDue();
@@ -82,11 +83,20 @@ export function TableMapScreen(): ReactElement {
   ]);
   const emptySubtitle = floorQuery.data ? t('tables.empty.subtitle') : undefined;
   const actions = hasTables && (
-    <IconButton
-      icon={isMap ? 'list' : 'grid-outline'}
-      accessibilityLabel={t(isMap ? 'tables.showList' : 'tables.showMap')}
-      onPress={() => setTableView(isMap ? 'list' : 'map')}
-    />
+    <>
+      <IconButton
+        icon={isMap ? 'list' : 'grid-outline'}
+        accessibilityLabel={t(isMap ? 'tables.showList' : 'tables.showMap')}
+        onPress={() => setTableView(isMap ? 'list' : 'map')}
+      />
+      {isManager && (
+        <IconButton
+          icon="pencil"
+          accessibilityLabel={t('tables.editor.title')}
+          onPress={() => navigation.navigate('EditLayout')}
+        />
+      )}
+    </>
   );
 
   return (

@@ -1,0 +1,55 @@
+import { test } from '../support/fixtures';
+import { createEmptyRestaurant, dragElement } from '../support/layout';
+import { captureScreen } from '../support/screenshots';
+
+test('first tables', async ({ launchPhone }) => {
+  const phone = await launchPhone({ session: await createEmptyRestaurant() });
+  await phone.getControl('Add table').waitFor();
+  await captureScreen(phone.page, 'layout-empty-map');
+  await phone.tapControl('Add several at once');
+  await captureScreen(phone.page, 'layout-add-several');
+  await phone.getField('Number of tables').fill('0');
+  await phone.tapControl('Add');
+  await captureScreen(phone.page, 'layout-add-several-invalid');
+});
+
+test('editing a table', async ({ managerPhone: phone }) => {
+  await phone.tapControl('Edit layout');
+  await captureScreen(phone.page, 'layout');
+  await phone.tapTile('T10');
+  await captureScreen(phone.page, 'layout-selected');
+  await phone.tapControl('Rename');
+  await phone.getField('Label').fill('T1');
+  await phone.tapControl('Save');
+  await captureScreen(phone.page, 'layout-rename-invalid');
+  await phone.getField('Label').fill('Window 100');
+  await phone.tapControl('Save');
+  await phone.tapControl('Change zone');
+  await captureScreen(phone.page, 'layout-change-zone');
+  await phone.tapControl('Dismiss');
+  await phone.tapControl('Delete');
+  await captureScreen(phone.page, 'layout-delete-table');
+});
+
+test('editing zones', async ({ managerPhone: phone }) => {
+  await phone.tapControl('Edit layout');
+  await phone.tapControl('Terrace');
+  await phone.tapControl('Terrace, Edit zone');
+  await captureScreen(phone.page, 'layout-edit-zone');
+  await phone.tapControl('Delete zone');
+  await captureScreen(phone.page, 'layout-delete-zone');
+  await phone.tapControl('Cancel');
+  await phone.tapControl('Add zone');
+  await phone.getField('Name').fill('Upstairs private dining room 2');
+  await phone.tapControl('Save');
+  await captureScreen(phone.page, 'layout-empty-zone');
+});
+
+test('editing offline', async ({ managerPhone: phone }) => {
+  await phone.tapControl('Edit layout');
+  await phone.tapControl('Bar');
+  await phone.disconnectServer();
+  await phone.getText('Offline: editing is paused').waitFor();
+  await dragElement(phone.getTile('B1'), 0, 200);
+  await captureScreen(phone.page, 'layout-offline');
+});

@@ -1,0 +1,33 @@
+import type { Locator } from '@playwright/test';
+import { ApiSession, getData } from './ApiSession';
+import { createEmailAddress } from './signIn';
+
+type Box = Record<'x' | 'y' | 'width' | 'height', number>;
+
+/** Returns the session of a manager whose restaurant has no tables. */
+export async function createEmptyRestaurant(): Promise<ApiSession> {
+  const session = await ApiSession.signIn(createEmailAddress());
+  await getData(session.client.POST('/restaurants', { body: { name: 'Test Bistro' } }));
+  return session;
+}
+
+export async function getBox(locator: Locator): Promise<Box> {
+  // Hovering waits until the element has stopped moving and nothing covers it.
+  await locator.hover();
+  const box = await locator.boundingBox();
+  if (!box) throw new Error(`${locator} is not visible`);
+  return box;
+}
+
+/** Leaves the pointer down. */
+export async function startDrag(locator: Locator, deltaX: number, deltaY: number): Promise<void> {
+  const { x, y, width, height } = await getBox(locator);
+  const { mouse } = locator.page();
+  await mouse.down();
+  await mouse.move(x + width / 2 + deltaX, y + height / 2 + deltaY, { steps: 40 });
+}
+
+export async function dragElement(locator: Locator, deltaX: number, deltaY: number): Promise<void> {
+  await startDrag(locator, deltaX, deltaY);
+  await locator.page().mouse.up();
+}

@@ -1,0 +1,105 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator } from 'react-native';
+import { z } from 'zod';
+import { getErrorMessage } from '../../api/errors';
+import type { Table } from '../../api/types';
+import { createTextRule } from '../../domain/fieldRules';
+import { MAX_TABLE_LABEL_LENGTH } from '../../domain/limits';
+import { useFloor } from '../../hooks/floor';
+import { useValidatedForm } from '../../hooks/forms';
+import { useDeleteTable, useUpdateTable } from '../../hooks/tables';
+import { useColors } from '../../styles/theme';
+import { Button } from '../ui/Button';
+import { ListCard } from '../ui/Card';
+import { ConfirmationSheet } from '../ui/ConfirmationSheet';
+import { ErrorText } from '../ui/ErrorText';
+import { ListRow } from '../ui/ListRow';
+import { SheetContent } from '../ui/SheetContent';
+import { FormTextField } from '../ui/TextField';
+
+const labelSchema = z.object({ label: createTextRule(MAX_TABLE_LABEL_LENGTH) });
+
+interface TableSheetProps {
+  table: Table;
+  onClose(): void;
+}
+
+export function RenameTableSheet({ table, onClose }: TableSheetProps): ReactElement {
+  const { t } = useTranslation();
+  const update = useUpdateTable(table.id);
+  const form = useValidatedForm({
+    schema: labelSchema,
+    defaultValues: { label: table.label },
+    onSubmit: (values) => update.mutateAsync(values, { onSuccess: onClose }),
+  });
+  return (
+    <SheetContent
+      title={t('tables.renameTable.title', { table: table.label })}
+      footer={
+        <Button label={t('common.save')} isLoading={form.isSubmitting} onPress={form.submitForm} />
+      }
+    >
+      <FormTextField
+        control={form.control}
+        name="label"
+        label={t('tables.renameTable.label')}
+        autoFocus
+        autoCorrect={false}
+        selectTextOnFocus
+        maxLength={MAX_TABLE_LABEL_LENGTH}
+        returnKeyType="done"
+        onSubmitEditing={form.submitForm}
+      />
+      <ErrorText message={form.errorMessage} />
+    </SheetContent>
+  );
+}
+
+interface ChangeZoneSheetProps {
+  table: Table;
+  onMoved(zoneId: string): void;
+}
+
+export function ChangeZoneSheet({ table, onMoved }: ChangeZoneSheetProps): ReactElement {
+  const { t } = useTranslation();
+  const colors = useColors();
+  const otherZones = useFloor(({ zones }) => zones.filter((zone) => zone.id !== table.zoneId));
+  const update = useUpdateTable(table.id);
+  const pendingZoneId = update.isPending && update.variables.zoneId;
+  return (
+    <SheetContent
+      title={t('tables.changeZone.title', { table: table.label })}
+      footer={update.error && <ErrorText message={getErrorMessage(update.error)} />}
+    >
+      <ListCard>
+        {otherZones.map(({ id, name }) => (
+          <ListRow
+            key={id}
+            title={name}
+            icon="grid-outline"
+            trailing={id === pendingZoneId && <ActivityIndicator color={colors.primary} />}
+            onPress={() => update.mutate({ zoneId: id }, { onSuccess: () => onMoved(id) })}
+          />
+        ))}
+      </ListCard>
+    </SheetContent>
+  );
+}
+
+export function DeleteTableSheet({ table, onClose }: TableSheetProps): ReactElement {
+  const { t } = useTranslation();
+  const deletion = useDeleteTable(table.id);
+  return (
+    <ConfirmationSheet
+      title={t('tables.editor.deleteQuestion', { name: table.label })}
+      message={t('tables.deleteTable.message')}
+      confirmLabel={t('tables.editor.deleteConfirmation', { name: table.label })}
+      isDestructive
+      isSubmitting={deletion.isPending}
+      error={deletion.error}
+      onConfirm={() => deletion.mutate(undefined, { onSuccess: onClose })}
+      onCancel={onClose}
+    />
+  );
+}
