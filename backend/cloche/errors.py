@@ -21,6 +21,7 @@ class ErrorCode(StrEnum):
     LIMIT_EXCEEDED = auto()
     MAIL_FAILED = auto()
     MISSING_COLUMNS = auto()
+    NOT_CLAIMABLE = auto()
     NOT_FOUND = auto()
     NOT_MEMBER = auto()
     NOT_OPEN = auto()

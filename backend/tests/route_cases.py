@@ -143,6 +143,8 @@ ROUTE_CASES = [
         lambda ids: {"id": uuid4(), "expectedTab": build_expected_tab(ids)},
     ),
     # Tickets
+    RouteCase("GET /tickets/{ticket_id}", Access.MEMBER),
+    RouteCase("POST /tickets/{ticket_id}/claim", Access.MEMBER, lambda ids: {"deviceId": "phone"}),
     RouteCase("PATCH /tickets/{ticket_id}", Access.MEMBER, lambda ids: {"status": "printed"}),
     # Calls
     RouteCase("POST /calls/{call_id}/attend", Access.MEMBER),

@@ -1,7 +1,14 @@
 import pytest
 
 from tests import factories
-from tests.api import build_line, get_changed_tab, send_round
+from tests.api import (
+    build_line,
+    cancel_line,
+    get_changed_tab,
+    run_concurrently,
+    send_line,
+    send_round,
+)
 
 
 @pytest.fixture
@@ -11,6 +18,10 @@ def ticket(waiter_client, tab, menu_item):
 
 def report_ticket(client, ticket, **report):
     return client.patch(f"/tickets/{ticket['id']}", json=report)
+
+
+def claim_ticket(client, ticket, device_id):
+    return client.post(f"/tickets/{ticket['id']}/claim", json={"deviceId": device_id})
 
 
 def list_unprinted_tickets(client):
@@ -82,3 +93,72 @@ def test_dismissal_records_the_member(manager_client, ticket):
     response = report_ticket(manager_client, ticket, status="failed", isDismissed=True)
 
     assert get_changed_tab(response)["rounds"][0]["ticketDismissedByName"] == "Ana"
+
+
+def test_get_ticket_returns_a_printed_ticket(waiter_client, ticket):
+    report_ticket(waiter_client, ticket, status="printed")
+
+    response = waiter_client.get(f"/tickets/{ticket['id']}")
+
+    assert (response.json["status"], response.json["content"]) == ("printed", ticket["content"])
+
+
+def test_claim_assigns_the_ticket_to_the_device(waiter_client, ticket):
+    response = claim_ticket(waiter_client, ticket, "phone-1")
+
+    assert response.json["tickets"][0]["printingDeviceId"] == "phone-1"
+
+
+def test_repeated_claim_changes_nothing(waiter_client, ticket):
+    first_response = claim_ticket(waiter_client, ticket, "phone-1")
+
+    assert claim_ticket(waiter_client, ticket, "phone-1").json == first_response.json
+
+
+def test_one_of_two_concurrent_claims_is_granted(waiter_client, manager_client, ticket):
+    responses = run_concurrently(
+        lambda: claim_ticket(waiter_client, ticket, "phone-1"),
+        lambda: claim_ticket(manager_client, ticket, "phone-2"),
+    )
+
+    assert sorted(response.status_code for response in responses) == [200, 409]
+
+
+@pytest.mark.parametrize(
+    "report",
+    [{"status": "printed"}, {"status": "failed"}, {"status": "pending", "isDismissed": True}],
+)
+def test_ticket_that_is_not_waiting_cannot_be_claimed(waiter_client, ticket, report):
+    report_ticket(waiter_client, ticket, **report)
+
+    assert claim_ticket(waiter_client, ticket, "phone-1").json["code"] == "not_claimable"
+
+
+@pytest.mark.parametrize(
+    ("round_status", "expected_status_code"), [("pending", 409), ("failed", 409), ("printed", 200)]
+)
+def test_cancellation_slip_is_claimable_after_its_round_printed(
+    waiter_client, tab, menu_item, round_status, expected_status_code
+):
+    line = send_line(waiter_client, tab, menu_item)
+    slip = cancel_line(waiter_client, line).json["tickets"][0]
+    report_ticket(waiter_client, {"id": line["ticketId"]}, status=round_status)
+
+    assert claim_ticket(waiter_client, slip, "phone-1").status_code == expected_status_code
+
+
+def test_another_device_can_claim_the_retry_of_a_failed_ticket(waiter_client, ticket):
+    claim_ticket(waiter_client, ticket, "phone-1")
+    report_ticket(waiter_client, ticket, status="failed", attempts=4)
+
+    report_ticket(waiter_client, ticket, status="pending")
+
+    assert claim_ticket(waiter_client, ticket, "phone-2").status_code == 200
+
+
+def test_pending_report_keeps_the_claim_of_a_pending_ticket(waiter_client, ticket):
+    claim_ticket(waiter_client, ticket, "phone-1")
+
+    report_ticket(waiter_client, ticket, status="pending", failureCause="permissionDenied")
+
+    assert claim_ticket(waiter_client, ticket, "phone-2").status_code == 409

@@ -52,6 +52,10 @@ class TicketReport(ApiModel):
     is_dismissed: bool = False
 
 
+class ClaimTicketRequest(ApiModel):
+    device_id: DeviceId
+
+
 class TicketWriteRequest(IdempotentRequest):
     """A write that creates a ticket."""
 

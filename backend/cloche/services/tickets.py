@@ -2,6 +2,7 @@ from collections.abc import Iterable
 from uuid import UUID
 
 from cloche.database import db_session
+from cloche.errors import ConflictError, ErrorCode
 from cloche.models import (
     KitchenTicket,
     Member,
@@ -26,10 +27,7 @@ from cloche.services.tabs import resolve_tab
 def find_replay(member: Member, write_id: UUID) -> ChangeSet | None:
     """Return the current records of an earlier write that created the ticket `write_id`."""
     ticket = find_record(KitchenTicket, member.restaurant_id, write_id)
-    if ticket is None:
-        return None
-    table = resolve_tab(member.restaurant_id, ticket.tab_id).table
-    return ChangeSet(member.restaurant, tables=[table], tickets=[ticket], is_replay=True)
+    return None if ticket is None else _build_change_set(member, ticket, is_replay=True)
 
 
 def create_ticket(
@@ -76,11 +74,48 @@ def create_ticket(
     return ticket
 
 
+def get_ticket(member: Member, ticket_id: UUID) -> KitchenTicket:
+    return get_record(KitchenTicket, member.restaurant_id, ticket_id)
+
+
+def claim_ticket(member: Member, ticket_id: UUID, device_id: str) -> ChangeSet:
+    ticket = get_ticket(member, ticket_id)
+    if ticket.printing_device_id == device_id:
+        return ChangeSet(member.restaurant, tickets=[ticket], is_replay=True)
+
+    _check_claimable(member, ticket)
+    ticket.printing_device_id = device_id
+    return ChangeSet(member.restaurant, tickets=[ticket])
+
+
 def report_ticket(member: Member, ticket_id: UUID, report: TicketReport) -> ChangeSet:
-    ticket = get_record(KitchenTicket, member.restaurant_id, ticket_id)
-    table = resolve_tab(member.restaurant_id, ticket.tab_id).table
+    ticket = get_ticket(member, ticket_id)
+    if ticket.status == TicketStatus.FAILED and report.status == TicketStatus.PENDING:
+        # The device that failed may be out of range, so any device can claim the retry.
+        ticket.printing_device_id = None
     _apply_report(member, ticket, report)
-    return ChangeSet(member.restaurant, tables=[table], tickets=[ticket])
+    return _build_change_set(member, ticket)
+
+
+def _check_claimable(member: Member, ticket: KitchenTicket) -> None:
+    if ticket.printing_device_id is not None:
+        raise ConflictError(ErrorCode.NOT_CLAIMABLE, f"another device has ticket {ticket.id}")
+    if ticket.status == TicketStatus.FAILED or _is_resolved(ticket):
+        raise ConflictError(ErrorCode.NOT_CLAIMABLE, f"ticket {ticket.id} is not waiting to print")
+    preceding_id = ticket.preceding_ticket_id
+    if preceding_id is not None and not _is_resolved(get_ticket(member, preceding_id)):
+        raise ConflictError(ErrorCode.NOT_CLAIMABLE, f"ticket {preceding_id} must print first")
+
+
+def _is_resolved(ticket: KitchenTicket) -> bool:
+    return ticket.status == TicketStatus.PRINTED or ticket.dismissed_by is not None
+
+
+def _build_change_set(
+    member: Member, ticket: KitchenTicket, *, is_replay: bool = False
+) -> ChangeSet:
+    table = resolve_tab(member.restaurant_id, ticket.tab_id).table
+    return ChangeSet(member.restaurant, tables=[table], tickets=[ticket], is_replay=is_replay)
 
 
 def _apply_report(member: Member, ticket: KitchenTicket, report: TicketReport) -> None:
