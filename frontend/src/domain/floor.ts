@@ -2,6 +2,7 @@ import type { Membership, Snapshot, Tab, Table } from '../api/types';
 import type { Draft } from './drafts';
 import { listPendingEntries, type OutboxEntry } from './outbox';
 import { applyEntryToTab, createPendingTab } from './pendingTabs';
+import { isTicketResolved } from './tickets';
 import { sumValues } from './totals';
 
 /** What the screens show: the server's snapshot with this phone's pending writes applied. */
@@ -14,9 +15,9 @@ export function buildFloor(
 ): Floor {
   const entries = listPendingEntries(outbox);
   const storedTabIds = new Set(snapshot.tables.map((table) => table.currentTabId));
-  const openings = entries.filter(
-    (entry) => entry.kind === 'openTab' && !storedTabIds.has(entry.id),
-  );
+  const openings = entries
+    .filter((entry) => entry.kind === 'openTab')
+    .filter((entry) => !storedTabIds.has(entry.id));
 
   function applyEntriesToTable(table: Table): Table {
     const opening = openings.find((entry) => entry.tab.tableId === table.id);
@@ -34,9 +35,7 @@ export function buildFloor(
   return {
     zones: snapshot.zones,
     tables: snapshot.tables.map(applyEntriesToTable),
-    unprintedTickets: snapshot.unprintedTickets.filter(
-      (ticket) => ticket.status !== 'printed' && ticket.dismissedBy === null,
-    ),
+    unprintedTickets: snapshot.unprintedTickets.filter((ticket) => !isTicketResolved(ticket)),
   };
 }
 

@@ -35,6 +35,8 @@ export const outboxEntrySchema = z.discriminatedUnion('kind', [
   }),
   entrySchema.extend({
     kind: z.literal('reportTicket'),
+    // The ticket's tab may be closed, and then the phone knows only its ID.
+    tab: tabReferenceSchema.pick({ id: true }),
     ticketId: z.string(),
     report: z.custom<Schemas['TicketReport']>(),
   }),
@@ -43,6 +45,7 @@ export const outboxEntrySchema = z.discriminatedUnion('kind', [
 /** A write that is stored on the phone until the server has it. */
 export type OutboxEntry = z.infer<typeof outboxEntrySchema>;
 export type EntryOfKind<Kind extends OutboxEntry['kind']> = Extract<OutboxEntry, { kind: Kind }>;
+export type OrderEntry = Exclude<OutboxEntry, { kind: 'reportTicket' }>;
 export type TabChanges = EntryOfKind<'updateTab'>['changes'];
 
 export function listPendingEntries(outbox: OutboxEntry[]): OutboxEntry[] {
@@ -58,8 +61,11 @@ export function findNextEntry(outbox: OutboxEntry[], tabId: string): OutboxEntry
  * the waiter to resolve are removed; their details remain in the others' tab reference.
  */
 export function rejectEntry(outbox: OutboxEntry[], rejectedEntry: OutboxEntry): OutboxEntry[] {
+  const rejectedEntries = [rejectedEntry];
   return outbox.flatMap((entry) => {
-    if (entry.id !== rejectedEntry.id && !dependsOnEntry(entry, rejectedEntry)) return entry;
+    const isDependent = rejectedEntries.some((earlierEntry) => dependsOnEntry(entry, earlierEntry));
+    if (entry.id !== rejectedEntry.id && !isDependent) return entry;
+    rejectedEntries.push(entry);
     const needsResolution = ['sendRound', 'cancelLine', 'printCheck'].includes(entry.kind);
     return needsResolution ? { ...entry, status: 'rejected' } : [];
   });

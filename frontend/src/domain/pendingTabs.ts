@@ -1,12 +1,12 @@
 import type { Line, Member, Membership, Round, Tab } from '../api/types';
 import { getUnitPrice } from './drafts';
-import type { EntryOfKind, OutboxEntry, TabChanges } from './outbox';
+import type { EntryOfKind, OrderEntry, OutboxEntry, TabChanges } from './outbox';
 import { calculateSubtotal, calculateTotals } from './totals';
 
 // These functions predict what the server does with an entry, so that no tap waits for it.
 
 export function createPendingTab(
-  entry: Pick<OutboxEntry, 'tab' | 'occurredAt'>,
+  entry: Pick<OrderEntry, 'tab' | 'occurredAt'>,
   { member, restaurant }: Membership,
 ): Tab {
   return {

@@ -1,5 +1,11 @@
 import type { Draft, DraftLine } from './drafts';
-import { dependsOnEntry, findNextEntry, type EntryOfKind, type OutboxEntry } from './outbox';
+import {
+  dependsOnEntry,
+  findNextEntry,
+  type EntryOfKind,
+  type OrderEntry,
+  type OutboxEntry,
+} from './outbox';
 import type { TabReference } from './tabReference';
 import { sumQuantities } from './totals';
 
@@ -9,7 +15,7 @@ const ALLERGY_NOTE_SEPARATOR = '; ';
 export interface UnassignedOrder {
   tab: TabReference;
   /** The rejected rounds and the cancellations of their lines, in their original order. */
-  entries: OutboxEntry[];
+  entries: OrderEntry[];
   draftLines: DraftLine[];
 }
 
@@ -19,7 +25,9 @@ export function listUnassignedOrders(
   outbox: OutboxEntry[],
   orphanedDrafts: Draft[],
 ): UnassignedOrder[] {
-  const entries = outbox.filter((entry) => isPartOfRejectedRound(outbox, entry));
+  const entries = outbox
+    .filter((entry) => entry.kind !== 'reportTicket')
+    .filter((entry) => isPartOfRejectedRound(outbox, entry));
   const tabsById = new Map([...orphanedDrafts, ...entries].map(({ tab }) => [tab.id, tab]));
   return (
     [...tabsById.values()]
@@ -41,7 +49,7 @@ export function listRejectionNotices(outbox: OutboxEntry[]): RejectionNotice[] {
 }
 
 /** Returns the lines of the order's rounds, less the cancelled quantities. */
-export function listRoundLines({ entries }: UnassignedOrder): DraftLine[] {
+export function listRoundLines({ entries }: Pick<UnassignedOrder, 'entries'>): DraftLine[] {
   const cancellations = entries.filter((entry) => entry.kind === 'cancelLine');
   return entries
     .flatMap((entry) => (entry.kind === 'sendRound' ? entry.lines : []))

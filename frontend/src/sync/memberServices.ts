@@ -1,19 +1,24 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { Account, Membership } from '../api/types';
 import type { Floor } from '../domain/floor';
+import type { UnprintedTicket } from '../domain/unprintedTickets';
 import { createOrdersStore, type OrdersStore } from '../stores/ordersStore';
 import type { AppServices } from './appServices';
 import { startDraftForwarding } from './draftForwarding';
 import { readFloor, startFloorUpdates } from './floorUpdates';
 import { startLiveSync } from './liveSync';
 import { startOutboxProcessor } from './outboxProcessor';
+import { startPrintQueue } from './printQueue';
+import { startUnprintedTicketUpdates } from './printState';
 import { ACCOUNT_QUERY_KEY } from './queries';
+import { startTicketClaims } from './ticketClaims';
 
 /** The objects that live as long as one member is signed in. */
 export interface MemberServices extends AppServices {
   floorStore: StoreApi<Floor>;
   getMembership(): Membership;
   ordersStore: OrdersStore;
+  unprintedTicketsStore: StoreApi<UnprintedTicket[]>;
 }
 
 export function createMemberServices(
@@ -32,7 +37,8 @@ export function createMemberServices(
 
   const ordersStore = createOrdersStore(adapters.storage, initialMembership.member);
   const floorStore = createStore(() => readFloor({ queryClient, ordersStore, getMembership }));
-  return { ...appServices, floorStore, getMembership, ordersStore };
+  const unprintedTicketsStore = createStore<UnprintedTicket[]>(() => []);
+  return { ...appServices, floorStore, getMembership, ordersStore, unprintedTicketsStore };
 }
 
 /** Starts the background processes, and returns the function that stops them. */
@@ -42,6 +48,9 @@ export function startMemberServices(services: MemberServices): () => void {
     startLiveSync(services),
     startOutboxProcessor(services),
     startDraftForwarding(services),
+    startPrintQueue(services),
+    startTicketClaims(services),
+    startUnprintedTicketUpdates(services),
   ];
   return () => stopFunctions.forEach((stopProcess) => stopProcess());
 }

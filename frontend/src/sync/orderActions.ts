@@ -1,17 +1,26 @@
 import type { Line, Menu, Tab, Table } from '../api/types';
 import { prepareRoundLines } from '../domain/draftMenuRules';
 import { MAX_LINES_PER_ROUND } from '../domain/limits';
-import type { EntryOfKind, OutboxEntry, TabChanges } from '../domain/outbox';
+import type { EntryOfKind, OrderEntry, TabChanges } from '../domain/outbox';
 import { applyTabChanges } from '../domain/pendingTabs';
+import { createPrintJob, type QueuedTicket } from '../domain/printJobs';
 import { createTabReference, type TabReference } from '../domain/tabReference';
-import { getExpectedTab } from '../domain/totals';
+import { buildTicketContent, listKitchenLines } from '../domain/tickets';
+import { getExpectedTab, listSentLines } from '../domain/totals';
 import { getServerTime } from '../stores/connectionStore';
-import { appendEntry, getDraft, setDraft, type OrdersState } from '../stores/ordersStore';
+import {
+  appendEntry,
+  getDraft,
+  setDraft,
+  setPrintJob,
+  type OrdersState,
+} from '../stores/ordersStore';
 import type { MemberServices } from './memberServices';
+import { hasPrinter } from './printState';
 
 // Each action is stored on the phone and returns at once. The outbox processor delivers it.
 
-type EntryFields = Pick<OutboxEntry, 'id' | 'tab' | 'occurredAt' | 'status'>;
+type EntryFields = Pick<OrderEntry, 'id' | 'tab' | 'occurredAt' | 'status'>;
 export type Party = Pick<TabReference, 'guests' | 'customerName'>;
 export type Cancellation = Pick<EntryOfKind<'cancelLine'>, 'qty' | 'reason'>;
 
@@ -37,8 +46,17 @@ export function sendDraft(services: MemberServices, tab: Tab, menu: Menu): boole
   // Only the joined drafts of merged tabs can exceed the limit. The excess stays a draft.
   const lines = prepareRoundLines(menu, draft.lines.slice(0, MAX_LINES_PER_ROUND));
   const remainingDraft = { ...draft, lines: draft.lines.slice(MAX_LINES_PER_ROUND) };
-  const entry: OutboxEntry = { ...createEntryFields(services, tab), kind: 'sendRound', lines };
-  enqueueEntry(services, entry, setDraft(state, remainingDraft));
+  const fields = createEntryFields(services, tab);
+  const ticket: QueuedTicket = {
+    id: fields.id,
+    tabId: tab.id,
+    kind: 'round',
+    round: tab.rounds.length + 1,
+    content: buildTicketContent(tab, listKitchenLines(lines), getTicketOrigin(services, fields)),
+    precedingTicketId: null,
+  };
+  const nextState = addTicketJob(services, setDraft(state, remainingDraft), ticket);
+  enqueueEntry(services, { ...fields, kind: 'sendRound', lines }, nextState);
   return true;
 }
 
@@ -46,26 +64,60 @@ export function cancelLine(
   services: MemberServices,
   tab: Tab,
   line: Line,
-  cancellation: Cancellation,
+  { qty, reason }: Cancellation,
 ): void {
-  enqueueEntry(services, {
+  const entry: OrderEntry = {
     ...createEntryFields(services, tab),
-    ...cancellation,
     kind: 'cancelLine',
     lineId: line.id,
     itemName: line.nameSnapshot,
+    qty,
     expectedQty: line.qty,
-  });
+    reason,
+  };
+  const details = { ...getTicketOrigin(services, entry), cancelReason: reason };
+  const ticket: QueuedTicket = {
+    id: entry.id,
+    tabId: tab.id,
+    kind: 'cancellation',
+    round: line.round,
+    content: buildTicketContent(tab, [{ ...line, qty }], details),
+    precedingTicketId: line.ticketId,
+  };
+  enqueueEntry(services, entry, addTicketJob(services, services.ordersStore.getState(), ticket));
 }
 
-export function printCheck(services: MemberServices, tab: Tab, isBySeat: boolean): void {
-  const expectedTab = getExpectedTab(tab);
-  enqueueEntry(services, {
+/** With `isAlreadyPrinted`, only records a check that the system print dialog has printed. */
+export function printCheck(
+  services: MemberServices,
+  tab: Tab,
+  isBySeat: boolean,
+  { isAlreadyPrinted = false } = {},
+): void {
+  const entry: OrderEntry = {
     ...createEntryFields(services, tab),
     kind: 'printCheck',
-    expectedTab,
+    expectedTab: getExpectedTab(tab),
     isBySeat,
-  });
+  };
+  const restaurantName = services.getMembership().restaurant.name;
+  const details = {
+    ...getTicketOrigin(services, entry),
+    check: { restaurantName, serviceFeePct: tab.serviceFeePct, isBySeat },
+  };
+  const ticket: QueuedTicket = {
+    id: entry.id,
+    tabId: tab.id,
+    kind: 'check',
+    round: null,
+    content: buildTicketContent(tab, listSentLines(tab.lines), details),
+    precedingTicketId: null,
+  };
+  const state = services.ordersStore.getState();
+  const nextState = isAlreadyPrinted
+    ? setPrintJob(state, createPrintJob(ticket, { status: 'printed' }))
+    : addTicketJob(services, state, ticket);
+  enqueueEntry(services, entry, nextState);
 }
 
 export function createEntryFields(services: MemberServices, tab: TabReference): EntryFields {
@@ -80,8 +132,25 @@ export function createEntryFields(services: MemberServices, tab: TabReference): 
 /** Stores `entry`, and the changes that `state` already has, in one write. */
 export function enqueueEntry(
   services: MemberServices,
-  entry: OutboxEntry,
+  entry: OrderEntry,
   state: OrdersState = services.ordersStore.getState(),
 ): void {
   services.ordersStore.setState(appendEntry(state, entry));
+}
+
+function getTicketOrigin(
+  services: MemberServices,
+  { occurredAt }: EntryFields,
+): Record<'waiterName' | 'occurredAt', string> {
+  return { waiterName: services.getMembership().member.displayName, occurredAt };
+}
+
+function addTicketJob(
+  services: MemberServices,
+  state: OrdersState,
+  ticket: QueuedTicket,
+): OrdersState {
+  if (ticket.content.lines.length === 0) return state;
+  const status = hasPrinter(services) ? 'pending' : 'delegated';
+  return setPrintJob(state, createPrintJob(ticket, { status }));
 }

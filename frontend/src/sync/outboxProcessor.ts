@@ -7,6 +7,7 @@ import { showToast } from '../stores/toastStore';
 import type { MemberServices } from './memberServices';
 import { sendEntry } from './outboxRequests';
 import { SNAPSHOT_QUERY_KEY, storeChangeSet } from './queries';
+import { applyAcceptedTicket, removeRejectedJobs } from './ticketWrites';
 
 export const MIN_RETRY_DELAY_MS = 500;
 export const MAX_RETRY_DELAY_MS = 8000;
@@ -48,7 +49,9 @@ export function startOutboxProcessor(services: MemberServices): () => void {
       storeChangeSet(services.queryClient, changeSet);
       // The result must be on disk before the entry leaves it, or a crash could hide the write.
       services.queryStorage.flushChanges();
-      ordersStore.setState((state) => removeEntry(state, entry));
+      ordersStore.setState((state) =>
+        applyAcceptedTicket(services, removeEntry(state, entry), entry, changeSet),
+      );
       return true;
     } catch (error) {
       if (isStopped || !isRejection(error)) return false;
@@ -97,7 +100,9 @@ function isRejection(error: unknown): error is ApiError {
 }
 
 function recordRejection(services: MemberServices, entry: OutboxEntry, error: ApiError): void {
-  services.ordersStore.setState(({ outbox }) => ({ outbox: rejectEntry(outbox, entry) }));
+  services.ordersStore.setState((state) =>
+    removeRejectedJobs({ ...state, outbox: rejectEntry(state.outbox, entry) }),
+  );
   void services.queryClient.invalidateQueries({ queryKey: SNAPSHOT_QUERY_KEY });
   // For an order, not_found means that its table was deleted.
   const isTableDeleted = error.code === 'not_found';

@@ -3,9 +3,15 @@ import type { ChangeSet, Schemas } from '../api/types';
 import type { DraftLine } from '../domain/drafts';
 import type { OutboxEntry } from '../domain/outbox';
 import type { MemberServices } from './memberServices';
+import { buildTicketFields } from './ticketWrites';
 
-export function sendEntry({ api }: MemberServices, entry: OutboxEntry): Promise<ChangeSet> {
-  const write = { id: entry.id, occurredAt: entry.occurredAt };
+export function sendEntry(services: MemberServices, entry: OutboxEntry): Promise<ChangeSet> {
+  const { api } = services;
+  const write = {
+    id: entry.id,
+    occurredAt: entry.occurredAt,
+    ...buildTicketFields(services, entry),
+  };
   const tabParams = { path: { tab_id: entry.tab.id } };
 
   switch (entry.kind) {

@@ -1,6 +1,6 @@
 import type { QueryClient, QueryObserverOptions } from '@tanstack/react-query';
 import { unwrapResponse } from '../api/client';
-import type { Account, ChangeSet, Menu, Snapshot, Tab } from '../api/types';
+import type { Account, ChangeSet, Menu, Snapshot, Tab, Ticket } from '../api/types';
 import { applyChangeSet, diffSnapshots } from '../domain/snapshot';
 import type { AppServices } from './appServices';
 
@@ -51,6 +51,11 @@ export function createTabQuery({ api }: AppServices, tabId: string): QueryObserv
     queryFn: () =>
       unwrapResponse(api.GET('/tabs/{tab_id}', { params: { path: { tab_id: tabId } } })),
   };
+}
+
+export function fetchTicket({ api }: AppServices, ticketId: string): Promise<Ticket> {
+  const params = { path: { ticket_id: ticketId } };
+  return unwrapResponse(api.GET('/tickets/{ticket_id}', { params }));
 }
 
 /** Applies an event or a write response to the cached snapshot. */

@@ -2,18 +2,25 @@ import type { Table } from '../api/types';
 import { upsertDraftLine } from '../domain/drafts';
 import { findOpenTab } from '../domain/floor';
 import { MAX_GUESTS_AT_OPENING } from '../domain/limits';
+import { isJobResolved, mayHaveReachedKitchen, type PrintJob } from '../domain/printJobs';
 import { createTabReference } from '../domain/tabReference';
-import { joinAllergyNotes, type UnassignedOrder } from '../domain/unassignedOrders';
+import { buildTicketLine, listKitchenLines } from '../domain/tickets';
+import { joinAllergyNotes, listRoundLines, type UnassignedOrder } from '../domain/unassignedOrders';
+import { i18n } from '../i18n';
 import {
   appendEntry,
   deleteDraft,
+  findPrintJob,
   getDraft,
   removeEntry,
+  removePrintJob,
   setDraft,
+  setPrintJob,
   type OrdersState,
 } from '../stores/ordersStore';
 import type { MemberServices } from './memberServices';
 import { openTab, updateTab } from './orderActions';
+import { createSlipJob, replaceJobTicket } from './ticketWrites';
 
 /** Resends the order to `table` with its original IDs, and returns the ID of the table's tab. */
 export function assignOrder(
@@ -35,6 +42,15 @@ export function assignOrder(
   let state = removeOrder(services.ordersStore.getState(), order);
   for (const entry of order.entries) {
     state = appendEntry(state, { ...entry, tab: reference, status: 'pending' });
+    const job = findPrintJob(state, entry.id);
+    if (!job) continue;
+    const content = { ...job.ticket.content, tableLabel: tab.tableLabel, allergyNote };
+    state = replaceJobTicket(
+      services,
+      state,
+      { ...job, queuedAt: Date.now() },
+      { ...job.ticket, tabId, content },
+    );
   }
   const draft = order.draftLines.reduce(upsertDraftLine, getDraft(state, reference));
   services.ordersStore.setState(setDraft(state, draft));
@@ -42,7 +58,31 @@ export function assignOrder(
 }
 
 export function cancelOrder(services: MemberServices, order: UnassignedOrder): void {
-  services.ordersStore.setState((state) => removeOrder(state, order));
+  const state = order.entries.reduce(
+    removePrintJob,
+    removeOrder(services.ordersStore.getState(), order),
+  );
+  services.ordersStore.setState(createCancellationJobs(services, order).reduce(setPrintJob, state));
+}
+
+/** Returns a CANCELLED slip for each round of `order` that the kitchen may be cooking. */
+function createCancellationJobs(services: MemberServices, order: UnassignedOrder): PrintJob[] {
+  const state = services.ordersStore.getState();
+  const deliveredCancellations = order.entries.filter((entry) => {
+    const job = findPrintJob(state, entry.id);
+    return entry.kind === 'cancelLine' && job && isJobResolved(job);
+  });
+  const translate = i18n.getFixedT(services.getMembership().restaurant.language);
+
+  return order.entries.flatMap((entry) => {
+    const job = findPrintJob(state, entry.id);
+    const lines = listKitchenLines(listRoundLines({ entries: [entry, ...deliveredCancellations] }));
+    if (!job || !mayHaveReachedKitchen(job) || lines.length === 0) return [];
+    return createSlipJob(services, job.ticket, 'cancellation', {
+      lines: lines.map(buildTicketLine),
+      cancelReason: translate('tickets.orderCancelled'),
+    });
+  });
 }
 
 function removeOrder(state: OrdersState, order: UnassignedOrder): OrdersState {

@@ -2,15 +2,14 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSignOut } from '../../hooks/account';
 import { useOrders } from '../../hooks/outbox';
+import { listUnsentTableLabels } from '../../stores/ordersStore';
 import { Banner } from '../ui/Banner';
 import { ConfirmationSheet } from '../ui/ConfirmationSheet';
 
 export function SignOutSheet({ onClose }: { onClose(): void }): ReactElement {
   const { t } = useTranslation();
   const signOut = useSignOut();
-  const tableLabels = useOrders(({ drafts, outbox }) => [
-    ...new Set([...outbox, ...drafts].map(({ tab }) => tab.tableLabel)),
-  ]);
+  const tableLabels = useOrders(listUnsentTableLabels);
   return (
     <ConfirmationSheet
       title={t('auth.signOut.title')}

@@ -1,0 +1,275 @@
+import { buildLine, buildRound, buildTab } from '../../test/factories';
+import { createErrorResponse } from '../../test/fakes/FakeServer';
+import {
+  acceptRounds,
+  buildServerTicket,
+  cancelFirstLine,
+  getTab,
+  listProblems,
+  ROUNDS_ROUTE,
+  sendRound,
+  setServerReachable,
+  startPhone,
+  type TestPhone,
+} from '../../test/printQueue';
+import { startServices, stopServices } from '../../test/services';
+import { MAX_RETRY_COUNT, RETRY_INTERVAL_MS } from '../domain/printJobs';
+import { ACCEPTANCE_TIMEOUT_MS } from '../domain/printSchedule';
+import { PENDING_TIMEOUT_MS } from '../domain/unprintedTickets';
+import { printCheck } from './orderActions';
+import { dismissTicket, printTicketCopy, reprintTicket } from './printActions';
+
+const ALL_RETRIES_MS = MAX_RETRY_COUNT * RETRY_INTERVAL_MS;
+
+let phone: TestPhone;
+
+beforeEach(async () => {
+  phone = await startPhone();
+  acceptRounds(phone.server);
+});
+
+async function applyToUnprintedTickets(action: typeof reprintTicket): Promise<void> {
+  for (const item of phone.services.unprintedTicketsStore.getState()) action(phone.services, item);
+  await jest.advanceTimersByTimeAsync(1);
+}
+
+it("prints a round with the server's round number", async () => {
+  await sendRound(phone);
+
+  expect(phone.printer.printedTickets).toMatchObject([{ round: 7, isReprint: false }]);
+});
+
+it('assigns the ticket to this device', async () => {
+  await sendRound(phone);
+
+  expect(phone.server.listRequestBodies(ROUNDS_ROUTE)).toMatchObject([
+    { printingDeviceId: 'device-1' },
+  ]);
+});
+
+it('removes the job once the server has its report', async () => {
+  await sendRound(phone);
+
+  expect(phone.services.ordersStore.getState()).toMatchObject({ outbox: [], printJobs: [] });
+});
+
+it('prints a provisional round number when the response is late', async () => {
+  phone.server.setHandler(ROUNDS_ROUTE, () => new Promise(() => {}));
+  await sendRound(phone);
+  expect(phone.printer.printedTickets).toEqual([]);
+
+  await jest.advanceTimersByTimeAsync(ACCEPTANCE_TIMEOUT_MS);
+
+  expect(phone.printer.printedTickets).toMatchObject([{ round: 1 }]);
+});
+
+it('prints nothing for a drinks-only round', async () => {
+  await setServerReachable(phone.server, false);
+
+  await sendRound(phone, { menuItemId: null, name: 'Lemonade', printToKitchen: false });
+  await jest.advanceTimersByTimeAsync(PENDING_TIMEOUT_MS);
+
+  expect([phone.printer.attemptCount, listProblems(phone)]).toEqual([0, []]);
+});
+
+it('prints one job at a time', async () => {
+  phone.printer.printDurationMs = 1000;
+
+  await sendRound(phone);
+  await sendRound(phone);
+
+  expect(phone.printer.attemptCount).toBe(1);
+});
+
+it('does not print an offline round again after it syncs', async () => {
+  await setServerReachable(phone.server, false);
+  await sendRound(phone);
+
+  await setServerReachable(phone.server, true);
+  await jest.advanceTimersByTimeAsync(PENDING_TIMEOUT_MS);
+
+  expect(phone.printer.printedTickets).toHaveLength(1);
+  expect(phone.server.listRequestBodies(ROUNDS_ROUTE)).toMatchObject([
+    { ticketReport: { status: 'printed' } },
+  ]);
+});
+
+it('marks the copy after a restart in mid-print as REPRINT', async () => {
+  phone.printer.printDurationMs = 1000;
+  await sendRound(phone);
+
+  stopServices();
+  await startServices(phone.adapters);
+
+  expect(phone.printer.printedTickets).toMatchObject([{ isReprint: false }, { isReprint: true }]);
+});
+
+it.each([true, false])(
+  'after a failure with mayHavePrinted %s, isReprint is the same',
+  async (mayHavePrinted) => {
+    phone.printer.setFailure('unreachable', { mayHavePrinted });
+    await sendRound(phone);
+
+    phone.printer.setFailure(null);
+    await jest.advanceTimersByTimeAsync(RETRY_INTERVAL_MS);
+
+    expect(phone.printer.printedTickets).toMatchObject([{ isReprint: mayHavePrinted }]);
+  },
+);
+
+it('leaves nothing to print for a check that the system dialog printed', async () => {
+  printCheck(phone.services, getTab(phone), false, { isAlreadyPrinted: true });
+  await jest.advanceTimersByTimeAsync(1);
+
+  expect(phone.server.listRequestBodies('POST /tabs/tab-1/check')).toMatchObject([
+    { ticketReport: { status: 'printed' } },
+  ]);
+});
+
+it('shows the failure of an extra copy', async () => {
+  phone.printer.setFailure('paperOut');
+
+  printTicketCopy(phone.services, 'tab-1', { ...buildServerTicket(), isReprint: true });
+  await jest.advanceTimersByTimeAsync(ALL_RETRIES_MS);
+
+  expect(listProblems(phone)).toEqual(['paperOut']);
+});
+
+it("holds a CANCELLED slip while another phone's ticket for the round is pending", async () => {
+  const rounds = [buildRound({ ticketStatus: 'pending' })];
+  const otherPhone = await startPhone({ tab: buildTab({ lines: [buildLine()], rounds }) });
+
+  await cancelFirstLine(otherPhone);
+  await jest.advanceTimersByTimeAsync(PENDING_TIMEOUT_MS);
+
+  expect([otherPhone.printer.attemptCount, listProblems(otherPhone)]).toEqual([0, ['timedOut']]);
+});
+
+describe('while the printer is off', () => {
+  let ticketId: string;
+
+  beforeEach(async () => {
+    phone.printer.setFailure('unreachable');
+    ticketId = await sendRound(phone);
+  });
+
+  it('shows no failure before the last retry', async () => {
+    await jest.advanceTimersByTimeAsync(ALL_RETRIES_MS - 100);
+
+    expect(listProblems(phone)).toEqual([]);
+  });
+
+  it('reports the failure after the third retry', async () => {
+    await jest.advanceTimersByTimeAsync(ALL_RETRIES_MS);
+
+    expect(phone.server.listRequestBodies(`PATCH /tickets/${ticketId}`)).toMatchObject([
+      { status: 'failed', attempts: 4, failureCause: 'unreachable' },
+    ]);
+  });
+
+  it('marks a requested copy as REPRINT', async () => {
+    await jest.advanceTimersByTimeAsync(ALL_RETRIES_MS);
+    phone.printer.setFailure(null);
+
+    await applyToUnprintedTickets(reprintTicket);
+
+    expect(phone.printer.printedTickets).toMatchObject([{ id: ticketId, isReprint: true }]);
+  });
+
+  it('reports a dismissal', async () => {
+    await applyToUnprintedTickets(dismissTicket);
+
+    expect(phone.server.listRequestBodies(`PATCH /tickets/${ticketId}`)).toMatchObject([
+      { isDismissed: true },
+    ]);
+  });
+
+  it('fails without further retries once the printer is forgotten', async () => {
+    phone.services.kitchenPrinter.forgetPrinter();
+
+    await jest.advanceTimersByTimeAsync(RETRY_INTERVAL_MS);
+
+    expect(listProblems(phone)).toEqual(['noPrinter']);
+  });
+
+  it.each([{ status: 'printed' }, { dismissedBy: 'member-2' }] as const)(
+    'stops when another phone reports %j',
+    async (changes) => {
+      phone.printer.setFailure(null);
+
+      phone.server.emitEvent(
+        'ticket.changed',
+        buildServerTicket({ id: ticketId, revision: 9, ...changes }),
+      );
+      await jest.advanceTimersByTimeAsync(ALL_RETRIES_MS);
+
+      expect(phone.printer.printedTickets).toEqual([]);
+    },
+  );
+});
+
+describe('a CANCELLED slip', () => {
+  beforeEach(async () => {
+    await setServerReachable(phone.server, false);
+    phone.printer.setFailure('unreachable');
+    await sendRound(phone);
+  });
+
+  it('follows a ticket that is waiting for a retry', async () => {
+    phone.printer.setFailure(null);
+
+    await cancelFirstLine(phone);
+    await jest.advanceTimersByTimeAsync(RETRY_INTERVAL_MS);
+
+    expect(phone.printer.printedTickets).toMatchObject([
+      { kind: 'round' },
+      { kind: 'cancellation' },
+    ]);
+  });
+
+  it('follows the reprint of a failed ticket', async () => {
+    await jest.advanceTimersByTimeAsync(ALL_RETRIES_MS);
+    phone.printer.setFailure(null);
+
+    await cancelFirstLine(phone);
+    await applyToUnprintedTickets(reprintTicket);
+
+    expect(phone.printer.printedTickets).toMatchObject([
+      { kind: 'round' },
+      { kind: 'cancellation' },
+    ]);
+  });
+});
+
+describe('after a minute without the Bluetooth permission', () => {
+  let ticketRoute: string;
+
+  beforeEach(async () => {
+    phone.printer.setFailure('permissionDenied');
+    ticketRoute = `/tickets/${await sendRound(phone)}`;
+    await jest.advanceTimersByTimeAsync(60_000);
+  });
+
+  it('the ticket is pending with no attempt used', () => {
+    expect(phone.server.listRequestBodies(`PATCH ${ticketRoute}`)).toMatchObject([
+      { status: 'pending', attempts: 0, failureCause: 'permissionDenied' },
+    ]);
+  });
+
+  it.each([
+    ['still pending', [{ isReprint: false }], () => buildServerTicket()],
+    ['not stored', [{ isReprint: false }], () => createErrorResponse(404, 'not_found')],
+    ['printed', [], () => buildServerTicket({ status: 'printed' })],
+    ['unknown', [{ isReprint: true }], () => createErrorResponse(500, 'internal_error')],
+  ])(
+    'a ticket that is %s on the server prints as %j once it is granted',
+    async (_status, expectedTickets, handler) => {
+      phone.server.setHandler(`GET ${ticketRoute}`, handler);
+
+      phone.printer.setFailure(null);
+      await jest.advanceTimersByTimeAsync(RETRY_INTERVAL_MS);
+
+      expect(phone.printer.printedTickets).toMatchObject(expectedTickets);
+    },
+  );
+});

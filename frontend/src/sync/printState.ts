@@ -1,0 +1,52 @@
+import { replaceEqualDeep } from '@tanstack/react-query';
+import { listUnprintedTickets, type PrintState } from '../domain/unprintedTickets';
+import { isOnline } from '../stores/connectionStore';
+import type { MemberServices } from './memberServices';
+
+export function hasPrinter({ printerSettingsStore }: MemberServices): boolean {
+  return printerSettingsStore.getState().printer !== null;
+}
+
+export function readPrintState(services: MemberServices): PrintState {
+  const { printJobs, outbox } = services.ordersStore.getState();
+  const { unprintedTickets, tables } = services.floorStore.getState();
+  const connection = services.connectionStore.getState();
+  return {
+    printJobs,
+    outbox,
+    serverTickets: unprintedTickets,
+    tables,
+    memberId: services.getMembership().member.id,
+    isOnline: isOnline(connection),
+    clockOffsetMs: connection.clockOffsetMs,
+  };
+}
+
+/** Calls `listener` now and after each change, and returns the function that unsubscribes it. */
+export function watchPrintState(services: MemberServices, listener: () => void): () => void {
+  const { connectionStore, floorStore, ordersStore, printerSettingsStore } = services;
+  const unsubscribeFunctions = [connectionStore, floorStore, ordersStore, printerSettingsStore].map(
+    (store) => store.subscribe(listener),
+  );
+  listener();
+  return () => unsubscribeFunctions.forEach((unsubscribe) => unsubscribe());
+}
+
+/** Keeps the unprinted tickets store current, also when a pending ticket times out. */
+export function startUnprintedTicketUpdates(services: MemberServices): () => void {
+  let timer: ReturnType<typeof setTimeout> | undefined;
+
+  function updateTickets(): void {
+    const tickets = listUnprintedTickets(readPrintState(services));
+    const timeouts = tickets.filter(({ problem }) => !problem).map(({ timeoutAt }) => timeoutAt);
+    clearTimeout(timer);
+    if (timeouts.length > 0) timer = setTimeout(updateTickets, Math.min(...timeouts) - Date.now());
+    services.unprintedTicketsStore.setState((state) => replaceEqualDeep(state, tickets), true);
+  }
+
+  const unsubscribe = watchPrintState(services, updateTickets);
+  return () => {
+    unsubscribe();
+    clearTimeout(timer);
+  };
+}

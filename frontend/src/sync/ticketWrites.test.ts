@@ -1,0 +1,154 @@
+import { buildLine, buildTab } from '../../test/factories';
+import { createErrorResponse } from '../../test/fakes/FakeServer';
+import {
+  acceptRounds,
+  buildServerTicket,
+  cancelFirstLine,
+  getTab,
+  ROUNDS_ROUTE,
+  sendRound,
+  setServerReachable,
+  startPhone,
+  type TestPhone,
+} from '../../test/printQueue';
+import { findTable } from '../domain/floor';
+import { ACCEPTANCE_TIMEOUT_MS } from '../domain/printSchedule';
+import {
+  listRejectionNotices,
+  listUnassignedOrders,
+  type UnassignedOrder,
+} from '../domain/unassignedOrders';
+import { printCheck } from './orderActions';
+import { assignOrder, cancelOrder } from './unassignedOrderActions';
+
+let phone: TestPhone;
+
+function rejectRequests(route: string): void {
+  phone.server.setHandler(route, () => createErrorResponse(409, 'table_changed'));
+}
+
+function getUnassignedOrder(): UnassignedOrder {
+  const [order] = listUnassignedOrders(phone.services.ordersStore.getState().outbox, []);
+  if (!order) throw new Error('the outbox has no unassigned order');
+  return order;
+}
+
+async function assignOrderToTable(tableId: string): Promise<void> {
+  const table = findTable(phone.services.floorStore.getState(), tableId);
+  if (!table) throw new Error(`table ${tableId} does not exist`);
+  acceptRounds(phone.server);
+  assignOrder(phone.services, getUnassignedOrder(), table);
+  await jest.advanceTimersByTimeAsync(ACCEPTANCE_TIMEOUT_MS);
+}
+
+async function cancelUnassignedOrder(): Promise<void> {
+  cancelOrder(phone.services, getUnassignedOrder());
+  await jest.advanceTimersByTimeAsync(ACCEPTANCE_TIMEOUT_MS);
+}
+
+describe('a round that printed offline', () => {
+  beforeEach(async () => {
+    phone = await startPhone();
+    await setServerReachable(phone.server, false);
+    await sendRound(phone, { qty: 3 });
+    rejectRequests(ROUNDS_ROUTE);
+  });
+
+  it('does not print again when it is rejected and put on the same table', async () => {
+    await setServerReachable(phone.server, true);
+
+    await assignOrderToTable('table-1');
+
+    expect(phone.printer.printedTickets).toHaveLength(1);
+    expect(phone.server.listRequestBodies(ROUNDS_ROUTE)[1]).toMatchObject({
+      ticketReport: { status: 'printed' },
+    });
+  });
+
+  it('gets a MOVED slip when it is rejected and put on another table', async () => {
+    await setServerReachable(phone.server, true);
+
+    await assignOrderToTable('table-2');
+
+    expect(phone.printer.printedTickets).toMatchObject([
+      { kind: 'round' },
+      { kind: 'transfer', content: { fromTableLabel: 'T1', tableLabel: 'T2' } },
+    ]);
+  });
+
+  it('gets a MOVED slip when its tab has moved meanwhile', async () => {
+    acceptRounds(phone.server, { content: { ...buildServerTicket().content, tableLabel: 'T2' } });
+
+    await setServerReachable(phone.server, true);
+
+    expect(phone.printer.printedTickets).toMatchObject([{ kind: 'round' }, { kind: 'transfer' }]);
+  });
+
+  it('gets a CANCELLED slip for its remaining quantity when it is rejected and cancelled', async () => {
+    await cancelFirstLine(phone);
+    await setServerReachable(phone.server, true);
+
+    await cancelUnassignedOrder();
+
+    expect(phone.printer.printedTickets.slice(1)).toMatchObject([
+      { kind: 'cancellation', content: { lines: [{ qty: 1 }] } },
+      { kind: 'cancellation', content: { lines: [{ qty: 2 }] } },
+    ]);
+  });
+});
+
+describe('a round that was rejected before it printed', () => {
+  beforeEach(async () => {
+    phone = await startPhone();
+    rejectRequests(ROUNDS_ROUTE);
+    await sendRound(phone);
+    await jest.advanceTimersByTimeAsync(ACCEPTANCE_TIMEOUT_MS);
+  });
+
+  it('prints once, for the table that it is put on', async () => {
+    await assignOrderToTable('table-2');
+
+    expect(phone.printer.printedTickets).toMatchObject([
+      { kind: 'round', content: { tableLabel: 'T2' } },
+    ]);
+  });
+
+  it('prints nothing when it is cancelled', async () => {
+    await cancelUnassignedOrder();
+
+    expect(phone.printer.printedTickets).toEqual([]);
+  });
+});
+
+describe('on a tab with a printed round', () => {
+  beforeEach(async () => {
+    phone = await startPhone({ tab: buildTab({ lines: [buildLine()] }) });
+    rejectRequests('POST /lines/line-1/cancel');
+    rejectRequests('POST /tabs/tab-1/check');
+  });
+
+  it('a rejected cancellation prints no slip', async () => {
+    await cancelFirstLine(phone);
+    await jest.advanceTimersByTimeAsync(ACCEPTANCE_TIMEOUT_MS);
+
+    expect(phone.printer.printedTickets).toEqual([]);
+  });
+
+  it.each([
+    ['printed offline', 1, false],
+    ['never printed', 0, true],
+  ])(
+    'a rejected check that %s leaves %i notices',
+    async (_description, noticeCount, isReachable) => {
+      await setServerReachable(phone.server, isReachable);
+      printCheck(phone.services, getTab(phone), false);
+      await jest.advanceTimersByTimeAsync(1);
+
+      await setServerReachable(phone.server, true);
+
+      expect(listRejectionNotices(phone.services.ordersStore.getState().outbox)).toHaveLength(
+        noticeCount,
+      );
+    },
+  );
+});
