@@ -1,12 +1,16 @@
 """Celery tasks. Each runs in an application context."""
 
 from datetime import timedelta
+from uuid import UUID
 
 from celery import Celery, Task, shared_task
 from flask import Flask
+from sqlalchemy.exc import OperationalError
 
+from cloche.adapters.mail import MailDeliveryError
 from cloche.adapters.message_queue import REDIS_TIMEOUT_SECONDS
 from cloche.database import db_session
+from cloche.services.invitations import delete_expired_invitation_mails, send_invitation_mail
 from cloche.services.sessions import delete_expired_sessions
 from cloche.services.sign_in_codes import delete_expired_codes
 from cloche.settings import Settings
@@ -47,5 +51,12 @@ def create_celery(app: Flask, settings: Settings) -> Celery:
 @shared_task
 def delete_expired_credentials() -> None:
     delete_expired_codes()
+    delete_expired_invitation_mails()
     delete_expired_sessions()
     db_session.commit()
+
+
+# The delay doubles from 30 s up to Celery's maximum of 10 minutes, with jitter.
+@shared_task(autoretry_for=(MailDeliveryError, OperationalError), max_retries=8, retry_backoff=30)
+def deliver_invitation_mail(invitation_id: UUID, inviter_id: UUID) -> None:
+    send_invitation_mail(invitation_id, inviter_id)

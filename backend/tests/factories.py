@@ -88,6 +88,17 @@ def create_member(restaurant, **overrides):
     return insert_record(Member, defaults, overrides)
 
 
+def create_invitation(restaurant, **overrides):
+    defaults = {
+        "restaurant_id": restaurant.id,
+        "email": "zoe@bistro.example",
+        "display_name": "Zoe",
+        "role": MemberRole.WAITER,
+        "status": MemberStatus.INVITED,
+    }
+    return insert_record(Member, defaults, overrides)
+
+
 def create_table(restaurant, **overrides):
     [first_zone] = list_records(Zone, restaurant_id=restaurant.id, sort=0)
     defaults = {

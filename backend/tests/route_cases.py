@@ -45,7 +45,23 @@ ROUTE_CASES = [
     RouteCase("POST /auth/sessions", Access.PUBLIC),
     RouteCase("DELETE /auth/sessions/current", Access.ACCOUNT),
     RouteCase("GET /me", Access.ACCOUNT),
+    RouteCase("PATCH /me", Access.MEMBER, lambda ids: {"displayName": "Leon"}),
+    RouteCase("DELETE /me", Access.ACCOUNT),
+    RouteCase("DELETE /me/membership", Access.MEMBER),
     RouteCase("POST /restaurants", Access.ACCOUNT),
+    RouteCase("PATCH /restaurants/{restaurant_id}", Access.MANAGER, lambda ids: {"name": "Nova"}),
+    RouteCase("GET /currencies", Access.ACCOUNT),
+    RouteCase("GET /time-zones", Access.ACCOUNT),
+    # Staff
+    RouteCase("GET /members", Access.MANAGER),
+    RouteCase(
+        "POST /members",
+        Access.MANAGER,
+        lambda ids: {"email": "zoe@bistro.example", "role": "waiter"},
+    ),
+    RouteCase("PATCH /members/{member_id}", Access.MANAGER, lambda ids: {"role": "manager"}),
+    RouteCase("DELETE /members/{member_id}", Access.MANAGER),
+    RouteCase("POST /members/{member_id}/resend", Access.MANAGER),
     # Menu
     RouteCase("GET /menu", Access.MEMBER),
     RouteCase("POST /menu/categories", Access.MANAGER, lambda ids: {"name": "Mains"}),

@@ -57,6 +57,7 @@ def seed_demo_restaurant(email_domain: str) -> None:
         currency="USD",
         time_zone=get_localzone_name(),
         language=Language.ENGLISH,
+        is_setup_dismissed=True,
     )
     db_session.add(restaurant)
     db_session.flush()

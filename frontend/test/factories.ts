@@ -32,6 +32,7 @@ export function buildRestaurant(overrides: Partial<Restaurant> = {}): Restaurant
     currencyDecimals: 2,
     timeZone: 'UTC',
     language: 'en',
+    isSetupDismissed: true,
     createdAt: SERVICE_TIME,
     ...overrides,
   };

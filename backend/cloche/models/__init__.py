@@ -1,7 +1,7 @@
 from cloche.models.accounts import SignInCode, SocketConnection, User, UserSession
 from cloche.models.base import Base, RestaurantRecord, SoftDeletableRecord, get_current_time
 from cloche.models.calls import CallStatus, GuestRequest, WaiterCall
-from cloche.models.members import Member, MemberRole, MemberStatus
+from cloche.models.members import InvitationMail, Member, MemberRole, MemberStatus
 from cloche.models.menu import MenuCategory, MenuItem, OptionChoice, OptionGroup
 from cloche.models.restaurants import Language, Restaurant
 from cloche.models.tables import DiningTable, TableShape, Zone
@@ -14,6 +14,7 @@ __all__ = [
     "CallStatus",
     "DiningTable",
     "GuestRequest",
+    "InvitationMail",
     "KitchenTicket",
     "Language",
     "LineStatus",

@@ -5,7 +5,7 @@ from uuid import UUID
 from sqlalchemy import ForeignKey, Index
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
-from cloche.models.base import SoftDeletableRecord, get_current_time
+from cloche.models.base import RestaurantRecord, SoftDeletableRecord, get_current_time
 from cloche.models.restaurants import Restaurant
 
 
@@ -42,3 +42,25 @@ class Member(SoftDeletableRecord):
     created_at: Mapped[datetime] = mapped_column(default=get_current_time)
 
     restaurant: Mapped[Restaurant] = relationship()
+
+    @property
+    def is_pending(self) -> bool:
+        """Whether this is an invitation that was neither accepted nor revoked."""
+        return self.status == MemberStatus.INVITED and self.deleted_at is None
+
+    @property
+    def has_alerts_enabled(self) -> bool:
+        return self.push_token is not None
+
+
+class InvitationMail(RestaurantRecord):
+    """One row for each queued mail, which the rate limits count."""
+
+    __tablename__ = "invitation_mails"
+    __table_args__ = (
+        Index(None, "email", "created_at"),
+        Index(None, "restaurant_id", "created_at"),
+    )
+
+    email: Mapped[str]
+    created_at: Mapped[datetime] = mapped_column(default=get_current_time)

@@ -29,6 +29,8 @@ class Restaurant(Base):
     currency: Mapped[str]
     time_zone: Mapped[str]
     language: Mapped[Language]
+    # A manager dismissed the setup checklist.
+    is_setup_dismissed: Mapped[bool] = mapped_column(default=False)
     # Every write to the restaurant's data increments it first.
     revision: Mapped[int] = mapped_column(BigInteger, default=0)
     # The revision of the last write that changed the menu.

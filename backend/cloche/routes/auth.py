@@ -8,6 +8,7 @@ from cloche.schemas.base import OkResponse
 from cloche.services import sessions as session_service
 from cloche.services import sign_in_codes as code_service
 from cloche.services.changes import commit_and_publish_changes, lock_restaurant
+from cloche.services.invitations import accept_oldest_invitation
 from cloche.services.push_tokens import clear_push_token
 
 blueprint = APIBlueprint("auth", __name__)
@@ -28,11 +29,12 @@ def create_code(body: CreateCodeRequest) -> OkResponse:
 @blueprint.output(SessionResponse)
 @blueprint.doc(security=[{}])
 def create_session(body: CreateSessionRequest) -> SessionResponse:
-    """Exchange a sign-in code for a session token."""
+    """Exchange a sign-in code for a session token, and accept a pending invitation."""
     code_service.consume_code(body.email, body.code)
     user = session_service.get_or_create_user(body.email)
     token = session_service.create_session(user.id)
     db_session.commit()
+    accept_oldest_invitation(user.id, user.email)
     return SessionResponse(token=token)
 
 

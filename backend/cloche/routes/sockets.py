@@ -19,7 +19,8 @@ def _handle_connect(auth: object = None) -> bool:
     account = authenticate_token(token) if isinstance(token, str) else None
     if account is None or account.member is None:
         return False
-    register_socket(_get_socket_id(), account.session_id, account.member.id)
+    if not register_socket(_get_socket_id(), account.session_id, account.member.id):
+        return False
     join_room(get_restaurant_room(account.member.restaurant_id))
     join_room(get_member_room(account.member.id))
     return True

@@ -2,7 +2,7 @@ from typing import Annotated
 from uuid import UUID
 
 from cloche.models import MemberRole, MemberStatus
-from cloche.schemas.base import ApiModel, constrain_name
+from cloche.schemas.base import ApiModel, EmailAddress, constrain_name
 
 MAX_DISPLAY_NAME_LENGTH = 40
 
@@ -17,3 +17,25 @@ class MemberResponse(ApiModel):
     display_name: str
     role: MemberRole
     status: MemberStatus
+
+
+class StaffMemberResponse(MemberResponse):
+    has_alerts_enabled: bool
+
+
+class MemberListResponse(ApiModel):
+    members: list[StaffMemberResponse]
+
+
+class InviteMemberRequest(ApiModel):
+    email: EmailAddress
+    role: MemberRole
+    display_name: DisplayName | None = None
+
+
+class UpdateMemberRequest(ApiModel):
+    role: MemberRole
+
+
+class UpdateProfileRequest(ApiModel):
+    display_name: DisplayName

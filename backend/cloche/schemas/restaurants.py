@@ -9,7 +9,7 @@ from pydantic import AfterValidator, Field, WithJsonSchema
 
 from cloche.limits import MAX_SERVICE_FEE_PCT
 from cloche.models import Language
-from cloche.schemas.base import ApiModel, constrain_name
+from cloche.schemas.base import ApiModel, PatchModel, constrain_name
 from cloche.schemas.members import DisplayName
 
 _TIME_ZONES = available_timezones()
@@ -46,6 +46,15 @@ class CreateRestaurantRequest(ApiModel):
     manager_name: DisplayName | None = None
 
 
+class UpdateRestaurantRequest(PatchModel):
+    name: RestaurantName | None = None
+    service_fee_pct: ServiceFeePct | None = None
+    currency: Currency | None = None
+    time_zone: TimeZone | None = None
+    language: Language | None = None
+    is_setup_dismissed: bool | None = None
+
+
 class RestaurantResponse(ApiModel):
     id: UUID
     name: str
@@ -54,4 +63,5 @@ class RestaurantResponse(ApiModel):
     currency_decimals: int
     time_zone: str
     language: Language
+    is_setup_dismissed: bool
     created_at: datetime

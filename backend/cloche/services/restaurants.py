@@ -1,9 +1,29 @@
+from uuid import UUID
+
+from babel.numbers import get_currency_precision
+from sqlalchemy import select
+
 from cloche.database import db_session
-from cloche.errors import ConflictError, ErrorCode
-from cloche.models import Language, Member, MemberRole, MemberStatus, Restaurant, Zone
-from cloche.schemas.members import MAX_DISPLAY_NAME_LENGTH
-from cloche.schemas.restaurants import CreateRestaurantRequest
-from cloche.services.sessions import Account
+from cloche.errors import ConflictError, ErrorCode, FieldError, NotFoundError
+from cloche.models import (
+    DiningTable,
+    Language,
+    Member,
+    MemberRole,
+    MemberStatus,
+    MenuItem,
+    Restaurant,
+    Tab,
+    TabLine,
+    Zone,
+)
+from cloche.schemas.restaurants import CreateRestaurantRequest, UpdateRestaurantRequest
+from cloche.services.address_locks import lock_account
+from cloche.services.changes import ChangeSet
+from cloche.services.members import derive_display_name
+from cloche.services.records import count_records, update_record
+from cloche.services.sessions import Account, find_membership
+from cloche.services.tabs import invalidate_check
 
 FIRST_ZONE_NAMES = {
     Language.ENGLISH: "Main room",
@@ -15,7 +35,8 @@ FIRST_ZONE_NAMES = {
 
 def create_restaurant(account: Account, request: CreateRestaurantRequest) -> Restaurant:
     """Create a restaurant with one zone, and make the user its manager."""
-    if account.member is not None:
+    lock_account(account.email)
+    if find_membership(account.user_id) is not None:
         message = f"user {account.user_id} already has an active membership"
         raise ConflictError(ErrorCode.ALREADY_MEMBER, message)
 
@@ -35,5 +56,42 @@ def create_restaurant(account: Account, request: CreateRestaurantRequest) -> Res
     return restaurant
 
 
-def derive_display_name(email: str) -> str:
-    return email.partition("@")[0].capitalize()[:MAX_DISPLAY_NAME_LENGTH]
+def update_restaurant(
+    manager: Member, restaurant_id: UUID, request: UpdateRestaurantRequest
+) -> ChangeSet:
+    restaurant = manager.restaurant
+    if restaurant.id != restaurant_id:
+        raise NotFoundError("Restaurant", restaurant_id)
+    if request.currency is not None:
+        _check_currency_change(restaurant, request.currency)
+
+    is_fee_changed = request.service_fee_pct not in (None, restaurant.service_fee_pct)
+    changed_tables = _invalidate_open_checks(restaurant.id) if is_fee_changed else []
+    update_record(restaurant, request.get_changed_fields())
+    return ChangeSet(restaurant, tables=changed_tables, is_restaurant_changed=True)
+
+
+def _check_currency_change(restaurant: Restaurant, currency: str) -> None:
+    """Amounts are stored in minor units, so other decimals would change their value."""
+    decimals = get_currency_precision(currency)
+    if decimals != restaurant.currency_decimals and _has_stored_prices(restaurant.id):
+        message = (
+            f"currency must have {restaurant.currency_decimals} decimals, "
+            f"got {currency} with {decimals}"
+        )
+        raise FieldError("currency", message, ErrorCode.CURRENCY_DECIMALS_DIFFER)
+
+
+def _has_stored_prices(restaurant_id: UUID) -> bool:
+    line_id = db_session.scalar(select(TabLine.id).filter_by(restaurant_id=restaurant_id).limit(1))
+    return line_id is not None or count_records(MenuItem, restaurant_id) > 0
+
+
+def _invalidate_open_checks(restaurant_id: UUID) -> list[DiningTable]:
+    """Invalidate the check of every open tab, and return those tabs' tables."""
+    tabs = db_session.scalars(
+        select(Tab).filter_by(restaurant_id=restaurant_id, closed_at=None)
+    ).all()
+    for tab in tabs:
+        invalidate_check(tab)
+    return [tab.table for tab in tabs]

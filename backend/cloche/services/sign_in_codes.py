@@ -4,14 +4,16 @@ import secrets
 from datetime import timedelta
 from http import HTTPStatus
 
-from sqlalchemy import ColumnElement, delete, func, select
+from sqlalchemy import delete, select
 
 from cloche.adapters.mail import MailDeliveryError
 from cloche.database import db_session
 from cloche.dependencies import get_dependencies
 from cloche.errors import ApiError, ErrorCode, FieldError
 from cloche.models import Language, Member, Restaurant, SignInCode, get_current_time
+from cloche.services.address_locks import lock_account
 from cloche.services.mail import send_mail
+from cloche.services.rate_limits import check_mail_rate_limits
 
 logger = logging.getLogger(__name__)
 
@@ -22,9 +24,11 @@ MAX_CODES_PER_IP_ADDRESS = {timedelta(hours=1): 60}
 
 
 def send_code(email: str, ip_address: str, default_language: Language) -> None:
-    _lock_email(email)
-    _check_rate_limits(SignInCode.email == email, MAX_CODES_PER_ADDRESS)
-    _check_rate_limits(SignInCode.ip_address == ip_address, MAX_CODES_PER_IP_ADDRESS)
+    lock_account(email)
+    check_mail_rate_limits(SignInCode, SignInCode.email == email, MAX_CODES_PER_ADDRESS)
+    check_mail_rate_limits(
+        SignInCode, SignInCode.ip_address == ip_address, MAX_CODES_PER_IP_ADDRESS
+    )
     language = _find_restaurant_language(email) or default_language
     code = f"{secrets.randbelow(1_000_000):06}"
     record = SignInCode(email=email, ip_address=ip_address, code_hash=_hash_code(email, code))
@@ -46,7 +50,7 @@ def send_code(email: str, ip_address: str, default_language: Language) -> None:
 
 def consume_code(email: str, code: str) -> None:
     """Mark the newest code of `email` as used, or raise FieldError if `code` does not match it."""
-    _lock_email(email)
+    lock_account(email)
     query = select(SignInCode).where(SignInCode.email == email)
     record = db_session.scalar(query.order_by(SignInCode.created_at.desc()).limit(1))
     invalid_code_error = FieldError("code", "code is wrong or expired", ErrorCode.INVALID_CODE)
@@ -63,22 +67,6 @@ def delete_expired_codes() -> None:
     """Delete the codes that no rate limit counts any more."""
     cutoff_time = get_current_time() - max(MAX_CODES_PER_ADDRESS)
     db_session.execute(delete(SignInCode).where(SignInCode.created_at < cutoff_time))
-
-
-def _lock_email(email: str) -> None:
-    """Serialize requests for `email`, so that concurrent ones cannot exceed its limits."""
-    db_session.execute(select(func.pg_advisory_xact_lock(func.hashtext(email))))
-
-
-def _check_rate_limits(
-    condition: ColumnElement[bool], max_counts_by_window: dict[timedelta, int]
-) -> None:
-    for window, max_count in max_counts_by_window.items():
-        is_in_window = SignInCode.created_at > get_current_time() - window
-        code_count = db_session.scalars(select(func.count()).where(condition, is_in_window)).one()
-        if code_count >= max_count:
-            message = f"at most {max_count} codes are sent in {window.total_seconds():.0f} s"
-            raise ApiError(HTTPStatus.TOO_MANY_REQUESTS, ErrorCode.RATE_LIMITED, message)
 
 
 def _find_restaurant_language(email: str) -> Language | None:

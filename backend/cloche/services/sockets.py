@@ -5,15 +5,21 @@ from flask_socketio import disconnect
 from sqlalchemy import ColumnElement, delete, select
 
 from cloche.database import db_session
-from cloche.models import SocketConnection
+from cloche.models import Member, SocketConnection
 from cloche.services.changes import log_failure
 
 
-def register_socket(socket_id: str, session_id: UUID, member_id: UUID) -> None:
+def register_socket(socket_id: str, session_id: UUID, member_id: UUID) -> bool:
+    """Return False if the member was removed after the socket's token was authenticated."""
+    # The row lock delays a concurrent removal until it can find this socket.
+    query = select(Member.id).filter_by(id=member_id, deleted_at=None).with_for_update(read=True)
+    if db_session.scalar(query) is None:
+        return False
     db_session.add(
         SocketConnection(socket_id=socket_id, session_id=session_id, member_id=member_id)
     )
     db_session.commit()
+    return True
 
 
 def unregister_socket(socket_id: str) -> None:

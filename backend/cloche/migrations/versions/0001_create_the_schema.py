@@ -17,6 +17,7 @@ def upgrade() -> None:
         sa.Column("currency", sa.Text(), nullable=False),
         sa.Column("time_zone", sa.Text(), nullable=False),
         sa.Column("language", sa.Enum("en", "es", "fr", "pt", name="language"), nullable=False),
+        sa.Column("is_setup_dismissed", sa.Boolean(), nullable=False),
         sa.Column("revision", sa.BigInteger(), nullable=False),
         sa.Column("menu_revision", sa.BigInteger(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
@@ -58,6 +59,29 @@ def upgrade() -> None:
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_users")),
         sa.UniqueConstraint("email", name=op.f("uq_users_email")),
+    )
+    op.create_table(
+        "invitation_mails",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("restaurant_id", sa.Uuid(), nullable=False),
+        sa.Column("email", sa.Text(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["restaurant_id"], ["restaurants.id"], name=op.f("fk_invitation_mails_restaurant_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_invitation_mails")),
+    )
+    op.create_index(
+        op.f("ix_invitation_mails_email_created_at"),
+        "invitation_mails",
+        ["email", "created_at"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_invitation_mails_restaurant_id_created_at"),
+        "invitation_mails",
+        ["restaurant_id", "created_at"],
+        unique=False,
     )
     op.create_table(
         "members",
