@@ -3,7 +3,7 @@ import { useEffect, useState } from 'react';
 import { useStore } from 'zustand';
 import { useAppServices } from './services';
 
-const MINUTE_REFRESH_INTERVAL_MS = 15_000;
+export const MINUTE_REFRESH_INTERVAL_MS = 15_000;
 
 /** Returns whether the phone's clock has reached `deadline`, and renders again when it does. */
 export function useHasTimePassed(deadline: number | null): boolean {

@@ -3,6 +3,7 @@ import { createStackNavigator } from '@react-navigation/stack';
 import type { ReactElement } from 'react';
 import { AssignOrderScreen } from '../screens/tables/AssignOrderScreen';
 import { EditLayoutScreen } from '../screens/tables/EditLayoutScreen';
+import { CheckPreviewScreen } from '../screens/tabs/CheckPreviewScreen';
 import { MenuPickerScreen } from '../screens/tabs/MenuPickerScreen';
 import { TabDetailScreen } from '../screens/tabs/TabDetailScreen';
 import { HomeTabs } from './HomeTabs';
@@ -19,6 +20,7 @@ export function MemberNavigator(): ReactElement {
       <Stack.Navigator initialRouteName="Home" screenOptions={useStackOptions()}>
         <Stack.Screen name="AssignOrder" component={AssignOrderScreen} />
         <Stack.Screen name="EditLayout" component={EditLayoutScreen} />
+        <Stack.Screen name="CheckPreview" component={CheckPreviewScreen} />
         <Stack.Screen name="Home" component={HomeTabs} />
         <Stack.Screen name="MenuPicker" component={MenuPickerScreen} />
         <Stack.Screen name="TabDetail" component={TabDetailScreen} />

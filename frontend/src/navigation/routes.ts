@@ -14,6 +14,7 @@ export type HomeTabParams = {
 export type MemberStackParams = {
   AssignOrder: { tabId: string };
   EditLayout: { addedTableId?: string; isAddingSeveral?: boolean } | undefined;
+  CheckPreview: { tabId: string };
   Home: NavigatorScreenParams<HomeTabParams> | undefined;
   MenuPicker: { tabId: string };
   TabDetail: { tabId: string };

@@ -6,6 +6,8 @@ import { createPersistedStore } from './persistedStore';
 
 const deviceSettingsSchema = z.object({
   appearance: z.enum(['system', 'light', 'dark']),
+  /** Without a printer, this phone leaves checks to another phone instead of the print dialog. */
+  delegatesChecks: z.boolean().default(false),
   language: z.enum(['system', ...LANGUAGES]),
   tableView: z.enum(['map', 'list']),
 });
@@ -18,6 +20,6 @@ export function createDeviceSettingsStore(storage: KeyValueStorage): StoreApi<De
     key: 'deviceSettings',
     version: 1,
     schema: deviceSettingsSchema,
-    initialState: { appearance: 'system', language: 'system', tableView: 'map' },
+    initialState: { appearance: 'system', delegatesChecks: false, language: 'system', tableView: 'map' },
   });
 }

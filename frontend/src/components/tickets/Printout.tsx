@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { Platform, StyleSheet, Text, View, type StyleProp, type TextStyle } from 'react-native';
-import Svg, { Line } from 'react-native-svg';
 import type { TicketRow, TicketTextStyle } from '../../printing/ticketRows';
 import { fixedColors, spacing } from '../../styles/theme';
+import { DashedRule } from './DashedRule';
 import { PaperFrame } from './PaperFrame';
 
 export function Printout({ rows }: { rows: TicketRow[] }): ReactElement {
@@ -38,12 +38,7 @@ function PrintoutRow({ row }: { row: TicketRow }): ReactElement {
         </View>
       );
     case 'rule':
-      // iOS cannot draw a dashed border on one side of a view.
-      return (
-        <Svg width="100%" height={spacing.lg} aria-hidden>
-          <Line x2="100%" y1="50%" y2="50%" stroke={fixedColors.ink} strokeDasharray="5 3" />
-        </Svg>
-      );
+      return <DashedRule color={fixedColors.ink} />;
   }
 }
 

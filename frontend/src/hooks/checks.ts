@@ -1,0 +1,94 @@
+import { useMutation, type UseMutationResult } from '@tanstack/react-query';
+import { useLocales } from 'expo-localization';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { HtmlDocument } from '../adapters/documents';
+import { playHaptic } from '../adapters/haptics';
+import type { Tab } from '../api/types';
+import { buildCheckContent, buildCheckSummary, type CheckSummary } from '../domain/checkSummary';
+import { buildCheckHtml } from '../printing/checkHtml';
+import { showErrorToast, showToast } from '../stores/toastStore';
+import { printCheck } from '../sync/orderActions';
+import { printTicketCopy } from '../sync/printActions';
+import { MINUTE_REFRESH_INTERVAL_MS, useServerTime } from './clock';
+import { useIsOnline } from './connection';
+import { useDeviceSetting } from './deviceSettings';
+import { usePrinterSettings } from './printer';
+import { useMemberServices, useMembership } from './services';
+
+export interface CheckDestination {
+  /** The system's print dialog prints the check instead of the kitchen printer. */
+  isDialog: boolean;
+  isChangeable: boolean;
+  toggleDestination(): void;
+}
+
+interface Check {
+  summary: CheckSummary;
+  destination: CheckDestination;
+  printMutation: UseMutationResult<void, Error, void>;
+  shareMutation: UseMutationResult<void, Error, void>;
+}
+
+/** The check of an open or a closed tab. Printing that of a closed tab changes nothing. */
+export function useCheck(tab: Tab, isBySeat: boolean): Check {
+  const { t } = useTranslation();
+  const services = useMemberServices();
+  const { documentExporter } = services.adapters;
+  const { member, restaurant } = useMembership();
+  const destination = useCheckDestination(tab);
+  const serverTime = useServerTime(MINUTE_REFRESH_INTERVAL_MS);
+  const pageFormat = useLocales()[0].measurementSystem === 'us' ? 'letter' : 'a4';
+  const content = buildCheckContent(tab, {
+    restaurantName: restaurant.name,
+    waiterName: member.displayName,
+    occurredAt: tab.closedAt ?? new Date(serverTime).toISOString(),
+    isBySeat,
+  });
+  const summary = buildCheckSummary(content, restaurant);
+
+  function buildDocument(): HtmlDocument {
+    return { title: summary.title, html: buildCheckHtml(summary), pageFormat };
+  }
+
+  async function printWithDialog(): Promise<void> {
+    await documentExporter.printDocument(buildDocument());
+    if (tab.status !== 'closed') printCheck(services, tab, isBySeat, { isAlreadyPrinted: true });
+  }
+
+  async function enqueuePrintJob(): Promise<void> {
+    if (tab.status === 'closed') {
+      printTicketCopy(services, tab.id, { id: tab.id, kind: 'check', round: null, content, isReprint: true });
+    } else {
+      printCheck(services, tab, isBySeat);
+    }
+    playHaptic('success');
+    showToast(t('check.sentToPrinter', { table: tab.tableLabel }));
+  }
+
+  const printMutation = useMutation({
+    mutationFn: destination.isDialog ? printWithDialog : enqueuePrintJob,
+    onError: showErrorToast,
+  });
+  const shareMutation = useMutation({
+    mutationFn: () => documentExporter.sharePdf(buildDocument()),
+    onError: showErrorToast,
+  });
+  return { summary, destination, printMutation, shareMutation };
+}
+
+/** A phone without a printer reaches the kitchen printer through the server and another phone. */
+function useCheckDestination(tab: Tab): CheckDestination {
+  const hasPrinter = usePrinterSettings().printer !== null;
+  const isOnline = useIsOnline();
+  const [delegatesChecks, setDelegatesChecks] = useDeviceSetting('delegatesChecks');
+  const [isDialogSelected, setIsDialogSelected] = useState(!hasPrinter && !delegatesChecks);
+  const isChangeable = hasPrinter || (isOnline && tab.status !== 'closed');
+
+  function toggleDestination(): void {
+    if (!hasPrinter) setDelegatesChecks(isDialogSelected);
+    setIsDialogSelected(!isDialogSelected);
+  }
+
+  return { isDialog: isDialogSelected || !isChangeable, isChangeable, toggleDestination };
+}

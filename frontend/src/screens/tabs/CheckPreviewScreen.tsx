@@ -1,0 +1,104 @@
+import { useNavigation } from '@react-navigation/native';
+import { useQuery } from '@tanstack/react-query';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView } from 'react-native';
+import type { Tab } from '../../api/types';
+import { CheckDestinationRow } from '../../components/checks/CheckDestinationRow';
+import { CheckPaper } from '../../components/checks/CheckPaper';
+import { AppScreen } from '../../components/shell/AppScreen';
+import { TabScreenLoader } from '../../components/tabs/TabScreenLoader';
+import { Button } from '../../components/ui/Button';
+import { Chip, ChipBar } from '../../components/ui/Chip';
+import { EmptyState } from '../../components/ui/EmptyState';
+import { IconButton } from '../../components/ui/IconButton';
+import { QueryContent } from '../../components/ui/QueryContent';
+import { Fill } from '../../components/ui/Row';
+import { listSentLines } from '../../domain/totals';
+import { useCheck } from '../../hooks/checks';
+import { useOpenTab } from '../../hooks/floor';
+import { useFormatters } from '../../hooks/formatters';
+import { useMemberServices } from '../../hooks/services';
+import type { MemberScreenProps } from '../../navigation/routes';
+import { createThemedStyles, spacing } from '../../styles/theme';
+import { createTabQuery } from '../../sync/queries';
+
+export function CheckPreviewScreen({ route }: MemberScreenProps<'CheckPreview'>): ReactElement {
+  const { tabId } = route.params;
+  // The initial value only: TabScreenLoader must tell the waiter if the tab closes later.
+  const [wasOpen] = useState(useOpenTab(tabId) !== undefined);
+  if (!wasOpen) return <ClosedTabCheck tabId={tabId} />;
+  return <TabScreenLoader tabId={tabId}>{({ tab }) => <CheckPreview tab={tab} />}</TabScreenLoader>;
+}
+
+function ClosedTabCheck({ tabId }: { tabId: string }): ReactElement {
+  const { t } = useTranslation();
+  const tabQuery = useQuery(createTabQuery(useMemberServices(), tabId));
+  if (tabQuery.data) return <CheckPreview tab={tabQuery.data} />;
+  return (
+    <AppScreen title={t('check.preview')}>
+      <QueryContent query={tabQuery}>{() => null}</QueryContent>
+    </AppScreen>
+  );
+}
+
+function CheckPreview({ tab }: { tab: Tab }): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const navigation = useNavigation();
+  const { formatDateTime } = useFormatters();
+  const [isBySeat, setIsBySeat] = useState(false);
+  const { summary, destination, printMutation, shareMutation } = useCheck(tab, isBySeat);
+  const title = t('check.title', { table: tab.tableLabel });
+
+  if (listSentLines(tab.lines).length === 0) {
+    return (
+      <AppScreen title={title}>
+        <EmptyState icon="receipt-outline" title={t('check.empty.title')} message={t('check.empty.message')} />
+      </AppScreen>
+    );
+  }
+
+  const footer = (
+    <>
+      <CheckDestinationRow {...destination} />
+      <Button
+        label={t(tab.status === 'open' ? 'check.print' : 'check.printAgain')}
+        icon="print-outline"
+        // Stays busy during the transition, so that a double tap prints one check.
+        isLoading={printMutation.isPending || printMutation.isSuccess}
+        onPress={() => printMutation.mutate(undefined, { onSuccess: () => navigation.goBack() })}
+      />
+    </>
+  );
+  return (
+    <AppScreen
+      title={title}
+      subtitle={tab.closedAt ? t('check.closedAt', { time: formatDateTime(tab.closedAt) }) : t('check.preview')}
+      actions={
+        <IconButton
+          icon="share-outline"
+          accessibilityLabel={t('check.share')}
+          unavailableReason={shareMutation.isPending && t('common.loading')}
+          onPress={shareMutation.mutate}
+        />
+      }
+      footer={footer}
+    >
+      <Fill style={styles.backdrop}>
+        <ChipBar>
+          <Chip label={t('check.wholeTable')} isSelected={!isBySeat} onPress={() => setIsBySeat(false)} />
+          <Chip label={t('check.bySeat')} isSelected={isBySeat} onPress={() => setIsBySeat(true)} />
+        </ChipBar>
+        <ScrollView contentContainerStyle={styles.content}>
+          <CheckPaper summary={summary} />
+        </ScrollView>
+      </Fill>
+    </AppScreen>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  backdrop: { backgroundColor: colors.surfaceMuted },
+  content: { paddingHorizontal: spacing.lg, paddingBottom: spacing.xl },
+}));
