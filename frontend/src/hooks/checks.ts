@@ -58,7 +58,13 @@ export function useCheck(tab: Tab, isBySeat: boolean): Check {
 
   async function enqueuePrintJob(): Promise<void> {
     if (tab.status === 'closed') {
-      printTicketCopy(services, tab.id, { id: tab.id, kind: 'check', round: null, content, isReprint: true });
+      printTicketCopy(services, tab.id, {
+        id: tab.id,
+        kind: 'check',
+        round: null,
+        content,
+        isReprint: true,
+      });
     } else {
       printCheck(services, tab, isBySeat);
     }

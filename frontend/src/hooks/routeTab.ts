@@ -7,6 +7,7 @@ import { showToast } from '../stores/toastStore';
 import { fetchFinalTab } from '../sync/draftForwarding';
 import { useOpenTab } from './floor';
 import { useMemberServices } from './services';
+import { useHasPendingTabWrite } from './tabWrites';
 
 /**
  * Returns the open tab that a screen is about. If the tab is moved, merged, closed or rejected, it
@@ -17,27 +18,33 @@ export function useRouteTab(tabId: string): Tab | undefined {
   const [lastKnownTab, setLastKnownTab] = useState(openTab);
   if (openTab && openTab !== lastKnownTab) setLastKnownTab(openTab);
 
-  const isFocused = useIsFocused();
-  useMoveNotice(openTab, isFocused);
-  useMissingTabRedirect(tabId, isFocused && !openTab);
+  // This phone's own transfer or close reports its outcome itself, and its event precedes its response.
+  const hasPendingWrite = useHasPendingTabWrite(tabId);
+  const isWatching = useIsFocused() && !hasPendingWrite;
+  useMoveNotice(openTab, isWatching);
+  useMissingTabRedirect(tabId, isWatching && !openTab);
   return lastKnownTab;
 }
 
-function useMoveNotice(tab: Tab | undefined, isFocused: boolean): void {
+function useMoveNotice(tab: Tab | undefined, isWatching: boolean): void {
   const previousTab = useRef(tab);
   useEffect(() => {
     const hasMoved =
       tab && previousTab.current?.id === tab.id && previousTab.current.tableId !== tab.tableId;
-    if (hasMoved && isFocused)
+    if (hasMoved && isWatching)
       showToast(i18n.t('sync.tabMoved', { table: tab.tableLabel }), 'info');
     previousTab.current = tab ?? previousTab.current;
-  }, [isFocused, tab]);
+  }, [isWatching, tab]);
 }
 
 function useMissingTabRedirect(tabId: string, isMissing: boolean): void {
   const navigation = useNavigation();
   const services = useMemberServices();
-  const { data: finalTab, isFetching } = useQuery({
+  const {
+    data: finalTab,
+    isError,
+    isFetching,
+  } = useQuery({
     queryKey: ['finalTab', tabId],
     queryFn: () => fetchFinalTab(services, tabId),
     enabled: isMissing,
@@ -45,7 +52,7 @@ function useMissingTabRedirect(tabId: string, isMissing: boolean): void {
 
   useEffect(() => {
     if (!isMissing || isFetching) return;
-    if (!finalTab) {
+    if (isError || !finalTab) {
       showToast(i18n.t('errors.table_changed'), 'error');
       navigation.dispatch(StackActions.popToTop());
     } else if (finalTab.status === 'closed') {
@@ -56,5 +63,5 @@ function useMissingTabRedirect(tabId: string, isMissing: boolean): void {
       navigation.dispatch(StackActions.popTo('TabDetail', { tabId: finalTab.id }));
     }
     // Otherwise the tab has moved, and the event of its new table is about to arrive.
-  }, [finalTab, isFetching, isMissing, navigation, tabId]);
+  }, [finalTab, isError, isFetching, isMissing, navigation, tabId]);
 }

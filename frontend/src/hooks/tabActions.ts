@@ -2,15 +2,18 @@ import { useTranslation } from 'react-i18next';
 import { playHaptic } from '../adapters/haptics';
 import type { Line, Menu, Tab } from '../api/types';
 import { findLineProblem } from '../domain/draftMenuRules';
+import type { DraftLine } from '../domain/drafts';
 import { isOnline } from '../stores/connectionStore';
-import { getDraft } from '../stores/ordersStore';
+import { deleteDraft, getDraft } from '../stores/ordersStore';
 import { showToast } from '../stores/toastStore';
 import { cancelLine, sendDraft, type Cancellation } from '../sync/orderActions';
 import { useMemberServices } from './services';
 
 interface TabActions {
+  listDraftLines(): DraftLine[];
   hasUnavailableLines(): boolean;
   sendRound(): void;
+  discardDraft(): void;
   /** `line` is the line as the waiter saw it when opening the sheet. */
   cancelSentLine(line: Line, cancellation: Cancellation): void;
 }
@@ -19,11 +22,20 @@ interface TabActions {
 export function useTabActions(tab: Tab, menu: Menu): TabActions {
   const { t } = useTranslation();
   const services = useMemberServices();
+
+  function listDraftLines(): DraftLine[] {
+    return getDraft(services.ordersStore.getState(), tab).lines;
+  }
+
   return {
+    listDraftLines,
+
     hasUnavailableLines() {
-      return getDraft(services.ordersStore.getState(), tab).lines.some((line) =>
-        findLineProblem(menu, line),
-      );
+      return listDraftLines().some((line) => findLineProblem(menu, line));
+    },
+
+    discardDraft() {
+      services.ordersStore.setState((state) => deleteDraft(state, tab.id));
     },
 
     sendRound() {

@@ -6,6 +6,7 @@ import { EditLayoutScreen } from '../screens/tables/EditLayoutScreen';
 import { CheckPreviewScreen } from '../screens/tabs/CheckPreviewScreen';
 import { MenuPickerScreen } from '../screens/tabs/MenuPickerScreen';
 import { TabDetailScreen } from '../screens/tabs/TabDetailScreen';
+import { TransferScreen } from '../screens/tabs/TransferScreen';
 import { HomeTabs } from './HomeTabs';
 import type { MemberStackParams } from './routes';
 import { useNavigationTheme, useStackOptions } from './stackOptions';
@@ -24,6 +25,7 @@ export function MemberNavigator(): ReactElement {
         <Stack.Screen name="Home" component={HomeTabs} />
         <Stack.Screen name="MenuPicker" component={MenuPickerScreen} />
         <Stack.Screen name="TabDetail" component={TabDetailScreen} />
+        <Stack.Screen name="Transfer" component={TransferScreen} />
       </Stack.Navigator>
     </NavigationContainer>
   );

@@ -18,6 +18,7 @@ export type MemberStackParams = {
   Home: NavigatorScreenParams<HomeTabParams> | undefined;
   MenuPicker: { tabId: string };
   TabDetail: { tabId: string };
+  Transfer: { tabId: string };
 };
 
 export type AuthScreenProps<Name extends keyof AuthStackParams> = StackScreenProps<

@@ -26,7 +26,9 @@ const STYLE_SHEET = `
 
 /** The page that the system's print dialog and the PDF export render. */
 export function buildCheckHtml(summary: CheckSummary): string {
-  const tables = summary.sections.map((rows) => `<table>${rows.map(buildRowHtml).join('')}</table>`);
+  const tables = summary.sections.map(
+    (rows) => `<table>${rows.map(buildRowHtml).join('')}</table>`,
+  );
   return `<!DOCTYPE html>
 <html>
   <head>

@@ -20,6 +20,11 @@ export function createDeviceSettingsStore(storage: KeyValueStorage): StoreApi<De
     key: 'deviceSettings',
     version: 1,
     schema: deviceSettingsSchema,
-    initialState: { appearance: 'system', delegatesChecks: false, language: 'system', tableView: 'map' },
+    initialState: {
+      appearance: 'system',
+      delegatesChecks: false,
+      language: 'system',
+      tableView: 'map',
+    },
   });
 }

@@ -1,4 +1,5 @@
 import type { Line, Menu, Tab, Table } from '../api/types';
+import { buildCheckContent } from '../domain/checkSummary';
 import { prepareRoundLines } from '../domain/draftMenuRules';
 import { MAX_LINES_PER_ROUND } from '../domain/limits';
 import type { EntryOfKind, OrderEntry, TabChanges } from '../domain/outbox';
@@ -6,7 +7,7 @@ import { applyTabChanges } from '../domain/pendingTabs';
 import { createPrintJob, type QueuedTicket } from '../domain/printJobs';
 import { createTabReference, type TabReference } from '../domain/tabReference';
 import { buildTicketContent, listKitchenLines } from '../domain/tickets';
-import { getExpectedTab, listSentLines } from '../domain/totals';
+import { getExpectedTab } from '../domain/totals';
 import { getServerTime } from '../stores/connectionStore';
 import {
   appendEntry,
@@ -101,16 +102,13 @@ export function printCheck(
     isBySeat,
   };
   const restaurantName = services.getMembership().restaurant.name;
-  const details = {
-    ...getTicketOrigin(services, entry),
-    check: { restaurantName, serviceFeePct: tab.serviceFeePct, isBySeat },
-  };
+  const options = { ...getTicketOrigin(services, entry), restaurantName, isBySeat };
   const ticket: QueuedTicket = {
     id: entry.id,
     tabId: tab.id,
     kind: 'check',
     round: null,
-    content: buildTicketContent(tab, listSentLines(tab.lines), details),
+    content: buildCheckContent(tab, options),
     precedingTicketId: null,
   };
   const state = services.ordersStore.getState();

@@ -9,7 +9,11 @@ import { Icon } from '../ui/Icon';
 import { Row } from '../ui/Row';
 import { Text } from '../ui/Text';
 
-export function CheckDestinationRow({ isDialog, isChangeable, toggleDestination }: CheckDestination): ReactElement {
+export function CheckDestinationRow({
+  isDialog,
+  isChangeable,
+  toggleDestination,
+}: CheckDestination): ReactElement {
   const { t } = useTranslation();
   const { printer, paperWidthMm } = usePrinterSettings();
 
@@ -28,7 +32,9 @@ export function CheckDestinationRow({ isDialog, isChangeable, toggleDestination 
       {isChangeable && (
         <Button
           label={t('check.destination.change')}
-          accessibilityLabel={t(isDialog ? 'check.destination.usePrinter' : 'check.destination.useDialog')}
+          accessibilityLabel={t(
+            isDialog ? 'check.destination.usePrinter' : 'check.destination.useDialog',
+          )}
           variant="secondary"
           shape="small"
           onPress={toggleDestination}

@@ -46,7 +46,13 @@ function CheckSection({ rows }: { rows: CheckRow[] }): ReactElement {
     <View>
       <DashedRule color={useColors().freeBorder} />
       {rows.map(({ label, amount, emphasis }, rowIndex) => (
-        <Row key={rowIndex} gap="md" accessible accessibilityLabel={`${label}, ${amount}`} style={styles.row}>
+        <Row
+          key={rowIndex}
+          gap="md"
+          accessible
+          accessibilityLabel={`${label}, ${amount}`}
+          style={styles.row}
+        >
           <Fill>
             <Text preset={PRESETS_BY_EMPHASIS[emphasis]}>{label}</Text>
           </Fill>

@@ -16,8 +16,17 @@ import { DraftCard, type DraftCardProps } from './DraftCard';
 // The heading of the tiles, and a draft of one line.
 const RESERVED_HEIGHT = 140;
 
+interface NewTabContentProps extends DraftCardProps {
+  header: ReactElement;
+}
+
 /** A tab without rounds. The popular tiles stay in position while the draft grows above them. */
-export function NewTabContent({ tabId, menu, onEditLine }: DraftCardProps): ReactElement {
+export function NewTabContent({
+  tabId,
+  menu,
+  header,
+  onEditLine,
+}: NewTabContentProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const hasDraft = useHasDraft(tabId);
@@ -42,6 +51,7 @@ export function NewTabContent({ tabId, menu, onEditLine }: DraftCardProps): Reac
         contentContainerStyle={styles.draft}
         onContentSizeChange={() => draftScrollView.current?.scrollToEnd()}
       >
+        {header}
         <DraftCard tabId={tabId} menu={menu} onEditLine={onEditLine} />
         {!hasDraft && (
           <View style={styles.placeholder}>

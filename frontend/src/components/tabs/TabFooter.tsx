@@ -1,11 +1,14 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import type { Menu, Tab } from '../../api/types';
 import { calculateDraftSubtotal } from '../../domain/drafts';
-import { calculateTotals, sumQuantities } from '../../domain/totals';
+import { calculateTotals, listSentLines, sumQuantities } from '../../domain/totals';
+import { useIsOnline } from '../../hooks/connection';
 import { useDraftLines } from '../../hooks/drafts';
+import type { TabOperation } from '../../hooks/tabSheets';
 import { CountBadge } from '../ui/Badge';
-import { Button } from '../ui/Button';
+import { Button, type ButtonProps } from '../ui/Button';
 import { Row } from '../ui/Row';
 import { TapGuard } from '../ui/TapGuard';
 import { TabTotals } from './TabTotals';
@@ -15,35 +18,76 @@ interface TabFooterProps {
   menu: Menu;
   onAddItems(): void;
   onSend(): void;
+  onRequestOperation(operation: TabOperation): void;
 }
 
-export function TabFooter({ tab, menu, onAddItems, onSend }: TabFooterProps): ReactElement {
+export function TabFooter({
+  tab,
+  menu,
+  onAddItems,
+  onSend,
+  onRequestOperation,
+}: TabFooterProps): ReactElement {
   const { t } = useTranslation();
+  const isOnline = useIsOnline();
   const draftLines = useDraftLines(tab.id, menu);
   const subtotalCents = tab.totals.subtotalCents + calculateDraftSubtotal(draftLines);
   const hasDraft = draftLines.length > 0;
+  const hasItems = hasDraft || listSentLines(tab.lines).length > 0;
+  const isReadyToClose = tab.status === 'checkPrinted' && !hasDraft;
+
+  const addItemsAction: ButtonProps = {
+    label: t('orders.addItems'),
+    icon: 'add',
+    onPress: onAddItems,
+  };
+  const closeAction: ButtonProps = {
+    label: t('check.close.action'),
+    icon: 'checkmark-done',
+    unavailableReason: !isOnline && t('check.close.offline'),
+    onPress: () => onRequestOperation('close'),
+  };
+
   return (
     <>
       <TabTotals
         totals={calculateTotals(subtotalCents, tab.serviceFeePct, tab.guests)}
         serviceFeePct={tab.serviceFeePct}
       />
-      <Row>
-        <Button
-          label={t('orders.addItems')}
-          icon="add"
-          variant={hasDraft ? 'secondary' : 'primary'}
-          isExpanded
-          onPress={onAddItems}
+      <Row style={styles.actionRow}>
+        <ActionButton
+          label={t('transfers.action')}
+          icon="swap-horizontal"
+          unavailableReason={!isOnline && t('transfers.offline')}
+          onPress={() => onRequestOperation('transfer')}
         />
-        {hasDraft ? (
+        <ActionButton
+          label={t('check.action')}
+          icon="receipt-outline"
+          unavailableReason={!hasItems && t('check.empty.message')}
+          onPress={() => onRequestOperation('check')}
+        />
+        <ActionButton {...(isReadyToClose ? addItemsAction : closeAction)} />
+      </Row>
+      {hasDraft ? (
+        <Row>
+          <Button {...addItemsAction} variant="secondary" isExpanded />
           <Button label={t('orders.send.action')} isExpanded onPress={onSend}>
             <CountBadge count={sumQuantities(draftLines)} />
           </Button>
-        ) : (
+        </Row>
+      ) : (
+        <Row>
+          <Button {...(isReadyToClose ? closeAction : addItemsAction)} isExpanded />
           <TapGuard />
-        )}
-      </Row>
+        </Row>
+      )}
     </>
   );
 }
+
+function ActionButton(props: ButtonProps): ReactElement {
+  return <Button {...props} variant="neutral" shape="action" isExpanded />;
+}
+
+const styles = StyleSheet.create({ actionRow: { alignItems: 'stretch' } });

@@ -54,7 +54,11 @@ function CheckPreview({ tab }: { tab: Tab }): ReactElement {
   if (listSentLines(tab.lines).length === 0) {
     return (
       <AppScreen title={title}>
-        <EmptyState icon="receipt-outline" title={t('check.empty.title')} message={t('check.empty.message')} />
+        <EmptyState
+          icon="receipt-outline"
+          title={t('check.empty.title')}
+          message={t('check.empty.message')}
+        />
       </AppScreen>
     );
   }
@@ -74,7 +78,11 @@ function CheckPreview({ tab }: { tab: Tab }): ReactElement {
   return (
     <AppScreen
       title={title}
-      subtitle={tab.closedAt ? t('check.closedAt', { time: formatDateTime(tab.closedAt) }) : t('check.preview')}
+      subtitle={
+        tab.closedAt
+          ? t('check.closedAt', { time: formatDateTime(tab.closedAt) })
+          : t('check.preview')
+      }
       actions={
         <IconButton
           icon="share-outline"
@@ -87,7 +95,11 @@ function CheckPreview({ tab }: { tab: Tab }): ReactElement {
     >
       <Fill style={styles.backdrop}>
         <ChipBar>
-          <Chip label={t('check.wholeTable')} isSelected={!isBySeat} onPress={() => setIsBySeat(false)} />
+          <Chip
+            label={t('check.wholeTable')}
+            isSelected={!isBySeat}
+            onPress={() => setIsBySeat(false)}
+          />
           <Chip label={t('check.bySeat')} isSelected={isBySeat} onPress={() => setIsBySeat(true)} />
         </ChipBar>
         <ScrollView contentContainerStyle={styles.content}>
