@@ -148,6 +148,12 @@ def test_late_round_follows_a_chain_of_merges(
     assert get_changed_tab(response)["id"] == str(last_tab.id)
 
 
+def test_late_round_of_a_merged_tab_loses_its_seats(waiter_client, tab, target_tab, menu_item):
+    merge_tab(waiter_client, tab, target_tab)
+
+    assert send_line(waiter_client, tab, menu_item, seat=1)["seat"] is None
+
+
 def test_merge_loses_if_another_party_took_the_target(
     waiter_client, waiter, tab, target_tab, target_table
 ):

@@ -32,6 +32,10 @@ def send_round(member: Member, tab_id: UUID, request: SendRoundRequest) -> Chang
     tab = resolve_open_tab(member.restaurant_id, tab_id)
     round_number = get_next_round_number(tab.id, len(request.lines))
     lines = _build_lines(member, request)
+    if tab.id != tab_id:
+        # The same seat numbers on the successor belong to other guests.
+        for line in lines:
+            line.seat = None
     new_round = Round(
         id=request.id,
         restaurant_id=member.restaurant_id,

@@ -3,7 +3,13 @@ import type { Tab } from '../api/types';
 import { upsertDraftLine } from '../domain/drafts';
 import { listOrphanedDrafts } from '../domain/floor';
 import { isOnline } from '../stores/connectionStore';
-import { deleteDraft, findDraft, getDraft, setDraft } from '../stores/ordersStore';
+import {
+  deleteDraft,
+  findDraft,
+  getDraft,
+  setDraft,
+  type OrdersState,
+} from '../stores/ordersStore';
 import type { MemberServices } from './memberServices';
 import { createTabQuery } from './queries';
 
@@ -33,14 +39,10 @@ export function startDraftForwarding(services: MemberServices): () => void {
     checkedTabIds.add(tabId);
     try {
       const finalTab = await fetchFinalTab(services, tabId);
-      if (isStopped || finalTab.status === 'closed' || finalTab.id === tabId) return;
-      ordersStore.setState((state) => {
-        const lines = findDraft(state, tabId)?.lines ?? [];
-        return setDraft(
-          deleteDraft(state, tabId),
-          lines.reduce(upsertDraftLine, getDraft(state, finalTab)),
-        );
-      });
+      if (isStopped || finalTab.status === 'closed') return;
+      // A moved tab is missing between the events of its two tables, and can still be merged later.
+      if (finalTab.id === tabId) checkedTabIds.delete(tabId);
+      else ordersStore.setState((state) => moveDraft(state, tabId, finalTab));
     } catch (error) {
       // The server never stored a rejected tab. Any other failure is retried after a response.
       if (!hasErrorCode(error, 'not_found')) checkedTabIds.delete(tabId);
@@ -54,4 +56,13 @@ export function startDraftForwarding(services: MemberServices): () => void {
     unsubscribeFromFloor();
     unsubscribeFromConnection();
   };
+}
+
+/** Clears the seats, since the same numbers on `successor` belong to other guests. */
+function moveDraft(state: OrdersState, tabId: string, successor: Tab): OrdersState {
+  const lines = findDraft(state, tabId)?.lines.map((line) => ({ ...line, seat: null })) ?? [];
+  return setDraft(
+    deleteDraft(state, tabId),
+    lines.reduce(upsertDraftLine, getDraft(state, successor)),
+  );
 }
