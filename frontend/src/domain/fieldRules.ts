@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { i18n } from '../i18n';
 import { parseDecimalInput } from './decimalInput';
-import { MAX_PRICE_CENTS, MAX_RESTAURANT_NAME_LENGTH } from './limits';
+import { MAX_PRICE_CENTS, MAX_RESTAURANT_NAME_LENGTH, MAX_SERVICE_FEE_PCT } from './limits';
 
 // Messages are functions, so that they use the language at the time of validation.
 
@@ -12,6 +12,21 @@ export const emailRule = z
   .regex(z.regexes.unicodeEmail, { error: () => i18n.t('common.validation.email') });
 
 export const restaurantNameRule = createTextRule(MAX_RESTAURANT_NAME_LENGTH, 2);
+
+/** Converts a typed percentage with up to 2 decimals to a number. */
+export const serviceFeeRule = z
+  .string()
+  .transform((text) => parseDecimalInput(text, 2))
+  .pipe(
+    z
+      .number({ error: getServiceFeeMessage })
+      .max(MAX_SERVICE_FEE_PCT * 100, { error: getServiceFeeMessage }),
+  )
+  .transform((basisPoints) => basisPoints / 100);
+
+function getServiceFeeMessage(): string {
+  return i18n.t('settings.fee.invalid', { max: MAX_SERVICE_FEE_PCT });
+}
 
 export function createTextRule(maxLength: number, minLength = 1): z.ZodString {
   const getTooShortMessage = (): string =>

@@ -20,6 +20,16 @@ export function getFormatters(settings: FormatSettings, locale: string): Formatt
   return formatters;
 }
 
+/** Returns false if Intl rejects `settings`, as an old phone does for a recent time zone. */
+export function canFormatWith(settings: FormatSettings, locale: string): boolean {
+  try {
+    getFormatters(settings, locale);
+    return true;
+  } catch {
+    return false;
+  }
+}
+
 /** Joins the present parts of a detail line, as in "Medium rare · Seat 1". */
 export function joinDetails(parts: (string | false | null | undefined)[]): string {
   return parts.filter(Boolean).join(' · ');

@@ -1,5 +1,13 @@
 import { LANGUAGES, type Language } from '../i18n';
 
+/** Each name is in its own language, so that its speakers find it in any interface language. */
+export const LANGUAGE_NAMES: Record<Language, string> = {
+  en: 'English',
+  es: 'Español',
+  fr: 'Français',
+  pt: 'Português',
+};
+
 export interface AppLocale {
   language: Language;
   /** The language with the phone's region, which decides the format of amounts and times. */

@@ -1,6 +1,14 @@
 import { createNavigationContainerRef, NavigationContainer } from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
 import type { ReactElement } from 'react';
+import { useRoleChangeToast } from '../hooks/membership';
+import { useIsManager } from '../hooks/services';
+import { AppearanceScreen } from '../screens/settings/AppearanceScreen';
+import { CurrencyScreen } from '../screens/settings/CurrencyScreen';
+import { ProfileScreen } from '../screens/settings/ProfileScreen';
+import { RestaurantSettingsScreen } from '../screens/settings/RestaurantSettingsScreen';
+import { StaffScreen } from '../screens/settings/StaffScreen';
+import { TimeZoneScreen } from '../screens/settings/TimeZoneScreen';
 import { AssignOrderScreen } from '../screens/tables/AssignOrderScreen';
 import { EditLayoutScreen } from '../screens/tables/EditLayoutScreen';
 import { CheckPreviewScreen } from '../screens/tabs/CheckPreviewScreen';
@@ -16,16 +24,30 @@ const Stack = createStackNavigator<MemberStackParams>();
 export const navigationRef = createNavigationContainerRef<MemberStackParams>();
 
 export function MemberNavigator(): ReactElement {
+  const isManager = useIsManager();
+  useRoleChangeToast();
   return (
     <NavigationContainer ref={navigationRef} theme={useNavigationTheme()}>
       <Stack.Navigator initialRouteName="Home" screenOptions={useStackOptions()}>
+        <Stack.Screen name="Appearance" component={AppearanceScreen} />
         <Stack.Screen name="AssignOrder" component={AssignOrderScreen} />
         <Stack.Screen name="EditLayout" component={EditLayoutScreen} />
         <Stack.Screen name="CheckPreview" component={CheckPreviewScreen} />
         <Stack.Screen name="Home" component={HomeTabs} />
         <Stack.Screen name="MenuPicker" component={MenuPickerScreen} />
+        <Stack.Screen name="Profile" component={ProfileScreen} />
         <Stack.Screen name="TabDetail" component={TabDetailScreen} />
         <Stack.Screen name="Transfer" component={TransferScreen} />
+        {/* When a manager is demoted, the navigator closes the screens of this group. */}
+        {isManager && (
+          <Stack.Group>
+            <Stack.Screen name="Currency" component={CurrencyScreen} />
+            <Stack.Screen name="EditLayout" component={EditLayoutScreen} />
+            <Stack.Screen name="RestaurantSettings" component={RestaurantSettingsScreen} />
+            <Stack.Screen name="Staff" component={StaffScreen} />
+            <Stack.Screen name="TimeZone" component={TimeZoneScreen} />
+          </Stack.Group>
+        )}
       </Stack.Navigator>
     </NavigationContainer>
   );

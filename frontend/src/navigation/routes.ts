@@ -12,13 +12,19 @@ export type HomeTabParams = {
 };
 
 export type MemberStackParams = {
+  Appearance: undefined;
   AssignOrder: { tabId: string };
+  Currency: undefined;
   EditLayout: { addedTableId?: string; isAddingSeveral?: boolean } | undefined;
   CheckPreview: { tabId: string };
   Home: NavigatorScreenParams<HomeTabParams> | undefined;
   MenuPicker: { tabId: string };
+  Profile: undefined;
+  RestaurantSettings: undefined;
+  Staff: undefined;
   TabDetail: { tabId: string };
   Transfer: { tabId: string };
+  TimeZone: undefined;
 };
 
 export type AuthScreenProps<Name extends keyof AuthStackParams> = StackScreenProps<

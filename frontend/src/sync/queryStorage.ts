@@ -10,6 +10,8 @@ export interface QueryStorage {
   /** Writes the changed queries now instead of after WRITE_DELAY_MS. */
   flushChanges(): void;
   clearQueries(): void;
+  /** Clears every query except the account. */
+  clearRestaurantQueries(): void;
 }
 
 export function deleteStoredQueries(storage: KeyValueStorage): void {
@@ -44,6 +46,13 @@ export function createQueryStorage(
     deleteStoredQueries(storage);
   }
 
+  function clearRestaurantQueries(): void {
+    queryClient.removeQueries({ predicate: ({ queryKey }) => queryKey[0] !== 'account' });
+    storedDataByName.clear();
+    deleteStoredQueries(storage);
+    flushChanges();
+  }
+
   for (const queryName of STORED_QUERY_NAMES) {
     const json = storage.getItem(getStorageKey(queryName));
     if (json === null) continue;
@@ -58,7 +67,7 @@ export function createQueryStorage(
     else writeTimer ??= setTimeout(flushChanges, WRITE_DELAY_MS);
   });
 
-  return { flushChanges, clearQueries };
+  return { flushChanges, clearQueries, clearRestaurantQueries };
 }
 
 function getStorageKey(queryName: string): string {

@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { useSignOut } from '../../hooks/account';
 import { useOrders } from '../../hooks/outbox';
 import { listUnsentTableLabels } from '../../stores/ordersStore';
-import { Banner } from '../ui/Banner';
 import { ConfirmationSheet } from '../ui/ConfirmationSheet';
+import { UnsentWorkBanner } from './UnsentWorkBanner';
 
 export function SignOutSheet({ onClose }: { onClose(): void }): ReactElement {
   const { t } = useTranslation();
@@ -20,14 +20,7 @@ export function SignOutSheet({ onClose }: { onClose(): void }): ReactElement {
       onConfirm={signOut.mutate}
       onCancel={onClose}
     >
-      {tableLabels.length > 0 && (
-        <Banner
-          tone="warning"
-          icon="cloud-upload-outline"
-          title={t('auth.signOut.pendingTitle', { tables: tableLabels.join(', ') })}
-          message={t('auth.signOut.pendingMessage')}
-        />
-      )}
+      <UnsentWorkBanner tableLabels={tableLabels} message={t('auth.signOut.pendingMessage')} />
     </ConfirmationSheet>
   );
 }

@@ -2,15 +2,14 @@ import { getCalendars, getLocales } from 'expo-localization';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
+import { AccountActions } from '../../components/auth/AccountActions';
 import { BrandScreen } from '../../components/auth/BrandScreen';
 import { Button } from '../../components/ui/Button';
 import { ErrorText } from '../../components/ui/ErrorText';
-import { Fill, Row } from '../../components/ui/Row';
 import { Text } from '../../components/ui/Text';
 import { FormTextField } from '../../components/ui/TextField';
 import { createTextRule, restaurantNameRule } from '../../domain/fieldRules';
 import { MAX_DISPLAY_NAME_LENGTH } from '../../domain/limits';
-import { useSignOut } from '../../hooks/account';
 import { useAppLocale } from '../../hooks/deviceSettings';
 import { useValidatedForm } from '../../hooks/forms';
 import { useCreateRestaurant } from '../../hooks/restaurants';
@@ -24,7 +23,6 @@ export function CreateRestaurantScreen({ email }: { email: string }): ReactEleme
   const { t } = useTranslation();
   const { language } = useAppLocale();
   const createRestaurant = useCreateRestaurant();
-  const signOut = useSignOut();
   const form = useValidatedForm({
     schema: restaurantSchema,
     defaultValues: { name: '', managerName: '' },
@@ -66,20 +64,10 @@ export function CreateRestaurantScreen({ email }: { email: string }): ReactEleme
         isLoading={form.isSubmitting}
         onPress={form.submitForm}
       />
-      <Row gap="md">
-        <Fill>
-          <Text preset="caption" color="textMuted">
-            {t('auth.restaurant.invitationHint', { email })}
-          </Text>
-        </Fill>
-        <Button
-          label={t('auth.signOut.action')}
-          variant="neutral"
-          shape="small"
-          isLoading={signOut.isPending}
-          onPress={signOut.mutate}
-        />
-      </Row>
+      <Text preset="caption" color="textMuted" isCentered>
+        {t('auth.restaurant.invitationHint', { email })}
+      </Text>
+      <AccountActions email={email} />
     </BrandScreen>
   );
 }

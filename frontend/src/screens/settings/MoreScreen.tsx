@@ -1,16 +1,21 @@
+import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { AppearanceRow } from '../../components/settings/AppearanceRow';
+import { RestaurantRow } from '../../components/settings/RestaurantRow';
 import { SignOutSheet } from '../../components/settings/SignOutSheet';
 import { AppScreen } from '../../components/shell/AppScreen';
+import { ContactRow } from '../../components/staff/ContactRow';
+import { StaffRow } from '../../components/staff/StaffRow';
 import { BottomSheet } from '../../components/ui/BottomSheet';
 import { Button } from '../../components/ui/Button';
 import { ListCard } from '../../components/ui/Card';
-import { ListRow } from '../../components/ui/ListRow';
 import { Section } from '../../components/ui/Section';
 import { useIsManager, useMembership } from '../../hooks/services';
 
 export function MoreScreen(): ReactElement {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const { member, restaurant } = useMembership();
   const isManager = useIsManager();
   const [isSigningOut, setIsSigningOut] = useState(false);
@@ -19,15 +24,20 @@ export function MoreScreen(): ReactElement {
   return (
     <AppScreen title={t('settings.title')} subtitle={restaurant.name} isScrollable>
       <ListCard>
-        <ListRow icon="person-outline" title={member.displayName} subtitle={member.email} />
+        <ContactRow member={member} onPress={() => navigation.navigate('Profile')} />
       </ListCard>
       {isManager && (
         <Section title={t('settings.restaurantSection')}>
-          <ListCard>{null}</ListCard>
+          <ListCard>
+            <StaffRow />
+            <RestaurantRow />
+          </ListCard>
         </Section>
       )}
       <Section title={t('settings.phoneSection')}>
-        <ListCard>{null}</ListCard>
+        <ListCard>
+          <AppearanceRow />
+        </ListCard>
       </Section>
       <Button
         label={t('auth.signOut.action')}

@@ -1,0 +1,19 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { Member } from '../../api/types';
+import { joinDetails } from '../../domain/formatters';
+import { ListRow } from '../ui/ListRow';
+import { Avatar } from './Avatar';
+
+/** A member's name, role and e-mail address. */
+export function ContactRow({ member, onPress }: { member: Member; onPress(): void }): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <ListRow
+      leading={<Avatar member={member} />}
+      title={member.displayName}
+      subtitle={joinDetails([t(`staff.roles.${member.role}.name`), member.email])}
+      onPress={onPress}
+    />
+  );
+}

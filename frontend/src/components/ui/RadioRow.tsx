@@ -1,0 +1,49 @@
+import type { ReactElement } from 'react';
+import { ActivityIndicator } from 'react-native';
+import { useColors } from '../../styles/theme';
+import { Icon, type IconName } from './Icon';
+import { ListRow } from './ListRow';
+import { Touchable, type TouchableProps } from './Touchable';
+
+interface RadioRowProps extends Pick<TouchableProps, 'onPress' | 'unavailableReason'> {
+  title: string;
+  subtitle?: string;
+  icon?: IconName;
+  isSelected: boolean;
+  isLoading?: boolean;
+}
+
+/** A list row that selects one of several options. */
+export function RadioRow({
+  title,
+  subtitle,
+  icon,
+  isSelected,
+  isLoading,
+  ...touchableProps
+}: RadioRowProps): ReactElement {
+  const colors = useColors();
+  const indicator = (
+    <Icon
+      name={isSelected ? 'checkmark-circle' : 'ellipse-outline'}
+      size={24}
+      color={isSelected ? 'primary' : 'textMuted'}
+    />
+  );
+  return (
+    <Touchable
+      {...touchableProps}
+      role="radio"
+      aria-checked={isSelected}
+      aria-busy={isLoading}
+      accessibilityLabel={subtitle ? `${title}, ${subtitle}` : title}
+    >
+      <ListRow
+        title={title}
+        subtitle={subtitle}
+        icon={icon}
+        trailing={isLoading ? <ActivityIndicator color={colors.primary} /> : indicator}
+      />
+    </Touchable>
+  );
+}
