@@ -3,21 +3,23 @@ import { randomUUID } from 'expo-crypto';
 import { createElement } from 'react';
 import { App } from './src/App';
 import type { Adapters } from './src/adapters/adapters';
+import { bluetoothScanner } from './src/adapters/native/bluetooth/scanner';
+import { bluetoothTransport } from './src/adapters/native/bluetooth/transport';
 import { systemDocumentExporter } from './src/adapters/native/documents';
 import { secureTokenStorage, sqliteStorage } from './src/adapters/native/storage';
+import { createTcpTransport } from './src/adapters/native/tcpTransport';
 import { createNetwork } from './src/adapters/network';
-import { PrintError } from './src/adapters/printers';
+import { EscPosDriver } from './src/printing/escPos/EscPosDriver';
 
 const apiUrl = process.env.EXPO_PUBLIC_API_URL;
 if (!apiUrl) throw new Error('EXPO_PUBLIC_API_URL must be set when the app is built');
-
-const rejectJob = (): Promise<void> => Promise.reject(new PrintError('unsupported'));
 
 const adapters: Adapters = {
   documentExporter: systemDocumentExporter,
   generateId: randomUUID,
   network: createNetwork(apiUrl),
-  printerDriver: { print: rejectJob, printTestTicket: rejectJob, verifyPrinter: rejectJob },
+  printerDriver: new EscPosDriver({ bluetooth: bluetoothTransport, network: createTcpTransport() }),
+  printerScanner: bluetoothScanner,
   storage: sqliteStorage,
   tokenStorage: secureTokenStorage,
 };

@@ -9,6 +9,7 @@ import { DevPanel } from './DevPanel';
 import { TestLogins } from './TestLogins';
 import { DevPrinter } from './printer/DevPrinter';
 import { DevPrinterSection } from './printer/DevPrinterSection';
+import { createDevPrinterScanner } from './printer/devPrinterScanner';
 
 interface DevAppOptions {
   apiUrl: string;
@@ -27,6 +28,7 @@ export function startDevApp({ apiUrl, isPanelVisible, platformAdapters }: DevApp
     generateId: () => createUuid({ random: getRandomBytes(16) }),
     network: createNetwork(apiUrl),
     printerDriver: devPrinter,
+    printerScanner: createDevPrinterScanner(devPrinter.store),
   };
 
   function DevApp(): ReactElement {

@@ -44,3 +44,9 @@ function formatRow(row: TicketRow): string {
       return '---';
   }
 }
+
+/** Starts on a screen with the tab bar. */
+export async function openPrinterScreen(phone: Phone): Promise<void> {
+  await phone.tapControl('More');
+  await phone.tapControl(/^Printer, /);
+}

@@ -4,10 +4,12 @@ import {
   type PrinterDriver,
 } from '../../../frontend/src/adapters/printers';
 import type { KeyValueStorage } from '../../../frontend/src/adapters/storage';
+import { waitForDelay } from '../../../frontend/src/adapters/timers';
 import type { PairedPrinter } from '../../../frontend/src/domain/printers';
 import type { PrintableTicket } from '../../../frontend/src/domain/tickets';
 import { buildTestTicketRows, buildTicketRows } from '../../../frontend/src/printing/ticketLayout';
 import type { TicketRow } from '../../../frontend/src/printing/ticketRows';
+import { UNSUPPORTED_DEVICE_ID } from './devPrinterScanner';
 import { createDevPrinterStore, type DevPrinterStore } from './devPrinterStore';
 
 const MAX_PRINTOUT_COUNT = 30;
@@ -28,11 +30,12 @@ export class DevPrinter implements PrinterDriver {
     return this.printRows(buildTestTicketRows(context, Date.now()), context.printer);
   }
 
-  async verifyPrinter({ connectionType }: PairedPrinter): Promise<void> {
+  async verifyPrinter({ connectionType, printerId }: PairedPrinter): Promise<void> {
     const { isOn, isBluetoothOn, hasPermission } = this.store.getState();
     if (connectionType === 'bluetooth' && !hasPermission) throw new PrintError('permissionDenied');
     if (connectionType === 'bluetooth' && !isBluetoothOn) throw new PrintError('bluetoothOff');
     if (!isOn) throw new PrintError('unreachable');
+    if (printerId === UNSUPPORTED_DEVICE_ID) throw new PrintError('unsupported');
   }
 
   private async printRows(rows: TicketRow[], printer: PairedPrinter): Promise<void> {
@@ -40,6 +43,6 @@ export class DevPrinter implements PrinterDriver {
     const { hasPaper, printouts, printDurationMs } = this.store.getState();
     if (!hasPaper) throw new PrintError('paperOut');
     this.store.setState({ printouts: [...printouts, rows].slice(-MAX_PRINTOUT_COUNT) });
-    await new Promise((resolve) => setTimeout(resolve, printDurationMs));
+    await waitForDelay(printDurationMs);
   }
 }

@@ -1,5 +1,6 @@
 import type { DocumentExporter } from './documents';
 import type { Network } from './network';
+import type { PrinterScanner } from './printerScanner';
 import type { PrinterDriver } from './printers';
 import type { KeyValueStorage, TokenStorage } from './storage';
 
@@ -9,6 +10,7 @@ export interface Adapters {
   generateId(): string;
   network: Network;
   printerDriver: PrinterDriver;
+  printerScanner: PrinterScanner;
   storage: KeyValueStorage;
   tokenStorage: TokenStorage;
 }

@@ -20,6 +20,10 @@ export class PrintError extends Error {
   }
 }
 
+export function getFailureCause(error: unknown): PrintFailureCause {
+  return error instanceof PrintError ? error.failureCause : 'unreachable';
+}
+
 export interface PrintContext {
   printer: PairedPrinter;
   paperWidthMm: PaperWidthMm;
@@ -32,4 +36,17 @@ export interface PrinterDriver {
   printTestTicket(context: PrintContext): Promise<void>;
   /** Resolves if `printer` is reachable and supported. Uses no paper. */
   verifyPrinter(printer: PairedPrinter): Promise<void>;
+}
+
+export interface PrinterConnection {
+  /** Rejects with a PrintError. */
+  write(bytes: Uint8Array): Promise<void>;
+  /** Never rejects. */
+  close(): Promise<void>;
+}
+
+/** A byte stream to a printer. */
+export interface PrinterTransport {
+  /** `onData` receives the bytes that the printer sends. Rejects with a PrintError. */
+  connect(printerId: string, onData: (bytes: Uint8Array) => void): Promise<PrinterConnection>;
 }

@@ -11,6 +11,13 @@ export const emailRule = z
   .toLowerCase()
   .regex(z.regexes.unicodeEmail, { error: () => i18n.t('common.validation.email') });
 
+export const ipAddressRule = z
+  .string()
+  .trim()
+  // The decimal keypad has a comma in many regions, and self-test pages print 192.168.001.050.
+  .transform((text) => text.replaceAll(',', '.').replace(/\b0+(?=\d)/g, ''))
+  .pipe(z.ipv4({ error: () => i18n.t('printer.network.invalidAddress') }));
+
 export const restaurantNameRule = createTextRule(MAX_RESTAURANT_NAME_LENGTH, 2);
 
 /** Converts a typed percentage with up to 2 decimals to a number. */

@@ -22,6 +22,7 @@ export type MemberStackParams = {
   Profile: undefined;
   RestaurantSettings: undefined;
   Staff: undefined;
+  Printer: undefined;
   TabDetail: { tabId: string };
   Transfer: { tabId: string };
   TimeZone: undefined;

@@ -4,6 +4,7 @@ import {
   type PrintFailureCause,
 } from '../../src/adapters/printers';
 import type { KeyValueStorage } from '../../src/adapters/storage';
+import { waitForDelay } from '../../src/adapters/timers';
 import type { PairedPrinter } from '../../src/domain/printers';
 import type { PrintableTicket } from '../../src/domain/tickets';
 import type { KitchenPrinter } from '../../src/printing/KitchenPrinter';
@@ -39,9 +40,7 @@ export class FakeKitchenPrinter implements KitchenPrinter, PrinterDriver {
     this.attemptCount += 1;
     if (this.failure) throw this.failure;
     this.printedTickets.push(ticket);
-    if (this.printDurationMs > 0) {
-      await new Promise((resolve) => setTimeout(resolve, this.printDurationMs));
-    }
+    if (this.printDurationMs > 0) await waitForDelay(this.printDurationMs);
   }
 
   async printTestTicket(): Promise<void> {

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import type { Adapters } from '../../src/adapters/adapters';
 import { DEVICE_ID_KEY } from '../../src/sync/appServices';
 import { FakeKitchenPrinter } from './FakeKitchenPrinter';
+import { FakePrinterScanner } from './FakePrinterScanner';
 import { FakeServer } from './FakeServer';
 import { createMemoryStorage, createMemoryTokenStorage } from './memoryStorage';
 
@@ -17,6 +18,7 @@ export function createFakeAdapters(serverState: ServerState = {}) {
     generateId: () => randomUUID(),
     network: Object.assign(new FakeServer(), serverState),
     printerDriver: new FakeKitchenPrinter(),
+    printerScanner: new FakePrinterScanner(),
     storage: createMemoryStorage({ [DEVICE_ID_KEY]: 'device-1' }),
     tokenStorage: createMemoryTokenStorage('token-1'),
   } satisfies Adapters;

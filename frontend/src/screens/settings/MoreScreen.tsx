@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { PrinterRow } from '../../components/printer/PrinterRow';
 import { AppearanceRow } from '../../components/settings/AppearanceRow';
 import { RestaurantRow } from '../../components/settings/RestaurantRow';
 import { SignOutSheet } from '../../components/settings/SignOutSheet';
@@ -36,6 +37,7 @@ export function MoreScreen(): ReactElement {
       )}
       <Section title={t('settings.phoneSection')}>
         <ListCard>
+          <PrinterRow />
           <AppearanceRow />
         </ListCard>
       </Section>
