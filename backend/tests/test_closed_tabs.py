@@ -4,6 +4,7 @@ import pytest
 
 from cloche.services.closed_tabs import PAGE_SIZE
 from tests import factories
+from tests.api import close_tab, send_line
 
 DAY = "2027-01-10"
 EVENING = datetime.fromisoformat("2027-01-10T20:00Z")
@@ -32,6 +33,16 @@ def test_newest_tab_is_first(waiter_client, table, waiter):
     page = fetch_page(waiter_client, day=DAY)
 
     assert list_tab_ids(page) == [str(newer_tab.id), str(older_tab.id)]
+
+
+def test_only_a_tab_with_an_order_has_lines(waiter_client, tab, target_tab, menu_item):
+    send_line(waiter_client, tab, menu_item)
+    close_tab(waiter_client, tab)
+    close_tab(waiter_client, target_tab)
+
+    tabs = fetch_page(waiter_client)["tabs"]
+
+    assert {tab["tableLabel"]: tab["hasLines"] for tab in tabs} == {"T1": True, "T2": False}
 
 
 def test_open_tab_is_omitted(waiter_client, tab):

@@ -33,7 +33,7 @@ def read_closed_tabs(restaurant: Restaurant, day: date, cursor: UUID | None) -> 
             .label("has_lines"),
         )
         .join(Member, Member.id == Tab.opened_by)
-        .where(build_day_filter(restaurant, day), Tab.successor_tab_id.is_(None))
+        .where(build_day_filter(restaurant, day))
         .order_by(Tab.closed_at.desc(), Tab.id.desc())
         .limit(PAGE_SIZE + 1)
     )
@@ -48,9 +48,10 @@ def read_closed_tabs(restaurant: Restaurant, day: date, cursor: UUID | None) -> 
 
 
 def build_day_filter(restaurant: Restaurant, day: date) -> ColumnElement[bool]:
-    """Match the tabs closed on a business day, as one range of the closing time's index."""
+    """Match the tabs closed on the business day `day`, except those that a transfer emptied."""
     return and_(
         Tab.restaurant_id == restaurant.id,
+        Tab.successor_tab_id.is_(None),
         Tab.closed_at >= get_business_day_start(day, restaurant.time_zone),
         Tab.closed_at < get_business_day_start(day + timedelta(days=1), restaurant.time_zone),
     )

@@ -45,7 +45,7 @@ def _read_waiter_totals(restaurant: Restaurant, day: date) -> list[WaiterTotalRe
             total_cents,
         )
         .join_from(Tab, Member, Member.id == Tab.opened_by)
-        .where(build_day_filter(restaurant, day), Tab.successor_tab_id.is_(None))
+        .where(build_day_filter(restaurant, day))
         .group_by(Member.id)
         .order_by(total_cents.desc(), Member.display_name)
     )
@@ -59,7 +59,7 @@ def _read_hour_totals(restaurant: Restaurant, day: date) -> list[HourTotalRespon
     hour_start = func.date_bin(ONE_HOUR, Tab.closed_at, day_start).label("hour_start")
     rows = db_session.execute(
         select(hour_start, func.sum(Tab.total_cents).label("total_cents"))
-        .where(build_day_filter(restaurant, day), Tab.successor_tab_id.is_(None))
+        .where(build_day_filter(restaurant, day))
         .group_by(hour_start)
     )
     totals_by_start: dict[datetime, int] = {row.hour_start: row.total_cents for row in rows}
@@ -76,7 +76,6 @@ def _read_hour_totals(restaurant: Restaurant, day: date) -> list[HourTotalRespon
 
 
 def _read_cancellations(restaurant: Restaurant, day: date) -> list[CancellationResponse]:
-    """Include tabs that have a successor, so that a transfer cannot hide a cancellation."""
     rows = db_session.execute(
         select(
             TabLine.id.label("line_id"),

@@ -6,6 +6,8 @@ export interface Formatters {
   /** The time of day in the restaurant's time zone. */
   formatTime(instant: string | number): string;
   formatDateTime(instant: string | number): string;
+  /** `day` has the form YYYY-MM-DD. */
+  formatDay(day: string): string;
 }
 
 export type FormatSettings = Pick<Restaurant, 'currency' | 'currencyDecimals' | 'timeZone'>;
@@ -54,10 +56,18 @@ function createFormatters(settings: FormatSettings, locale: string): Formatters 
     day: 'numeric',
     month: 'short',
   });
+  // Date parses a day without a time as midnight in UTC.
+  const dayFormat = new Intl.DateTimeFormat(locale, {
+    weekday: 'short',
+    day: 'numeric',
+    month: 'short',
+    timeZone: 'UTC',
+  });
   return {
     formatMoney: (cents) => moneyFormat.format(cents / 10 ** currencyDecimals),
     formatPercent: (percent) => percentFormat.format(percent / 100),
     formatTime: (instant) => timeFormat.format(new Date(instant)),
     formatDateTime: (instant) => dateTimeFormat.format(new Date(instant)),
+    formatDay: (day) => dayFormat.format(new Date(day)),
   };
 }

@@ -5,6 +5,7 @@ import {
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Icon, type IconName } from '../components/ui/Icon';
+import { HistoryScreen } from '../screens/history/HistoryScreen';
 import { MoreScreen } from '../screens/settings/MoreScreen';
 import { TableMapScreen } from '../screens/tables/TableMapScreen';
 import { TabBar } from './TabBar';
@@ -23,6 +24,11 @@ export function HomeTabs(): ReactElement {
         name="Tables"
         component={TableMapScreen}
         options={createTabOptions(t('tables.title'), 'grid', 'grid-outline')}
+      />
+      <Tabs.Screen
+        name="History"
+        component={HistoryScreen}
+        options={createTabOptions(t('history.title'), 'time', 'time-outline')}
       />
       <Tabs.Screen
         name="More"

@@ -10,6 +10,7 @@ import { RestaurantSettingsScreen } from '../screens/settings/RestaurantSettings
 import { StaffScreen } from '../screens/settings/StaffScreen';
 import { TimeZoneScreen } from '../screens/settings/TimeZoneScreen';
 import { PrinterScreen } from '../screens/settings/PrinterScreen';
+import { ClosedTabScreen } from '../screens/history/ClosedTabScreen';
 import { AssignOrderScreen } from '../screens/tables/AssignOrderScreen';
 import { EditLayoutScreen } from '../screens/tables/EditLayoutScreen';
 import { CheckPreviewScreen } from '../screens/tabs/CheckPreviewScreen';
@@ -32,6 +33,7 @@ export function MemberNavigator(): ReactElement {
       <Stack.Navigator initialRouteName="Home" screenOptions={useStackOptions()}>
         <Stack.Screen name="Appearance" component={AppearanceScreen} />
         <Stack.Screen name="AssignOrder" component={AssignOrderScreen} />
+        <Stack.Screen name="ClosedTab" component={ClosedTabScreen} />
         <Stack.Screen name="EditLayout" component={EditLayoutScreen} />
         <Stack.Screen name="CheckPreview" component={CheckPreviewScreen} />
         <Stack.Screen name="Home" component={HomeTabs} />

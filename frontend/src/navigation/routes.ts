@@ -8,6 +8,7 @@ export type AuthStackParams = {
 
 export type HomeTabParams = {
   Tables: undefined;
+  History: undefined;
   More: undefined;
 };
 
@@ -15,6 +16,7 @@ export type MemberStackParams = {
   Appearance: undefined;
   AssignOrder: { tabId: string };
   Currency: undefined;
+  ClosedTab: { tabId: string };
   EditLayout: { addedTableId?: string; isAddingSeveral?: boolean } | undefined;
   CheckPreview: { tabId: string };
   Home: NavigatorScreenParams<HomeTabParams> | undefined;

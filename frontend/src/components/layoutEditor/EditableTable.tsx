@@ -61,7 +61,10 @@ export const EditableTable = memo(function EditableTable({
   }
 
   return (
-    <Animated.View style={[styles.frame, isSelected && styles.selectedFrame, frameStyle]}>
+    <Animated.View
+      testID={`frame-${table.id}`}
+      style={[styles.frame, isSelected && styles.selectedFrame, frameStyle]}
+    >
       <GestureDetector gesture={moveGesture}>
         <View collapsable={false} style={styles.fill}>
           <Touchable

@@ -77,6 +77,7 @@ export function ChangeZoneSheet({ table, onMoved }: ChangeZoneSheetProps): React
           <ListRow
             key={id}
             title={name}
+            accessibilityLabel={t('tables.changeZone.option', { zone: name })}
             icon="grid-outline"
             trailing={id === pendingZoneId && <ActivityIndicator color={colors.primary} />}
             onPress={() => update.mutate({ zoneId: id }, { onSuccess: () => onMoved(id) })}
