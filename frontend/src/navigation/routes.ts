@@ -17,7 +17,7 @@ export type MemberStackParams = {
   AssignOrder: { tabId: string };
   Currency: undefined;
   ClosedTab: { tabId: string };
-  EditLayout: { addedTableId?: string; isAddingSeveral?: boolean } | undefined;
+  EditLayout: { zoneId?: string; addedTableId?: string; isAddingSeveral?: boolean } | undefined;
   CheckPreview: { tabId: string };
   Home: NavigatorScreenParams<HomeTabParams> | undefined;
   MenuPicker: { tabId: string };

@@ -1,10 +1,14 @@
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions, type LayoutRectangle, type ScrollView } from 'react-native';
 import type { Zone } from '../../api/types';
 import { useFloor } from '../../hooks/floor';
 import { useColors } from '../../styles/theme';
 import { Dot } from '../ui/Badge';
 import { Chip, ChipBar } from '../ui/Chip';
+
+// This much of the bar stays visible after the selected chip.
+const TRAILING_WIDTH = 68;
 
 /** The selection falls back to the first zone, also when the selected one is deleted. */
 export function useSelectedZone(
@@ -38,8 +42,15 @@ export function ZoneChips({
   const callingZoneIds = useFloor(({ tables }) =>
     tables.filter((table) => table.openCall).map((table) => table.zoneId),
   );
+  const chipBar = useRef<ScrollView>(null);
+  const windowWidth = useWindowDimensions().width;
+
+  function scrollToChip({ x, width }: LayoutRectangle): void {
+    chipBar.current?.scrollTo({ x: Math.max(0, x + width + TRAILING_WIDTH - windowWidth) });
+  }
+
   return (
-    <ChipBar>
+    <ChipBar ref={chipBar}>
       {zones.map(({ id, name }) => {
         const isCalling = callingZoneIds.includes(id);
         const isEditable = onEditSelected !== undefined && id === selectedZoneId;
@@ -57,6 +68,9 @@ export function ZoneChips({
             icon={isEditable ? 'pencil' : undefined}
             isSelected={id === selectedZoneId}
             trailing={isCalling && <Dot color={colors.openCall} />}
+            onLayout={({ nativeEvent }) =>
+              id === selectedZoneId && scrollToChip(nativeEvent.layout)
+            }
             onPress={() => (isEditable ? onEditSelected({ id, name }) : onSelect(id))}
           />
         );

@@ -27,7 +27,7 @@ export function EditLayoutScreen({
   const { t } = useTranslation();
   const floorQuery = useFloorQuery();
   const isOffline = useIsOfflineNoticeDue();
-  const [zoneId, selectZone] = useSelectedZone();
+  const [zoneId, selectZone] = useSelectedZone(params?.zoneId);
   const tables = useZoneTables(zoneId);
   const [selectedTableId, setSelectedTableId] = useState(params?.addedTableId);
   const [addedTableId, setAddedTableId] = useState(params?.addedTableId);

@@ -93,7 +93,7 @@ export function TableMapScreen(): ReactElement {
         <IconButton
           icon="pencil"
           accessibilityLabel={t('tables.editor.title')}
-          onPress={() => navigation.navigate('EditLayout')}
+          onPress={() => navigation.navigate('EditLayout', { zoneId })}
         />
       )}
     </>
