@@ -3,14 +3,14 @@ import { createStackNavigator } from '@react-navigation/stack';
 import type { ReactElement } from 'react';
 import { useRoleChangeToast } from '../hooks/membership';
 import { useIsManager } from '../hooks/services';
+import { ClosedTabScreen } from '../screens/history/ClosedTabScreen';
 import { AppearanceScreen } from '../screens/settings/AppearanceScreen';
 import { CurrencyScreen } from '../screens/settings/CurrencyScreen';
+import { PrinterScreen } from '../screens/settings/PrinterScreen';
 import { ProfileScreen } from '../screens/settings/ProfileScreen';
 import { RestaurantSettingsScreen } from '../screens/settings/RestaurantSettingsScreen';
 import { StaffScreen } from '../screens/settings/StaffScreen';
 import { TimeZoneScreen } from '../screens/settings/TimeZoneScreen';
-import { PrinterScreen } from '../screens/settings/PrinterScreen';
-import { ClosedTabScreen } from '../screens/history/ClosedTabScreen';
 import { AssignOrderScreen } from '../screens/tables/AssignOrderScreen';
 import { EditLayoutScreen } from '../screens/tables/EditLayoutScreen';
 import { CheckPreviewScreen } from '../screens/tabs/CheckPreviewScreen';
@@ -34,7 +34,6 @@ export function MemberNavigator(): ReactElement {
         <Stack.Screen name="Appearance" component={AppearanceScreen} />
         <Stack.Screen name="AssignOrder" component={AssignOrderScreen} />
         <Stack.Screen name="ClosedTab" component={ClosedTabScreen} />
-        <Stack.Screen name="EditLayout" component={EditLayoutScreen} />
         <Stack.Screen name="CheckPreview" component={CheckPreviewScreen} />
         <Stack.Screen name="Home" component={HomeTabs} />
         <Stack.Screen name="MenuPicker" component={MenuPickerScreen} />
