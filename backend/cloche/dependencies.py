@@ -1,9 +1,11 @@
 """Typed access to the objects that create_app attaches to the application."""
 
-from dataclasses import dataclass
+from dataclasses import dataclass, field
 from typing import cast
 
 from flask import current_app
+from limits.storage import MemoryStorage
+from limits.strategies import FixedWindowRateLimiter, RateLimiter
 from sqlalchemy import Engine
 
 from cloche.adapters.mail import MailSender
@@ -17,6 +19,9 @@ class Dependencies:
     engine: Engine
     mail_sender: MailSender
     push_sender: PushSender
+    rate_limiter: RateLimiter = field(
+        default_factory=lambda: FixedWindowRateLimiter(MemoryStorage())
+    )
 
 
 def get_dependencies() -> Dependencies:

@@ -35,6 +35,7 @@ ROUTE_CASES = [
     # Health
     RouteCase("GET /health", Access.PUBLIC),
     # Guests and QR codes
+    RouteCase("GET /call/{token}", Access.PUBLIC),
     RouteCase("GET /public/tables/{token}", Access.PUBLIC),
     RouteCase("POST /public/call", Access.PUBLIC),
     RouteCase("PATCH /public/call", Access.PUBLIC),

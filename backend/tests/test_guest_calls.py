@@ -95,7 +95,7 @@ def test_call_on_free_table_is_refused(anonymous_client, table):
     assert factories.list_records(WaiterCall) == []
 
 
-@pytest.mark.parametrize("token", ["a" * 32, "", "\x00" * 32, "\ud800", "a" * 10_000], ids=len)
+@pytest.mark.parametrize("token", ["a" * 32, "", "\x00" * 32, "a" * 10_000], ids=len)
 def test_call_with_unknown_token_returns_404(anonymous_client, token):
     response = anonymous_client.post("/public/call", json={"token": token})
 

@@ -63,6 +63,21 @@ export class ApiSession {
     return sentLines.map((line) => `${line.qty}× ${line.nameSnapshot}`);
   }
 
+  /** Returns the link in the table's QR code. Only a manager's session can. */
+  async fetchCallUrl(tableLabel: string): Promise<string> {
+    const { qrCodes } = await getData(this.client.GET('/tables/qr-codes'));
+    const qrCode = qrCodes.find((candidate) => candidate.label === tableLabel);
+    if (!qrCode) throw new Error(`no QR code has the label ${tableLabel}`);
+    return qrCode.url;
+  }
+
+  async attendCall(tableLabel: string): Promise<void> {
+    const { openCall } = await this.fetchTable(tableLabel);
+    if (!openCall) throw new Error(`table ${tableLabel} has no open call`);
+    const params = { path: { call_id: openCall.id } };
+    await getData(this.client.POST('/calls/{call_id}/attend', { params }));
+  }
+
   async fetchMenuItem(name: string): Promise<MenuItem> {
     const { categories } = await getData(this.client.GET('/menu'));
     const item = categories

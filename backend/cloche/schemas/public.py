@@ -18,7 +18,7 @@ class UpdateCallRequest(ApiModel):
 class PublicCallResponse(ApiModel):
     status: CallStatus
     request: GuestRequest | None
-    elapsed_seconds: int
+    elapsed_seconds: float
 
 
 class PublicTableResponse(ApiModel):
@@ -28,4 +28,4 @@ class PublicTableResponse(ApiModel):
     table_label: str
     is_open: bool
     call: PublicCallResponse | None
-    remaining_cooldown_seconds: int
+    remaining_cooldown_seconds: float

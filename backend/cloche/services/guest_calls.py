@@ -78,7 +78,7 @@ def _get_open_tab(table_id: UUID) -> Tab:
 
 def _start_cooldown(tab: Tab) -> None:
     if remaining_seconds := get_remaining_cooldown_seconds(tab):
-        message = f"the next call is possible in {remaining_seconds} s"
+        message = f"the next call is possible in {remaining_seconds:.1f} s"
         raise ConflictError(ErrorCode.ALREADY_CALLED, message)
     tab.last_call_pushed_at = get_current_time()
 

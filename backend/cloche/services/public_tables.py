@@ -1,14 +1,11 @@
 """A table as its guests see it, found by the call token in its QR code."""
 
-import math
 import re
 from datetime import timedelta
-from http import HTTPStatus
 
 from sqlalchemy import or_, select
 
 from cloche.database import db_session
-from cloche.errors import ApiError, ErrorCode
 from cloche.models import CallStatus, DiningTable, Restaurant, Tab, WaiterCall, get_current_time
 from cloche.schemas.public import PublicCallResponse, PublicTableResponse
 from cloche.services.tabs import find_open_tab
@@ -18,22 +15,11 @@ ATTENDED_CALL_VISIBILITY_SECONDS = 120
 CALL_TOKEN_PATTERN = re.compile(r"[A-Za-z0-9_-]{32}")
 
 
-class UnknownCallTokenError(ApiError):
-    """Unlike NotFoundError, its message omits the value, which is a credential."""
-
-    def __init__(self) -> None:
-        super().__init__(HTTPStatus.NOT_FOUND, ErrorCode.NOT_FOUND, "token matches no table")
-
-
-def get_table_by_token(token: str) -> DiningTable:
-    # The driver raises on a NUL or a lone surrogate in a parameter.
+def find_table_by_token(token: str) -> DiningTable | None:
+    # The driver raises on a NUL in a parameter.
     if not CALL_TOKEN_PATTERN.fullmatch(token):
-        raise UnknownCallTokenError
-    query = select(DiningTable).filter_by(call_token=token, deleted_at=None)
-    table = db_session.scalar(query)
-    if table is None:
-        raise UnknownCallTokenError
-    return table
+        return None
+    return db_session.scalar(select(DiningTable).filter_by(call_token=token, deleted_at=None))
 
 
 def read_public_table(table: DiningTable) -> PublicTableResponse:
@@ -47,11 +33,11 @@ def read_public_table(table: DiningTable) -> PublicTableResponse:
     )
 
 
-def get_remaining_cooldown_seconds(tab: Tab) -> int:
+def get_remaining_cooldown_seconds(tab: Tab) -> float:
     if tab.last_call_pushed_at is None:
         return 0
     elapsed_seconds = (get_current_time() - tab.last_call_pushed_at).total_seconds()
-    return max(0, math.ceil(CALL_COOLDOWN_SECONDS - elapsed_seconds))
+    return max(0, CALL_COOLDOWN_SECONDS - elapsed_seconds)
 
 
 def _read_current_call(tab: Tab) -> PublicCallResponse | None:
@@ -71,5 +57,5 @@ def _read_current_call(tab: Tab) -> PublicCallResponse | None:
         return None
     elapsed_time = current_time - (tab.last_call_pushed_at or call.created_at)
     return PublicCallResponse(
-        status=call.status, request=call.request, elapsed_seconds=int(elapsed_time.total_seconds())
+        status=call.status, request=call.request, elapsed_seconds=elapsed_time.total_seconds()
     )
