@@ -8,6 +8,7 @@ import type {
   Menu,
   MenuItem,
   OptionGroup,
+  QrCode,
   Restaurant,
   Round,
   Snapshot,
@@ -196,6 +197,18 @@ export function buildCall(overrides: Partial<Call> = {}): Call {
     repeatCount: 0,
     createdAt: SERVICE_TIME,
     attendedBy: null,
+    ...overrides,
+  };
+}
+
+export function buildQrCode(label: string, overrides: Partial<QrCode> = {}): QrCode {
+  const callToken = `token-${label}`;
+  return {
+    tableId: `table-${label}`,
+    zoneId: 'zone-1',
+    label,
+    callToken,
+    url: `https://cloche.example/call/${callToken}`,
     ...overrides,
   };
 }

@@ -18,6 +18,7 @@ export type Menu = Schemas['MenuResponse'];
 export type MenuCategory = Schemas['MenuCategoryResponse'];
 export type MenuItem = Schemas['MenuItemResponse'];
 export type OptionGroup = Schemas['OptionGroupResponse'];
+export type QrCode = Schemas['QrCodeResponse'];
 export type Restaurant = Schemas['RestaurantResponse'];
 export type Round = Schemas['RoundResponse'];
 export type Snapshot = Schemas['SnapshotResponse'];

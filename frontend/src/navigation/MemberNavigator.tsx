@@ -11,6 +11,7 @@ import { ProfileScreen } from '../screens/settings/ProfileScreen';
 import { RestaurantSettingsScreen } from '../screens/settings/RestaurantSettingsScreen';
 import { StaffScreen } from '../screens/settings/StaffScreen';
 import { TimeZoneScreen } from '../screens/settings/TimeZoneScreen';
+import { QrCodesScreen } from '../screens/settings/QrCodesScreen';
 import { AssignOrderScreen } from '../screens/tables/AssignOrderScreen';
 import { EditLayoutScreen } from '../screens/tables/EditLayoutScreen';
 import { CheckPreviewScreen } from '../screens/tabs/CheckPreviewScreen';
@@ -39,6 +40,7 @@ export function MemberNavigator(): ReactElement {
         <Stack.Screen name="MenuPicker" component={MenuPickerScreen} />
         <Stack.Screen name="Profile" component={ProfileScreen} />
         <Stack.Screen name="Printer" component={PrinterScreen} />
+        <Stack.Screen name="QrCodes" component={QrCodesScreen} />
         <Stack.Screen name="TabDetail" component={TabDetailScreen} />
         <Stack.Screen name="Transfer" component={TransferScreen} />
         {/* When a manager is demoted, the navigator closes the screens of this group. */}

@@ -25,6 +25,7 @@ export type MemberStackParams = {
   RestaurantSettings: undefined;
   Staff: undefined;
   Printer: undefined;
+  QrCodes: undefined;
   TabDetail: { tabId: string };
   Transfer: { tabId: string };
   TimeZone: undefined;

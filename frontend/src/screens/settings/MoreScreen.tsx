@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { PrinterRow } from '../../components/printer/PrinterRow';
+import { QrCodesRow } from '../../components/qrCodes/QrCodesRow';
 import { AppearanceRow } from '../../components/settings/AppearanceRow';
 import { RestaurantRow } from '../../components/settings/RestaurantRow';
 import { SignOutSheet } from '../../components/settings/SignOutSheet';
@@ -31,6 +32,7 @@ export function MoreScreen(): ReactElement {
         <Section title={t('settings.restaurantSection')}>
           <ListCard>
             <StaffRow />
+            <QrCodesRow />
             <RestaurantRow />
           </ListCard>
         </Section>

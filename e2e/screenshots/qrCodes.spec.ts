@@ -1,0 +1,42 @@
+import { test } from '../support/fixtures';
+import { openQrCodes, printQrSheet } from '../support/qrCodes';
+import { createRestaurant, LONGEST_RESTAURANT_NAME } from '../support/restaurants';
+import { captureScreen } from '../support/screenshots';
+
+test('QR codes', async ({ managerPhone: phone }) => {
+  await openQrCodes(phone);
+  await phone.getControl('Print').waitFor();
+  await captureScreen(phone.page, 'qr-codes');
+  const sheet = await printQrSheet(phone);
+  await sheet.screenshot({ path: 'screenshots/qr-sheet.png' });
+  await phone.tapControl('Replace the code of T2');
+  await captureScreen(phone.page, 'qr-codes-replace');
+  await phone.tapControl('Replace T2’s code');
+  await captureScreen(phone.page, 'qr-codes-selected');
+  await phone.disconnectServer();
+  await phone.getText(/offline/i).waitFor();
+  await captureScreen(phone.page, 'qr-codes-offline');
+});
+
+test('QR codes that do not load', async ({ managerPhone: phone }) => {
+  await phone.page.route('**/tables/qr-codes', () => undefined);
+  await openQrCodes(phone);
+  await captureScreen(phone.page, 'qr-codes-loading');
+  await phone.getControl('Try again').waitFor();
+  await captureScreen(phone.page, 'qr-codes-error');
+});
+
+test('QR codes without tables', async ({ launchPhone }) => {
+  const phone = await launchPhone({ session: await createRestaurant('Test Bistro', []) });
+  await openQrCodes(phone);
+  await captureScreen(phone.page, 'qr-codes-empty');
+});
+
+test('QR codes with the longest text', async ({ launchPhone }) => {
+  const session = await createRestaurant(LONGEST_RESTAURANT_NAME, ['Terrace 12', 'W'.repeat(10)]);
+  const phone = await launchPhone({ session });
+  await openQrCodes(phone);
+  await captureScreen(phone.page, 'qr-codes-long');
+  const sheet = await printQrSheet(phone);
+  await sheet.screenshot({ path: 'screenshots/qr-sheet-long.png' });
+});
