@@ -6,6 +6,7 @@ import type { Adapters } from './src/adapters/adapters';
 import { bluetoothScanner } from './src/adapters/native/bluetooth/scanner';
 import { bluetoothTransport } from './src/adapters/native/bluetooth/transport';
 import { systemDocumentExporter } from './src/adapters/native/documents';
+import { systemFileTransfer } from './src/adapters/native/files';
 import { secureTokenStorage, sqliteStorage } from './src/adapters/native/storage';
 import { createTcpTransport } from './src/adapters/native/tcpTransport';
 import { createNetwork } from './src/adapters/network';
@@ -16,6 +17,7 @@ if (!apiUrl) throw new Error('EXPO_PUBLIC_API_URL must be set when the app is bu
 
 const adapters: Adapters = {
   documentExporter: systemDocumentExporter,
+  fileTransfer: systemFileTransfer,
   generateId: randomUUID,
   network: createNetwork(apiUrl),
   printerDriver: new EscPosDriver({ bluetooth: bluetoothTransport, network: createTcpTransport() }),

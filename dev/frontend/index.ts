@@ -1,6 +1,7 @@
 // The dev entry for Expo Go.
 import Constants from 'expo-constants';
 import { systemDocumentExporter } from '../../frontend/src/adapters/native/documents';
+import { systemFileTransfer } from '../../frontend/src/adapters/native/files';
 import { secureTokenStorage, sqliteStorage } from '../../frontend/src/adapters/native/storage';
 import { startDevApp } from './startDevApp';
 
@@ -9,6 +10,7 @@ startDevApp({
   isPanelVisible: true,
   platformAdapters: {
     documentExporter: systemDocumentExporter,
+    fileTransfer: systemFileTransfer,
     storage: sqliteStorage,
     tokenStorage: secureTokenStorage,
   },

@@ -1,5 +1,6 @@
 // The dev entry for the browser preview. Query parameters: apiPort=PORT, devPanel=off.
 import { browserDocumentExporter } from './browser/documents';
+import { browserFileTransfer } from './browser/files';
 import { browserTokenStorage } from './browser/storage';
 import { startDevApp } from './startDevApp';
 
@@ -10,6 +11,7 @@ startDevApp({
   isPanelVisible: parameters.get('devPanel') !== 'off',
   platformAdapters: {
     documentExporter: browserDocumentExporter,
+    fileTransfer: browserFileTransfer,
     storage: localStorage,
     tokenStorage: browserTokenStorage,
   },

@@ -15,7 +15,10 @@ interface DevAppOptions {
   apiUrl: string;
   isPanelVisible: boolean;
   /** The adapters that differ between Expo Go and the browser. */
-  platformAdapters: Pick<Adapters, 'documentExporter' | 'storage' | 'tokenStorage'>;
+  platformAdapters: Pick<
+    Adapters,
+    'documentExporter' | 'fileTransfer' | 'storage' | 'tokenStorage'
+  >;
 }
 
 export function startDevApp({ apiUrl, isPanelVisible, platformAdapters }: DevAppOptions): void {

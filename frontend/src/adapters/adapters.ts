@@ -1,4 +1,5 @@
 import type { DocumentExporter } from './documents';
+import type { FileTransfer } from './files';
 import type { Network } from './network';
 import type { PrinterScanner } from './printerScanner';
 import type { PrinterDriver } from './printers';
@@ -7,6 +8,7 @@ import type { KeyValueStorage, TokenStorage } from './storage';
 /** Everything that the app needs from the device. The entry point passes it to App. */
 export interface Adapters {
   documentExporter: DocumentExporter;
+  fileTransfer: FileTransfer;
   generateId(): string;
   network: Network;
   printerDriver: PrinterDriver;

@@ -12,6 +12,12 @@ import { RestaurantSettingsScreen } from '../screens/settings/RestaurantSettings
 import { StaffScreen } from '../screens/settings/StaffScreen';
 import { TimeZoneScreen } from '../screens/settings/TimeZoneScreen';
 import { QrCodesScreen } from '../screens/settings/QrCodesScreen';
+import { MenuEditorScreen } from '../screens/menu/MenuEditorScreen';
+import { MenuImportScreen } from '../screens/menu/MenuImportScreen';
+import { MenuItemEditorScreen } from '../screens/menu/MenuItemEditorScreen';
+import { MenuOrderScreen } from '../screens/menu/MenuOrderScreen';
+import { OptionGroupEditorScreen } from '../screens/menu/OptionGroupEditorScreen';
+import { OptionGroupsScreen } from '../screens/menu/OptionGroupsScreen';
 import { AssignOrderScreen } from '../screens/tables/AssignOrderScreen';
 import { EditLayoutScreen } from '../screens/tables/EditLayoutScreen';
 import { CheckPreviewScreen } from '../screens/tabs/CheckPreviewScreen';
@@ -37,10 +43,16 @@ export function MemberNavigator(): ReactElement {
         <Stack.Screen name="ClosedTab" component={ClosedTabScreen} />
         <Stack.Screen name="CheckPreview" component={CheckPreviewScreen} />
         <Stack.Screen name="Home" component={HomeTabs} />
+        <Stack.Screen name="MenuEditor" component={MenuEditorScreen} />
+        <Stack.Screen name="MenuImport" component={MenuImportScreen} />
+        <Stack.Screen name="MenuItemEditor" component={MenuItemEditorScreen} />
+        <Stack.Screen name="MenuOrder" component={MenuOrderScreen} />
         <Stack.Screen name="MenuPicker" component={MenuPickerScreen} />
         <Stack.Screen name="Profile" component={ProfileScreen} />
         <Stack.Screen name="Printer" component={PrinterScreen} />
         <Stack.Screen name="QrCodes" component={QrCodesScreen} />
+        <Stack.Screen name="OptionGroupEditor" component={OptionGroupEditorScreen} />
+        <Stack.Screen name="OptionGroups" component={OptionGroupsScreen} />
         <Stack.Screen name="TabDetail" component={TabDetailScreen} />
         <Stack.Screen name="Transfer" component={TransferScreen} />
         {/* When a manager is demoted, the navigator closes the screens of this group. */}

@@ -20,12 +20,18 @@ export type MemberStackParams = {
   EditLayout: { zoneId?: string; addedTableId?: string; isAddingSeveral?: boolean } | undefined;
   CheckPreview: { tabId: string };
   Home: NavigatorScreenParams<HomeTabParams> | undefined;
+  MenuEditor: undefined;
+  MenuImport: undefined;
+  MenuItemEditor: { itemId?: string; categoryId?: string; createdGroupId?: string };
+  MenuOrder: { categoryId?: string };
   MenuPicker: { tabId: string };
   Profile: undefined;
   RestaurantSettings: undefined;
   Staff: undefined;
   Printer: undefined;
   QrCodes: undefined;
+  OptionGroupEditor: { groupId?: string; isForItem?: boolean };
+  OptionGroups: undefined;
   TabDetail: { tabId: string };
   Transfer: { tabId: string };
   TimeZone: undefined;

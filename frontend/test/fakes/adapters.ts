@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import type { Adapters } from '../../src/adapters/adapters';
+import type { PickedFile } from '../../src/adapters/files';
 import { DEVICE_ID_KEY } from '../../src/sync/appServices';
 import { FakeKitchenPrinter } from './FakeKitchenPrinter';
 import { FakePrinterScanner } from './FakePrinterScanner';
@@ -15,6 +16,10 @@ export type FakeAdapters = ReturnType<typeof createFakeAdapters>;
 export function createFakeAdapters(serverState: ServerState = {}) {
   return {
     documentExporter: { printDocument: jest.fn(async () => {}), sharePdf: jest.fn(async () => {}) },
+    fileTransfer: {
+      pickFile: jest.fn(async (): Promise<PickedFile | null> => null),
+      shareCsv: jest.fn(async () => {}),
+    },
     generateId: () => randomUUID(),
     network: Object.assign(new FakeServer(), serverState),
     printerDriver: new FakeKitchenPrinter(),

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useIsManager } from '../../hooks/services';
@@ -11,6 +12,7 @@ interface EmptyMenuProps {
 
 export function EmptyMenu({ query, onAddCustomItem }: EmptyMenuProps): ReactElement {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const isManager = useIsManager();
   const customItemButton = (
     <Button label={t('orders.custom.add')} variant="secondary" onPress={onAddCustomItem} />
@@ -34,6 +36,9 @@ export function EmptyMenu({ query, onAddCustomItem }: EmptyMenuProps): ReactElem
         isManager ? 'orders.picker.emptyManagerMessage' : 'orders.picker.emptyWaiterMessage',
       )}
     >
+      {isManager && (
+        <Button label={t('menu.openEditor')} onPress={() => navigation.navigate('MenuEditor')} />
+      )}
       {customItemButton}
     </EmptyState>
   );

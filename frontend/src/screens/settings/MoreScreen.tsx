@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { MenuSettingsRow } from '../../components/menu/MenuSettingsRow';
 import { PrinterRow } from '../../components/printer/PrinterRow';
 import { QrCodesRow } from '../../components/qrCodes/QrCodesRow';
 import { AppearanceRow } from '../../components/settings/AppearanceRow';
@@ -31,6 +32,7 @@ export function MoreScreen(): ReactElement {
       {isManager && (
         <Section title={t('settings.restaurantSection')}>
           <ListCard>
+            <MenuSettingsRow />
             <StaffRow />
             <QrCodesRow />
             <RestaurantRow />

@@ -1,0 +1,18 @@
+import { screen } from '@testing-library/react-native';
+import { buildMenu, buildMenuItem, buildOptionGroup } from '../../../test/factories';
+import { renderScreen } from '../../../test/renderApp';
+
+it('lists a group with its choices and the number of its items', async () => {
+  const item = buildMenuItem({ optionGroupIds: ['size'] });
+  const menu = buildMenu([item], { optionGroups: [buildOptionGroup()] });
+
+  await renderScreen('OptionGroups', undefined, { menu });
+
+  expect(screen.getByLabelText('Size, Required · Cup, Bowl')).toHaveTextContent(/1 item$/);
+});
+
+it('shows the empty state without groups', async () => {
+  await renderScreen('OptionGroups', undefined);
+
+  expect(screen.getByText('No option groups yet')).toBeOnTheScreen();
+});
