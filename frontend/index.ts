@@ -3,6 +3,7 @@ import { randomUUID } from 'expo-crypto';
 import { createElement } from 'react';
 import { App } from './src/App';
 import type { Adapters } from './src/adapters/adapters';
+import { createSystemAlerts } from './src/adapters/native/alerts';
 import { bluetoothScanner } from './src/adapters/native/bluetooth/scanner';
 import { bluetoothTransport } from './src/adapters/native/bluetooth/transport';
 import { systemDocumentExporter } from './src/adapters/native/documents';
@@ -16,6 +17,7 @@ const apiUrl = process.env.EXPO_PUBLIC_API_URL;
 if (!apiUrl) throw new Error('EXPO_PUBLIC_API_URL must be set when the app is built');
 
 const adapters: Adapters = {
+  alerts: createSystemAlerts(),
   documentExporter: systemDocumentExporter,
   fileTransfer: systemFileTransfer,
   generateId: randomUUID,

@@ -138,6 +138,16 @@ def test_repeat_after_cooldown_pushes_the_open_call_again(
     assert (len(factories.list_records(WaiterCall)), len(push_sender.sent_pushes)) == (1, 2)
 
 
+def test_repeat_after_cooldown_publishes_its_count(anonymous_client, waiter_socket, table, tab):
+    factories.create_call(tab)
+    set_last_push_age(tab, seconds=60)
+
+    call_waiter(anonymous_client, table)
+
+    [changed_table] = list_event_payloads(waiter_socket, "table.changed")
+    assert changed_table["openCall"]["repeatCount"] == 1
+
+
 def test_repeat_after_cooldown_restarts_the_cooldown(anonymous_client, table, tab):
     factories.create_call(tab)
     set_last_push_age(tab, seconds=60)

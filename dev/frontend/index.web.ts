@@ -1,4 +1,5 @@
 // The dev entry for the browser preview. Query parameters: apiPort=PORT, devPanel=off.
+import { playBrowserAlert } from './browser/alertSound';
 import { browserDocumentExporter } from './browser/documents';
 import { browserFileTransfer } from './browser/files';
 import { browserTokenStorage } from './browser/storage';
@@ -9,6 +10,7 @@ const parameters = new URLSearchParams(location.search);
 startDevApp({
   apiUrl: `http://${location.hostname}:${parameters.get('apiPort') ?? 8000}`,
   isPanelVisible: parameters.get('devPanel') !== 'off',
+  playAlert: playBrowserAlert,
   platformAdapters: {
     documentExporter: browserDocumentExporter,
     fileTransfer: browserFileTransfer,

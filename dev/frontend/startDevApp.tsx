@@ -7,6 +7,8 @@ import type { Adapters } from '../../frontend/src/adapters/adapters';
 import { createNetwork } from '../../frontend/src/adapters/network';
 import { DevPanel } from './DevPanel';
 import { TestLogins } from './TestLogins';
+import { DevAlerts } from './alerts/DevAlerts';
+import { DevAlertsSection } from './alerts/DevAlertsSection';
 import { DevPrinter } from './printer/DevPrinter';
 import { DevPrinterSection } from './printer/DevPrinterSection';
 import { createDevPrinterScanner } from './printer/devPrinterScanner';
@@ -14,6 +16,7 @@ import { createDevPrinterScanner } from './printer/devPrinterScanner';
 interface DevAppOptions {
   apiUrl: string;
   isPanelVisible: boolean;
+  playAlert(): Promise<void>;
   /** The adapters that differ between Expo Go and the browser. */
   platformAdapters: Pick<
     Adapters,
@@ -21,12 +24,20 @@ interface DevAppOptions {
   >;
 }
 
-export function startDevApp({ apiUrl, isPanelVisible, platformAdapters }: DevAppOptions): void {
+export function startDevApp({
+  apiUrl,
+  isPanelVisible,
+  playAlert,
+  platformAdapters,
+}: DevAppOptions): void {
   const devPrinter = new DevPrinter(platformAdapters.storage);
-  // The end-to-end tests control the printer through this global.
+  // The end-to-end tests control the stand-ins through these globals.
   globalThis.devPrinterStore = devPrinter.store;
+  const devAlerts = new DevAlerts(platformAdapters.storage, playAlert);
+  globalThis.devAlerts = devAlerts;
   const adapters: Adapters = {
     ...platformAdapters,
+    alerts: devAlerts,
     // A browser has crypto.randomUUID only on localhost or over HTTPS.
     generateId: () => createUuid({ random: getRandomBytes(16) }),
     network: createNetwork(apiUrl),
@@ -40,6 +51,7 @@ export function startDevApp({ apiUrl, isPanelVisible, platformAdapters }: DevApp
       <DevPanel key={launchCount} isVisible={isPanelVisible} app={<App adapters={adapters} />}>
         <TestLogins adapters={adapters} onSignIn={() => setLaunchCount(launchCount + 1)} />
         <DevPrinterSection store={devPrinter.store} />
+        <DevAlertsSection alerts={devAlerts} />
       </DevPanel>
     );
   }

@@ -49,13 +49,17 @@ def call_waiter(table: DiningTable) -> None:
     restaurant = lock_restaurant(table.restaurant_id)
     tab = _get_open_tab(table.id)
     _start_cooldown(tab)
-    new_call = None if _find_open_call(table.id) else _create_call(tab)
+    call = _find_open_call(table.id)
+    if call is None:
+        call = _create_call(tab)
+    else:
+        call.repeat_count += 1
     commit_and_publish_changes(ChangeSet(restaurant, tables=[table]))
 
-    if new_call is not None:
+    if call.repeat_count == 0:
         with log_failure("publishing call.opened"):
             room = get_restaurant_room(restaurant.id)
-            emit_event("call.opened", CallResponse.model_validate(new_call), room)
+            emit_event("call.opened", CallResponse.model_validate(call), room)
     with log_failure("sending the call push"):
         _push_to_active_members(restaurant, table.label)
 

@@ -1,3 +1,4 @@
+import type { AlertAdapters } from './alerts';
 import type { DocumentExporter } from './documents';
 import type { FileTransfer } from './files';
 import type { Network } from './network';
@@ -7,6 +8,7 @@ import type { KeyValueStorage, TokenStorage } from './storage';
 
 /** Everything that the app needs from the device. The entry point passes it to App. */
 export interface Adapters {
+  alerts: AlertAdapters;
   documentExporter: DocumentExporter;
   fileTransfer: FileTransfer;
   generateId(): string;

@@ -5,6 +5,8 @@ import {
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Icon, type IconName } from '../components/ui/Icon';
+import { useOpenCalls } from '../hooks/calls';
+import { CallsScreen } from '../screens/calls/CallsScreen';
 import { HistoryScreen } from '../screens/history/HistoryScreen';
 import { MoreScreen } from '../screens/settings/MoreScreen';
 import { TableMapScreen } from '../screens/tables/TableMapScreen';
@@ -15,6 +17,7 @@ const Tabs = createBottomTabNavigator<HomeTabParams>();
 
 export function HomeTabs(): ReactElement {
   const { t } = useTranslation();
+  const waitingCount = useOpenCalls().length;
   return (
     <Tabs.Navigator
       tabBar={(props) => <TabBar {...props} />}
@@ -24,6 +27,17 @@ export function HomeTabs(): ReactElement {
         name="Tables"
         component={TableMapScreen}
         options={createTabOptions(t('tables.title'), 'grid', 'grid-outline')}
+      />
+      <Tabs.Screen
+        name="Calls"
+        component={CallsScreen}
+        options={{
+          ...createTabOptions(t('calls.title'), 'notifications', 'notifications-outline'),
+          ...(waitingCount > 0 && {
+            tabBarBadge: waitingCount,
+            tabBarAccessibilityLabel: t('calls.tabLabel', { waitingCount }),
+          }),
+        }}
       />
       <Tabs.Screen
         name="History"

@@ -18,6 +18,8 @@ import { MenuItemEditorScreen } from '../screens/menu/MenuItemEditorScreen';
 import { MenuOrderScreen } from '../screens/menu/MenuOrderScreen';
 import { OptionGroupEditorScreen } from '../screens/menu/OptionGroupEditorScreen';
 import { OptionGroupsScreen } from '../screens/menu/OptionGroupsScreen';
+import { useCallAnnouncement, useNotificationPress } from '../hooks/callAlerts';
+import { CallAlertsScreen } from '../screens/calls/CallAlertsScreen';
 import { AssignOrderScreen } from '../screens/tables/AssignOrderScreen';
 import { EditLayoutScreen } from '../screens/tables/EditLayoutScreen';
 import { CheckPreviewScreen } from '../screens/tabs/CheckPreviewScreen';
@@ -32,9 +34,15 @@ const Stack = createStackNavigator<MemberStackParams>();
 
 export const navigationRef = createNavigationContainerRef<MemberStackParams>();
 
+function openCallsScreen(): void {
+  navigationRef.navigate('Home', { screen: 'Calls' }, { pop: true });
+}
+
 export function MemberNavigator(): ReactElement {
   const isManager = useIsManager();
   useRoleChangeToast();
+  useCallAnnouncement();
+  useNotificationPress(openCallsScreen);
   return (
     <NavigationContainer ref={navigationRef} theme={useNavigationTheme()}>
       <Stack.Navigator initialRouteName="Home" screenOptions={useStackOptions()}>
@@ -42,6 +50,7 @@ export function MemberNavigator(): ReactElement {
         <Stack.Screen name="AssignOrder" component={AssignOrderScreen} />
         <Stack.Screen name="ClosedTab" component={ClosedTabScreen} />
         <Stack.Screen name="CheckPreview" component={CheckPreviewScreen} />
+        <Stack.Screen name="CallAlerts" component={CallAlertsScreen} />
         <Stack.Screen name="Home" component={HomeTabs} />
         <Stack.Screen name="MenuEditor" component={MenuEditorScreen} />
         <Stack.Screen name="MenuImport" component={MenuImportScreen} />

@@ -9,6 +9,7 @@ export type AuthStackParams = {
 export type HomeTabParams = {
   Tables: undefined;
   History: undefined;
+  Calls: undefined;
   More: undefined;
 };
 
@@ -19,6 +20,7 @@ export type MemberStackParams = {
   ClosedTab: { tabId: string };
   EditLayout: { zoneId?: string; addedTableId?: string; isAddingSeveral?: boolean } | undefined;
   CheckPreview: { tabId: string };
+  CallAlerts: undefined;
   Home: NavigatorScreenParams<HomeTabParams> | undefined;
   MenuEditor: undefined;
   MenuImport: undefined;

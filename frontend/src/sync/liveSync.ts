@@ -1,4 +1,5 @@
 import { QueryObserver, type QueryKey } from '@tanstack/react-query';
+import type { SocketEvents } from '../api/types';
 import { recordOffline } from '../stores/connectionStore';
 import type { MemberServices } from './memberServices';
 import {
@@ -16,7 +17,10 @@ export const SNAPSHOT_POLL_INTERVAL_MS = 10_000;
 const SETTINGS_POLL_INTERVAL_MS = 60_000;
 
 /** Keeps the cached server state current, through socket events and polling. */
-export function startLiveSync(services: MemberServices): () => void {
+export function startLiveSync(
+  services: MemberServices,
+  onPush: (message: SocketEvents['push']) => void,
+): () => void {
   const { adapters, connectionStore, queryClient, sessionStore } = services;
   const socket = adapters.network.createSocket(() => sessionStore.getState().token);
 
@@ -36,6 +40,7 @@ export function startLiveSync(services: MemberServices): () => void {
   );
   socket.on('menu.changed', () => void queryClient.invalidateQueries({ queryKey: MENU_QUERY_KEY }));
   socket.on('restaurant.changed', refetchAllQueries);
+  socket.on('push', onPush);
   socket.on('connect', refetchAllQueries);
   socket.on('connect_error', () => {
     // An inactive socket was refused. GET /me tells whether the session or membership has ended.

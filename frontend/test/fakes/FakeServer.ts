@@ -25,6 +25,8 @@ export class FakeServer implements Network {
   private readonly requests: { route: string; body: unknown }[] = [];
   private readonly sockets = new Set<EventEmitter>();
   private readonly handlersByRoute = new Map<string, RouteHandler>([
+    ['GET /calls/attended', () => ({ calls: [] })],
+    ['PUT /me/push-token', () => ({ ok: true })],
     ['GET /me', () => this.account],
     ['GET /menu', () => this.menu],
     ['GET /tables', () => this.snapshot],

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import type { Adapters } from '../../src/adapters/adapters';
 import type { PickedFile } from '../../src/adapters/files';
 import { DEVICE_ID_KEY } from '../../src/sync/appServices';
+import { createFakeAlerts } from './FakeAlerts';
 import { FakeKitchenPrinter } from './FakeKitchenPrinter';
 import { FakePrinterScanner } from './FakePrinterScanner';
 import { FakeServer } from './FakeServer';
@@ -15,6 +16,7 @@ export type FakeAdapters = ReturnType<typeof createFakeAdapters>;
 /** Returns the adapters of a signed-in phone. Reuse them to simulate a restart. */
 export function createFakeAdapters(serverState: ServerState = {}) {
   return {
+    alerts: createFakeAlerts(),
     documentExporter: { printDocument: jest.fn(async () => {}), sharePdf: jest.fn(async () => {}) },
     fileTransfer: {
       pickFile: jest.fn(async (): Promise<PickedFile | null> => null),

@@ -1,9 +1,12 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useContext, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { size } from '../../styles/theme';
+import { CallPill } from '../calls/CallPill';
 import { OfflineNotice } from '../sync/OfflineNotice';
 import { Header, type HeaderProps } from '../ui/Header';
-import { Fill } from '../ui/Row';
+import { Fill, Row } from '../ui/Row';
 import { Screen, type ScreenProps } from '../ui/Screen';
 import { TapGuard } from '../ui/TapGuard';
 
@@ -13,6 +16,8 @@ interface AppScreenProps
     Pick<ScreenProps, 'footer' | 'isScrollable' | 'children'> {
   /** The header's second row, such as a SearchField. */
   headerContent?: ReactNode;
+  /** Set by a screen that offers Attend itself. Every other header has the call pill. */
+  hasOwnCallControl?: boolean;
   /** Set by a screen whose controls must not shift, and that shows being offline in its own way. */
   hasOwnOfflineNotice?: boolean;
 }
@@ -23,6 +28,7 @@ export function AppScreen({
   subtitle,
   actions,
   headerContent,
+  hasOwnCallControl,
   hasOwnOfflineNotice,
   ...screenProps
 }: AppScreenProps): ReactElement {
@@ -34,10 +40,20 @@ export function AppScreen({
       <Header
         title={title}
         subtitle={subtitle}
-        actions={actions}
+        actions={
+          <>
+            {!hasOwnCallControl && !headerContent && <CallPill />}
+            {actions}
+          </>
+        }
         onBack={hasTabBar ? undefined : navigation.goBack}
       >
-        {headerContent}
+        {headerContent ? (
+          <Row style={styles.headerContent}>
+            <Fill>{headerContent}</Fill>
+            {!hasOwnCallControl && <CallPill minHeight={size.minTouchTarget} />}
+          </Row>
+        ) : null}
       </Header>
       {!hasOwnOfflineNotice && <OfflineNotice />}
     </>
@@ -49,3 +65,5 @@ export function AppScreen({
     </Fill>
   );
 }
+
+const styles = StyleSheet.create({ headerContent: { alignItems: 'flex-start' } });

@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { useRef, type ReactElement, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 import { size, spacing } from '../../styles/theme';
 import { Banner, BANNER_HEIGHT, type BannerProps } from '../ui/Banner';
@@ -11,8 +11,12 @@ const NEXT_BANNER_VISIBLE_WIDTH = 20;
 
 /** Overlays the bottom of the map with a row of MapBanner components, most urgent first. */
 export function MapBanners({ children }: { children: ReactNode }): ReactElement {
+  const row = useRef<ScrollView>(null);
   return (
     <ScrollView
+      ref={row}
+      // A new call must not arrive outside the visible part of a scrolled row.
+      onContentSizeChange={() => row.current?.scrollTo({ x: 0 })}
       horizontal
       showsHorizontalScrollIndicator={false}
       alwaysBounceHorizontal={false}

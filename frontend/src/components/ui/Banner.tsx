@@ -14,7 +14,10 @@ export interface BannerProps {
   icon: IconName;
   title: string;
   message?: string;
-  action?: Pick<ButtonProps, 'label' | 'accessibilityLabel' | 'isLoading' | 'onPress'>;
+  action?: Pick<
+    ButtonProps,
+    'label' | 'accessibilityLabel' | 'isLoading' | 'onPress' | 'unavailableReason'
+  >;
   style?: StyleProp<ViewStyle>;
   /** Further actions, below the message. */
   children?: ReactNode;

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { CallAlertsRow } from '../../components/calls/CallAlertsRow';
 import { MenuSettingsRow } from '../../components/menu/MenuSettingsRow';
 import { PrinterRow } from '../../components/printer/PrinterRow';
 import { QrCodesRow } from '../../components/qrCodes/QrCodesRow';
@@ -42,6 +43,7 @@ export function MoreScreen(): ReactElement {
       <Section title={t('settings.phoneSection')}>
         <ListCard>
           <PrinterRow />
+          <CallAlertsRow />
           <AppearanceRow />
         </ListCard>
       </Section>

@@ -3,6 +3,7 @@ import { useCallback, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { playHaptic } from '../../adapters/haptics';
 import type { Table } from '../../api/types';
+import { CallBanner } from '../../components/calls/CallBanner';
 import { AppScreen } from '../../components/shell/AppScreen';
 import { OfflineNotice } from '../../components/sync/OfflineNotice';
 import { RejectionBanners } from '../../components/sync/RejectionBanners';
@@ -104,6 +105,7 @@ export function TableMapScreen(): ReactElement {
       title={restaurant.name}
       subtitle={hasTables ? occupancy : emptySubtitle}
       actions={actions}
+      hasOwnCallControl
       hasOwnOfflineNotice
     >
       <Fill>
@@ -111,6 +113,7 @@ export function TableMapScreen(): ReactElement {
           {renderTables}
         </QueryContent>
         <MapBanners>
+          <CallBanner />
           <RejectionBanners />
         </MapBanners>
       </Fill>

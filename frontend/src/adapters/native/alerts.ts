@@ -1,0 +1,26 @@
+import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
+import { AppState, Platform } from 'react-native';
+import type { AlertAdapters } from '../alerts';
+import { playSystemAlert } from './alertSound';
+import { createAndroidForegroundService } from './foregroundService';
+import { createSystemNotifier } from './notifier';
+
+const KEEP_AWAKE_TAG = 'calls';
+
+/** Call it once, from the entry point: notify-kit needs its handlers before React renders. */
+export function createSystemAlerts(): AlertAdapters {
+  return {
+    foregroundService: Platform.OS === 'android' ? createAndroidForegroundService() : null,
+    notifier: createSystemNotifier(),
+    isAppActive: () => AppState.currentState === 'active',
+    addActivationListener(listener) {
+      const subscription = AppState.addEventListener('change', (appState) => {
+        if (appState === 'active') listener();
+      });
+      return () => subscription.remove();
+    },
+    playAlert: playSystemAlert,
+    setKeepAwake: (isEnabled) =>
+      isEnabled ? activateKeepAwakeAsync(KEEP_AWAKE_TAG) : deactivateKeepAwake(KEEP_AWAKE_TAG),
+  };
+}

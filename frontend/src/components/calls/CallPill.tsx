@@ -1,0 +1,91 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import type { DisplayedCall } from '../../domain/calls';
+import { useAttendAction, useDisplayedCalls } from '../../hooks/calls';
+import { createThemedStyles, radius, size } from '../../styles/theme';
+import { Icon } from '../ui/Icon';
+import { Row } from '../ui/Row';
+import { TapGuard } from '../ui/TapGuard';
+import { Text } from '../ui/Text';
+import { Touchable } from '../ui/Touchable';
+
+// Leaves room for a title beside the back button and one action on a 360-point screen.
+const MAX_WIDTH = 128;
+
+/** Attends the oldest call from a screen's header. Its two lines keep it narrow. */
+export function CallPill({
+  minHeight = size.compactButtonHeight,
+}: {
+  minHeight?: number;
+}): ReactElement | null {
+  const [call] = useDisplayedCalls();
+  return call ? <AttendPill key={call.id} call={call} minHeight={minHeight} /> : null;
+}
+
+function AttendPill({ call, minHeight }: { call: DisplayedCall; minHeight: number }): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const attendAction = useAttendAction(call);
+
+  if (call.isAttending) {
+    return (
+      <View
+        accessible
+        accessibilityLabel={t('calls.attending', { table: call.tableLabel })}
+        style={[styles.pill, styles.attendingPill, { minHeight }]}
+      >
+        <Text preset="badge" color="success" numberOfLines={1}>
+          {t('calls.attendingCaption')}
+        </Text>
+        <TableLabel call={call} />
+      </View>
+    );
+  }
+  return (
+    <View>
+      <Touchable
+        {...attendAction}
+        hitSlop={(size.minTouchTarget - minHeight) / 2}
+        style={[styles.pill, { minHeight }]}
+      >
+        <TableLabel call={call} />
+        <Text preset="badge" color="onOpenCall" numberOfLines={1}>
+          {t('calls.attend')}
+        </Text>
+      </Touchable>
+      <TapGuard />
+    </View>
+  );
+}
+
+function TableLabel({ call }: { call: DisplayedCall }): ReactElement {
+  const styles = useStyles();
+  const color = call.isAttending ? 'success' : 'onOpenCall';
+  return (
+    <Row gap="xs" style={styles.labelRow}>
+      <Icon
+        name={call.isAttending ? 'checkmark-circle' : 'notifications'}
+        size={14}
+        color={color}
+      />
+      <Text preset="label" color={color} numberOfLines={1} style={styles.label}>
+        {call.tableLabel}
+      </Text>
+    </Row>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  pill: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    maxWidth: MAX_WIDTH,
+    paddingHorizontal: 14,
+    borderRadius: radius.pill,
+    backgroundColor: colors.openCall,
+  },
+  attendingPill: { backgroundColor: colors.successSoft },
+  labelRow: { maxWidth: '100%' },
+  label: { flexShrink: 1 },
+}));
