@@ -1,9 +1,11 @@
+from concurrent.futures import ThreadPoolExecutor, wait
+
 import pytest
 from sqlalchemy import text
 
 from cloche.app import create_app
 from cloche.database import create_database_engine
-from cloche.models import SignInCode
+from cloche.models import Restaurant, SignInCode
 from tests import factories
 
 
@@ -59,6 +61,23 @@ def test_request_succeeds_after_the_database_dropped_its_connections(waiter_clie
     engine.dispose()
 
     assert waiter_client.get("/tables").status_code == 200
+
+
+def test_blocked_writes_of_one_restaurant_leave_connections_for_another(create_client, waiter, tab):
+    token = factories.create_token(waiter.user_id)
+    other_member = factories.create_member(factories.create_restaurant())
+    other_client = create_client(factories.create_token(other_member.user_id))
+
+    with ThreadPoolExecutor(40) as executor, factories.open_session.begin() as session:
+        session.get(Restaurant, tab.restaurant_id, with_for_update=True)
+        writes = [
+            executor.submit(create_client(token).patch, f"/tabs/{tab.id}", json={})
+            for _ in range(40)
+        ]
+        wait(writes, timeout=1)
+        response = other_client.get("/tables")
+
+    assert {response.status_code} | {write.result().status_code for write in writes} == {200}
 
 
 def test_unknown_path_returns_the_error_shape(anonymous_client):

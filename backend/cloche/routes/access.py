@@ -5,11 +5,12 @@ from functools import wraps
 from http import HTTPStatus
 from typing import ParamSpec, TypeVar, cast
 
-from flask import Request
+from flask import Request, request
 from flask_login import LoginManager, current_user
 
 from cloche.errors import ApiError, ErrorCode
 from cloche.models import Member
+from cloche.routes.write_slots import occupy_write_slot
 from cloche.services.members import check_manager_role, check_membership, lock_membership
 from cloche.services.sessions import Account, authenticate_token
 
@@ -63,13 +64,17 @@ def _guard_view(
     @wraps(view)
     def call_view(*args: Params.args, **kwargs: Params.kwargs) -> ResultT:
         check_access()
-        return view(*args, **kwargs)
+        member = get_current_account().member
+        if member is None or request.method == "GET":
+            return view(*args, **kwargs)
+        with occupy_write_slot(member.restaurant_id):
+            return view(*args, **kwargs)
 
     return call_view
 
 
-def _load_account(request: Request) -> Account | None:
-    authorization = request.authorization
+def _load_account(http_request: Request) -> Account | None:
+    authorization = http_request.authorization
     if authorization is None or authorization.type != "bearer" or not authorization.token:
         return None
     return authenticate_token(authorization.token)

@@ -1,5 +1,7 @@
 """Socket.IO handlers. Phones only listen; every write is an HTTP request."""
 
+import logging
+
 from flask import request
 from flask_socketio import SocketIO, join_room
 
@@ -7,10 +9,13 @@ from cloche.adapters.sockets import get_member_room, get_restaurant_room
 from cloche.services.sessions import authenticate_token
 from cloche.services.sockets import register_socket, unregister_socket
 
+logger = logging.getLogger(__name__)
+
 
 def register_socket_handlers(socket_server: SocketIO) -> None:
     socket_server.on_event("connect", _handle_connect)
     socket_server.on_event("disconnect", _handle_disconnect)
+    socket_server.on_error_default(_handle_error)
 
 
 def _handle_connect(auth: object = None) -> bool:
@@ -28,6 +33,12 @@ def _handle_connect(auth: object = None) -> bool:
 
 def _handle_disconnect(_reason: str) -> None:
     unregister_socket(_get_socket_id())
+
+
+def _handle_error(error: BaseException) -> bool:
+    """Return False, so that a connection whose authentication raised is refused."""
+    logger.error("a socket handler raised an exception", exc_info=error)
+    return False
 
 
 def _get_socket_id() -> str:
