@@ -50,6 +50,14 @@ def test_table_changed_event_equals_the_snapshot_record(
     assert payloads == manager_client.get("/tables").json["tables"]
 
 
+def test_revision_completed_event_lists_the_changed_records(manager_client, waiter_socket, table):
+    open_tab(manager_client, table)
+
+    assert list_event_payloads(waiter_socket, "revision.completed") == [
+        {"revision": 1, "tableIds": [str(table.id)], "ticketIds": []}
+    ]
+
+
 def test_events_do_not_reach_another_restaurant(waiter_client, connect_socket, table):
     foreign_member = factories.create_member(factories.create_restaurant())
     foreign_socket = connect_socket(factories.create_token(foreign_member.user_id))

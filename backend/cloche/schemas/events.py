@@ -1,3 +1,5 @@
+from uuid import UUID
+
 from pydantic import BaseModel, Field
 
 from cloche.adapters.push import PushMessage
@@ -11,6 +13,13 @@ class RevisionEvent(ApiModel):
     revision: int
 
 
+class RevisionCompletedEvent(RevisionEvent):
+    """Lists a write's records. A phone that received all of them needs no new snapshot."""
+
+    table_ids: list[UUID]
+    ticket_ids: list[UUID]
+
+
 class SocketEvents(BaseModel):
     """The payload of each Socket.IO event, by event name."""
 
@@ -19,4 +28,5 @@ class SocketEvents(BaseModel):
     call_opened: CallResponse = Field(alias="call.opened")
     menu_changed: RevisionEvent = Field(alias="menu.changed")
     restaurant_changed: RevisionEvent = Field(alias="restaurant.changed")
+    revision_completed: RevisionCompletedEvent = Field(alias="revision.completed")
     push: PushMessage

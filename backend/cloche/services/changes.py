@@ -11,7 +11,7 @@ from sqlalchemy import bindparam, update
 from cloche.adapters.sockets import emit_event, get_restaurant_room
 from cloche.database import db_session
 from cloche.models import DiningTable, KitchenTicket, Restaurant
-from cloche.schemas.events import RevisionEvent
+from cloche.schemas.events import RevisionCompletedEvent, RevisionEvent
 from cloche.schemas.tables import ChangeSetResponse
 from cloche.services.snapshots import read_tables
 
@@ -98,3 +98,10 @@ def _publish_events(change_set: ChangeSet, response: ChangeSetResponse) -> None:
         emit_event("menu.changed", revision_event, room)
     if change_set.is_restaurant_changed:
         emit_event("restaurant.changed", revision_event, room)
+    else:
+        completion = RevisionCompletedEvent(
+            revision=change_set.restaurant.revision,
+            table_ids=[table.id for table in response.tables],
+            ticket_ids=[ticket.id for ticket in response.tickets],
+        )
+        emit_event("revision.completed", completion, room)

@@ -1,4 +1,5 @@
-import type { ChangeSet, Snapshot } from '../api/types';
+import type { ChangeSet, Snapshot, SocketEvents } from '../api/types';
+import { isTicketResolved } from './tickets';
 
 interface RevisedRecord {
   id: string;
@@ -7,7 +8,7 @@ interface RevisedRecord {
 
 /**
  * Applies an event or a write response. A printed ticket stays in `unprintedTickets` until the next
- * snapshot, so that its revision keeps out a late event about an earlier status.
+ * poll, so that its revision keeps out a late event about an earlier status.
  */
 export function applyChangeSet(snapshot: Snapshot, changeSet: ChangeSet): Snapshot {
   return {
@@ -19,6 +20,26 @@ export function applyChangeSet(snapshot: Snapshot, changeSet: ChangeSet): Snapsh
       snapshot.revision,
     ),
   };
+}
+
+/** Moves to the next revision if the snapshot has all of its records, so that a poll is a 304. */
+export function advanceRevision(
+  snapshot: Snapshot,
+  { revision, tableIds, ticketIds }: SocketEvents['revision.completed'],
+): Snapshot {
+  const hasRecords = (records: RevisedRecord[], ids: string[]): boolean =>
+    ids.every((id) => records.some((record) => record.id === id && record.revision >= revision));
+  const isComplete =
+    hasRecords(snapshot.tables, tableIds) && hasRecords(snapshot.unprintedTickets, ticketIds);
+  return isComplete && revision === snapshot.revision + 1 ? { ...snapshot, revision } : snapshot;
+}
+
+/** Removes the resolved tickets whose late events the snapshot's own revision keeps out. */
+export function pruneResolvedTickets(snapshot: Snapshot): Snapshot {
+  const unprintedTickets = snapshot.unprintedTickets.filter(
+    (ticket) => !isTicketResolved(ticket) || ticket.revision > snapshot.revision,
+  );
+  return { ...snapshot, unprintedTickets };
 }
 
 /** Returns the records of `after` that are new or have another revision than in `before`. */

@@ -1,5 +1,6 @@
 import { QueryObserver, type QueryKey } from '@tanstack/react-query';
-import type { SocketEvents } from '../api/types';
+import type { Snapshot, SocketEvents } from '../api/types';
+import { advanceRevision } from '../domain/snapshot';
 import { recordOffline } from '../stores/connectionStore';
 import type { MemberServices } from './memberServices';
 import {
@@ -37,6 +38,12 @@ export function startLiveSync(
   );
   socket.on('ticket.changed', (ticket) =>
     storeChangeSet(queryClient, { tables: [], tickets: [ticket] }),
+  );
+  socket.on('revision.completed', (event) =>
+    queryClient.setQueryData<Snapshot>(
+      SNAPSHOT_QUERY_KEY,
+      (snapshot) => snapshot && advanceRevision(snapshot, event),
+    ),
   );
   socket.on('menu.changed', () => void queryClient.invalidateQueries({ queryKey: MENU_QUERY_KEY }));
   socket.on('restaurant.changed', refetchAllQueries);

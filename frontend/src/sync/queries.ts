@@ -1,7 +1,7 @@
 import type { QueryClient, QueryObserverOptions } from '@tanstack/react-query';
 import { unwrapResponse } from '../api/client';
 import type { Account, ChangeSet, Menu, Snapshot, Tab, Ticket } from '../api/types';
-import { applyChangeSet, diffSnapshots } from '../domain/snapshot';
+import { applyChangeSet, diffSnapshots, pruneResolvedTickets } from '../domain/snapshot';
 import type { AppServices } from './appServices';
 
 // The queries that the sync code shares with the screens. Every other query lives in hooks/.
@@ -24,7 +24,7 @@ export function createSnapshotQuery({
       headers: createConditionalHeaders(before?.revision),
     });
     const after = queryClient.getQueryData<Snapshot>(SNAPSHOT_QUERY_KEY);
-    if (after && result.response.status === 304) return after;
+    if (after && result.response.status === 304) return pruneResolvedTickets(after);
 
     const snapshot = await unwrapResponse(result);
     // Records that arrived while the request was in flight may be newer than its response.
