@@ -8,6 +8,7 @@ from cloche.settings import Settings
 from dev.backend.databases import create_temporary_database
 from dev.backend.fakes import RecordingMailSender, RecordingPushSender
 from tests import factories
+from tests.api import send_line
 
 
 @pytest.fixture(scope="session")
@@ -131,3 +132,30 @@ def target_table(restaurant):
 @pytest.fixture
 def target_tab(target_table, waiter):
     return factories.create_tab(target_table, waiter, guests=2)
+
+
+@pytest.fixture
+def create_record_ids(create_client):
+    """Return a function that creates one record of each type in a restaurant."""
+
+    def create_ids(restaurant):
+        member = factories.create_member(restaurant)
+        item = factories.create_menu_item(restaurant)
+        tab = factories.create_tab(factories.create_table(restaurant), member)
+        line = send_line(create_client(factories.create_token(member.user_id)), tab, item)
+        return {
+            "call_id": factories.create_call(tab).id,
+            "category_id": item.category_id,
+            "group_id": factories.create_option_group(restaurant).id,
+            "item_id": item.id,
+            "line_id": line["id"],
+            "member_id": member.id,
+            "occupied_table_id": tab.table_id,
+            "restaurant_id": restaurant.id,
+            "tab_id": tab.id,
+            "table_id": factories.create_table(restaurant).id,
+            "ticket_id": line["ticketId"],
+            "zone_id": factories.create_zone(restaurant).id,
+        }
+
+    return create_ids

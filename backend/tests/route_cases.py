@@ -15,7 +15,7 @@ class Access(Enum):
 
 @dataclass(frozen=True)
 class RouteCase:
-    """`route` and `build_body` take their IDs from create_record_ids in test_route_access.py."""
+    """`route` and `build_body` take their IDs from the create_record_ids fixture."""
 
     route: str
     access: Access

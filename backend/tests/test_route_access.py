@@ -3,7 +3,6 @@ import re
 import pytest
 
 from tests import factories
-from tests.api import send_line
 from tests.route_cases import ROUTE_CASES, Access
 
 RESTAURANT_ACCESS_LEVELS = (Access.MEMBER, Access.MANAGER)
@@ -12,33 +11,6 @@ RESTAURANT_ACCESS_LEVELS = (Access.MEMBER, Access.MANAGER)
 def parametrize_cases(predicate):
     cases = [case for case in ROUTE_CASES if predicate(case)]
     return pytest.mark.parametrize("case", cases, ids=lambda case: case.route)
-
-
-@pytest.fixture
-def create_record_ids(create_client):
-    """Return a function that creates one record of each type in a restaurant."""
-
-    def create_ids(restaurant):
-        member = factories.create_member(restaurant)
-        item = factories.create_menu_item(restaurant)
-        tab = factories.create_tab(factories.create_table(restaurant), member)
-        line = send_line(create_client(factories.create_token(member.user_id)), tab, item)
-        return {
-            "call_id": factories.create_call(tab).id,
-            "category_id": item.category_id,
-            "group_id": factories.create_option_group(restaurant).id,
-            "item_id": item.id,
-            "line_id": line["id"],
-            "member_id": member.id,
-            "occupied_table_id": tab.table_id,
-            "restaurant_id": restaurant.id,
-            "tab_id": tab.id,
-            "table_id": factories.create_table(restaurant).id,
-            "ticket_id": line["ticketId"],
-            "zone_id": factories.create_zone(restaurant).id,
-        }
-
-    return create_ids
 
 
 def send_request(client, case, ids):
