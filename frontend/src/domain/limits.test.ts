@@ -1,0 +1,21 @@
+import openApi from '../../../backend/openapi.json';
+import * as limits from './limits';
+
+it.each([
+  ['OpenTabRequest.properties.guests.maximum', limits.MAX_GUESTS_AT_OPENING],
+  ['OpenTabRequest.properties.customerName.anyOf.0.maxLength', limits.MAX_CUSTOMER_NAME_LENGTH],
+  ['UpdateTabRequest.properties.allergyNote.anyOf.0.maxLength', limits.MAX_ALLERGY_NOTE_LENGTH],
+  ['SendRoundRequest.properties.lines.maxItems', limits.MAX_LINES_PER_ROUND],
+  ['RoundLineRequest.properties.qty.maximum', limits.MAX_QTY],
+  ['RoundLineRequest.properties.note.maxLength', limits.MAX_NOTE_LENGTH],
+  ['CancelLineRequest.properties.reason.maxLength', limits.MAX_NOTE_LENGTH],
+  ['CustomItem.properties.name.maxLength', limits.MAX_ITEM_NAME_LENGTH],
+  ['CustomItem.properties.priceCents.maximum', limits.MAX_PRICE_CENTS],
+  ['CreateRestaurantRequest.properties.name.maxLength', limits.MAX_RESTAURANT_NAME_LENGTH],
+  [
+    'CreateRestaurantRequest.properties.managerName.anyOf.0.maxLength',
+    limits.MAX_DISPLAY_NAME_LENGTH,
+  ],
+])("the app's limit equals the server's %s", (schemaPath, limit) => {
+  expect(openApi.components.schemas).toHaveProperty(schemaPath, limit);
+});
