@@ -1,9 +1,11 @@
 import { defineConfig } from '@playwright/test';
-import { API_PORT, API_URL, CHROMIUM_PATH, PREVIEW_PORT, PREVIEW_URL } from './support/environment';
+import which from 'which';
+import { API_PORT, API_URL, PREVIEW_PORT, PREVIEW_URL } from './support/environment';
 
 export default defineConfig({
   projects: [
     { name: 'tests', testDir: 'tests' },
+    { name: 'benchmarks', testDir: 'benchmarks', timeout: 600_000 },
     { name: 'screenshots', testDir: 'screenshots', timeout: 600_000 },
   ],
   outputDir: '../test-results',
@@ -18,7 +20,10 @@ export default defineConfig({
     locale: 'en-US',
     actionTimeout: 20_000,
     screenshot: 'only-on-failure',
-    launchOptions: { executablePath: CHROMIUM_PATH, args: ['--font-render-hinting=none'] },
+    launchOptions: {
+      executablePath: process.env.CHROMIUM_PATH ?? which.sync('chromium'),
+      args: ['--font-render-hinting=none'],
+    },
   },
   webServer: [
     {

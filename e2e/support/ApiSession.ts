@@ -31,9 +31,12 @@ export async function getData<Data>(
 export class ApiSession {
   readonly client: Client<paths>;
 
-  constructor(readonly token: string) {
+  constructor(
+    readonly token: string,
+    apiUrl = API_URL,
+  ) {
     this.client = createClient<paths>({
-      baseUrl: API_URL,
+      baseUrl: apiUrl,
       headers: { Authorization: `Bearer ${token}` },
     });
   }

@@ -1,9 +1,5 @@
-import which from 'which';
-
 /** E2E_PORT moves both servers, so that several checkouts can run the tests at once. */
 export const API_PORT = Number(process.env.E2E_PORT ?? 8100);
 export const PREVIEW_PORT = API_PORT + 1;
 export const API_URL = `http://127.0.0.1:${API_PORT}`;
 export const PREVIEW_URL = `http://127.0.0.1:${PREVIEW_PORT}`;
-
-export const CHROMIUM_PATH = process.env.CHROMIUM_PATH ?? which.sync('chromium');

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { fn } from 'jest-mock';
 import type { Adapters } from '../../src/adapters/adapters';
 import type { PickedFile } from '../../src/adapters/files';
 import { DEVICE_ID_KEY } from '../../src/sync/appServices';
@@ -17,10 +18,10 @@ export type FakeAdapters = ReturnType<typeof createFakeAdapters>;
 export function createFakeAdapters(serverState: ServerState = {}) {
   return {
     alerts: createFakeAlerts(),
-    documentExporter: { printDocument: jest.fn(async () => {}), sharePdf: jest.fn(async () => {}) },
+    documentExporter: { printDocument: fn(async () => {}), sharePdf: fn(async () => {}) },
     fileTransfer: {
-      pickFile: jest.fn(async (): Promise<PickedFile | null> => null),
-      shareCsv: jest.fn(async () => {}),
+      pickFile: fn(async (): Promise<PickedFile | null> => null),
+      shareCsv: fn(async () => {}),
     },
     generateId: () => randomUUID(),
     network: Object.assign(new FakeServer(), serverState),
