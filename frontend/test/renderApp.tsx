@@ -27,9 +27,16 @@ export async function renderScreen<Name extends keyof MemberStackParams>(
 ): Promise<FakeAdapters> {
   const adapters = createFakeAdapters(serverState);
   await renderApp(adapters);
+  await navigateToScreen(name, params);
+  return adapters;
+}
+
+export async function navigateToScreen<Name extends keyof MemberStackParams>(
+  name: Name,
+  params: MemberStackParams[Name],
+): Promise<void> {
   act(() => navigationRef.dispatch(CommonActions.navigate(name, params)));
   await advanceTime();
-  return adapters;
 }
 
 export async function pressControl(name: string | RegExp): Promise<void> {
