@@ -38,9 +38,9 @@ it('lists the lines, the shared part and the fee of each seat', () => {
 
   expect(formatSections(summarizeLines([buildLine(), burrata], { isBySeat: true }))).toEqual([
     ['Shared, split evenly $20.00', '2× Soup $20.00'],
-    ['Seat 1 $7.32', 'Part of shared items $6.66', 'Service fee 10% $0.66'],
+    ['Seat 1 $7.33', 'Part of shared items $6.67', 'Service fee 10% $0.66'],
     ['Seat 2 $7.34', 'Part of shared items $6.67', 'Service fee 10% $0.67'],
-    ['Seat 3 $27.14', '1× Burrata $18.00', 'Part of shared items $6.67', 'Service fee 10% $2.47'],
+    ['Seat 3 $27.13', '1× Burrata $18.00', 'Part of shared items $6.66', 'Service fee 10% $2.47'],
     ['Subtotal $38.00', 'Service fee 10% $3.80', 'Total $41.80'],
   ]);
 });

@@ -8,7 +8,7 @@ function buildCheckLine(priceCents: number, seat: number | null, qty = 1): Check
 it('divides the lines without a seat evenly', () => {
   const shares = calculateSeatShares([buildCheckLine(1000, null)], 3, 0);
 
-  expect(shares.map((share) => share.sharedCents)).toEqual([333, 333, 334]);
+  expect(shares.map((share) => share.sharedCents)).toEqual([334, 333, 333]);
 });
 
 it('divides the fee in proportion to each subtotal', () => {
@@ -16,6 +16,18 @@ it('divides the fee in proportion to each subtotal', () => {
 
   expect(shares.map((share) => share.feeCents)).toEqual([100, 300, 0]);
 });
+
+it.each([1000, 4400, 4401, 9998])(
+  'keeps equal seats within 1 cent when they share %i',
+  (priceCents) => {
+    const { feeCents } = calculateTotals(priceCents, 10, 3);
+
+    const shares = calculateSeatShares([buildCheckLine(priceCents, null)], 3, feeCents);
+
+    const totals = shares.map((share) => share.totalCents);
+    expect(Math.max(...totals) - Math.min(...totals)).toBeLessThanOrEqual(1);
+  },
+);
 
 it('includes a seat that exceeds the guest count', () => {
   const shares = calculateSeatShares([buildCheckLine(1000, 10)], 2, 0);

@@ -27,16 +27,23 @@ export function calculateSeatShares(
   feeCents: number,
 ): SeatShare[] {
   const seats = listSeats(lines, guests);
-  const subtotalCents = sumLineAmounts(lines);
-  const takeSharedCents = createAllocator(sumLineAmounts(listSeatLines(lines, null)), seats.length);
-  const takeFeeCents = createAllocator(feeCents, subtotalCents);
+  const sharedTotalCents = sumLineAmounts(listSeatLines(lines, null));
+  const sharedParts = allocateCents(
+    sharedTotalCents,
+    seats.map(() => 1),
+  );
+  // Each seat's unrounded subtotal, multiplied by the seat count to keep it an integer.
+  const feeWeights = seats.map(
+    (seat) => sumLineAmounts(listSeatLines(lines, seat)) * seats.length + sharedTotalCents,
+  );
+  // Reversed, so that the fee's extra cents go to other seats than those of the shared lines.
+  const feeParts = allocateCents(feeCents, feeWeights.reverse()).reverse();
 
-  return seats.map((seat) => {
+  return seats.map((seat, seatIndex) => {
     const seatLines = listSeatLines(lines, seat);
-    const sharedCents = takeSharedCents(1);
-    const seatSubtotalCents = sumLineAmounts(seatLines) + sharedCents;
-    const seatFeeCents = takeFeeCents(seatSubtotalCents);
-    const totalCents = seatSubtotalCents + seatFeeCents;
+    const sharedCents = sharedParts[seatIndex] ?? 0;
+    const seatFeeCents = feeParts[seatIndex] ?? 0;
+    const totalCents = sumLineAmounts(seatLines) + sharedCents + seatFeeCents;
     return { seat, lines: seatLines, sharedCents, feeCents: seatFeeCents, totalCents };
   });
 }
@@ -48,20 +55,18 @@ function listSeats(lines: CheckLine[], guests: number): number[] {
   return [...new Set([...guestSeats, ...lineSeats])].sort((first, second) => first - second);
 }
 
-/**
- * Returns a function that takes the next part of `totalCents`, by weight. It rounds the running
- * total instead of each part, so that the parts add up to `totalCents` exactly.
- */
-function createAllocator(totalCents: number, totalWeight: number): (weight: number) => number {
-  let takenWeight = 0;
-  // BigInt: the product can exceed Number.MAX_SAFE_INTEGER.
-  const getTakenCents = (): number =>
-    Number((BigInt(totalCents) * BigInt(takenWeight)) / BigInt(totalWeight));
+/** Divides `totalCents` by the largest remainder method. A tie favors the lower index. */
+function allocateCents(totalCents: number, weights: number[]): number[] {
+  if (totalCents === 0) return weights.map(() => 0);
 
-  return function takeCents(weight) {
-    if (weight === 0) return 0;
-    const previousCents = getTakenCents();
-    takenWeight += weight;
-    return getTakenCents() - previousCents;
-  };
+  // BigInt: the products can exceed Number.MAX_SAFE_INTEGER.
+  const totalWeight = BigInt(sumValues(weights));
+  const parts = weights.map((weight) => {
+    const product = BigInt(totalCents) * BigInt(weight);
+    return { cents: Number(product / totalWeight), remainder: Number(product % totalWeight) };
+  });
+  const extraCentCount = totalCents - sumValues(parts.map(({ cents }) => cents));
+  const partsByRemainder = [...parts].sort((first, second) => second.remainder - first.remainder);
+  for (const part of partsByRemainder.slice(0, extraCentCount)) part.cents += 1;
+  return parts.map(({ cents }) => cents);
 }
