@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import type { Menu, Tab } from '../../api/types';
 import { calculateDraftSubtotal } from '../../domain/drafts';
 import { calculateTotals, listSentLines, sumQuantities } from '../../domain/totals';
@@ -12,6 +12,8 @@ import { Button, type ButtonProps } from '../ui/Button';
 import { Row } from '../ui/Row';
 import { TapGuard } from '../ui/TapGuard';
 import { TabTotals } from './TabTotals';
+
+const MAX_FONT_SCALE_WITH_ICONS = 1.1;
 
 interface TabFooterProps {
   tab: Tab;
@@ -86,8 +88,21 @@ export function TabFooter({
   );
 }
 
-function ActionButton(props: ButtonProps): ReactElement {
-  return <Button {...props} variant="neutral" shape="action" isExpanded />;
+function ActionButton({ icon, ...buttonProps }: ButtonProps): ReactElement {
+  // With enlarged text, the three labels need the width of their icons.
+  const hasIcon = useWindowDimensions().fontScale <= MAX_FONT_SCALE_WITH_ICONS;
+  return (
+    <Button
+      {...buttonProps}
+      icon={hasIcon ? icon : undefined}
+      variant="neutral"
+      shape="action"
+      style={styles.action}
+    />
+  );
 }
 
-const styles = StyleSheet.create({ actionRow: { alignItems: 'stretch' } });
+const styles = StyleSheet.create({
+  actionRow: { alignItems: 'stretch' },
+  action: { flexGrow: 1, flexShrink: 1 },
+});
