@@ -1,16 +1,8 @@
-import type { PageFormat } from '../adapters/documents';
 import type { QrCode } from '../api/types';
 
 export const QR_CODES_PER_PAGE = 4;
 /** Level Q still scans with a quarter of the code stained or scratched. */
 export const QR_ERROR_CORRECTION_LEVEL = 'Q';
-
-// The regions whose paper size is US Letter in the Unicode CLDR.
-const LETTER_REGION_CODES = 'BZ CA CL CO CR GT MX NI PA PH PR SV US VE'.split(' ');
-
-export function getDefaultPageFormat(regionCode: string | null): PageFormat {
-  return regionCode && LETTER_REGION_CODES.includes(regionCode) ? 'letter' : 'a4';
-}
 
 /** Returns the codes whose `field` is in `ids`, or every code if none is. */
 export function filterQrCodes(

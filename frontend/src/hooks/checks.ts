@@ -6,6 +6,7 @@ import type { HtmlDocument } from '../adapters/documents';
 import { playHaptic } from '../adapters/haptics';
 import type { Tab } from '../api/types';
 import { buildCheckContent, buildCheckSummary, type CheckSummary } from '../domain/checkSummary';
+import { getDefaultPageFormat } from '../domain/pageFormats';
 import { buildCheckHtml } from '../printing/checkHtml';
 import { showErrorToast, showToast } from '../stores/toastStore';
 import { printCheck } from '../sync/orderActions';
@@ -38,7 +39,7 @@ export function useCheck(tab: Tab, isBySeat: boolean): Check {
   const { member, restaurant } = useMembership();
   const destination = useCheckDestination(tab);
   const serverTime = useServerTime(MINUTE_REFRESH_INTERVAL_MS);
-  const pageFormat = useLocales()[0].measurementSystem === 'us' ? 'letter' : 'a4';
+  const pageFormat = getDefaultPageFormat(useLocales()[0].regionCode);
   const content = buildCheckContent(tab, {
     restaurantName: restaurant.name,
     waiterName: member.displayName,

@@ -1,4 +1,4 @@
-import { getDefaultPageFormat } from './qrCodes';
+import { getDefaultPageFormat } from './pageFormats';
 
 it.each([
   ['US', 'letter'],
