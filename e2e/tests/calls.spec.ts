@@ -1,0 +1,53 @@
+import { callWaiter, listNotificationTitles } from '../support/alerts';
+import { expect, test } from '../support/fixtures';
+
+// The demo restaurant starts with an open call on T4.
+
+const TAPS_BY_SCREEN = {
+  'the Table Map': [],
+  'Tab Detail': [/^T1, /],
+  'the Menu Picker': [/^T1, /, 'Add items'],
+  Calls: ['Calls, 1 waiting'],
+  History: ['History'],
+  'Call alerts': ['More', /^Call alerts/],
+};
+
+for (const [screenName, controlNames] of Object.entries(TAPS_BY_SCREEN)) {
+  test(`attending a call from ${screenName} takes 1 tap`, async ({ waiterPhone, waiterApi }) => {
+    for (const controlName of controlNames) await waiterPhone.tapControl(controlName);
+
+    await waiterPhone.tapControl('Attend T4');
+
+    await expect.poll(() => waiterApi.fetchTable('T4')).toMatchObject({ openCall: null });
+  });
+}
+
+test('Attend clears the call on another phone', async ({ managerPhone, waiterPhone }) => {
+  await managerPhone.tapControl('Calls, 1 waiting');
+
+  await waiterPhone.tapControl('Attend T4');
+
+  await expect(managerPhone.getText('No one is waiting')).toBeVisible();
+  await expect(managerPhone.getText('Leo')).toBeVisible();
+  expect(await listNotificationTitles(managerPhone)).toEqual([]);
+});
+
+test('the second of two waiters is told who took the call', async ({ managerPhone, waiterApi }) => {
+  await managerPhone.page.route('**/attend', async (route) => {
+    await waiterApi.attendCall('T4');
+    await route.continue();
+  });
+
+  await managerPhone.tapControl('Attend T4');
+
+  await expect(managerPhone.getText('Leo already took T4')).toBeVisible();
+});
+
+test('a double tap attends only the oldest call', async ({ managerApi, waiterPhone }) => {
+  await callWaiter(managerApi, 'T1');
+
+  await waiterPhone.getControl('Attend T4').dblclick({ delay: 100 });
+
+  await expect(waiterPhone.getControl('Attend T1')).toBeVisible();
+  expect((await managerApi.fetchTable('T1')).openCall).not.toBeNull();
+});

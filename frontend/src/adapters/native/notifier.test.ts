@@ -1,0 +1,66 @@
+import { Platform } from 'react-native';
+import notifee, { EventType, type Notification } from 'react-native-notify-kit';
+import {
+  CALL_CHANNEL_ID,
+  SERVICE_NOTIFICATION_ID,
+  SILENT_CALL_CHANNEL_ID,
+} from './androidNotifications';
+import { createSystemNotifier } from './notifier';
+
+jest.mock('expo-audio', () => ({}));
+jest.mock('react-native-notify-kit', () => jest.requireActual('react-native-notify-kit/jest-mock'));
+
+const notification = { id: 'call-4', title: '<b>4 is calling', body: 'Main room' };
+
+beforeEach(() => jest.clearAllMocks());
+
+function getDisplayedNotification(): Notification | undefined {
+  return jest.mocked(notifee.displayNotification).mock.lastCall?.[0];
+}
+
+it.each([
+  { isSilent: false, channelId: CALL_CHANNEL_ID, ios: { sound: 'default' } },
+  {
+    isSilent: true,
+    channelId: SILENT_CALL_CHANNEL_ID,
+    ios: { foregroundPresentationOptions: { banner: false } },
+  },
+])('uses the channel $channelId if isSilent is $isSilent', async ({ isSilent, channelId, ios }) => {
+  await createSystemNotifier().showNotification(notification, { isSilent });
+
+  expect(getDisplayedNotification()).toMatchObject({ android: { channelId }, ios });
+});
+
+it('escapes markup only on Android, which parses it', async () => {
+  const expectedTitle = Platform.select({
+    android: '&lt;b&gt;4 is calling',
+    ios: notification.title,
+  });
+
+  await createSystemNotifier().showNotification(notification, { isSilent: false });
+
+  expect(getDisplayedNotification()?.title).toBe(expectedTitle);
+});
+
+it('has no permission while the call channel is blocked', async () => {
+  jest.mocked(notifee.isChannelBlocked).mockResolvedValueOnce(true);
+
+  expect(await createSystemNotifier().hasPermission()).toBe(false);
+});
+
+it.each([
+  { eventName: 'PRESS', id: 'call-4', expectedCount: 1 },
+  { eventName: 'DISMISSED', id: 'call-4', expectedCount: 0 },
+  { eventName: 'PRESS', id: SERVICE_NOTIFICATION_ID, expectedCount: 0 },
+] as const)(
+  'reports $expectedCount presses for $eventName on $id',
+  async ({ eventName, id, expectedCount }) => {
+    const listener = jest.fn();
+    createSystemNotifier().addPressListener(listener);
+    const handleEvent = jest.mocked(notifee.onBackgroundEvent).mock.lastCall?.[0];
+
+    await handleEvent?.({ type: EventType[eventName], detail: { notification: { id } } });
+
+    expect(listener).toHaveBeenCalledTimes(expectedCount);
+  },
+);
