@@ -29,6 +29,14 @@ test('open calls', async ({ managerPhone: phone, managerApi, waiterApi }) => {
   await captureScreen(phone.page, 'calls-all-attended');
 });
 
+test('the pill beside other header actions', async ({ managerPhone: phone }) => {
+  await phone.tapControl('History');
+  await captureScreen(phone.page, 'calls-pill-history');
+  await phone.tapControl('Tables');
+  await phone.tapControl('Edit layout');
+  await captureScreen(phone.page, 'calls-pill-layout');
+});
+
 test('attending', async ({ waiterPhone: phone }) => {
   await startAttending(phone, 'T4');
   await captureScreen(phone.page, 'calls-banner-attending');

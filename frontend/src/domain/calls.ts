@@ -5,6 +5,8 @@ import { i18n } from '../i18n';
 import type { Floor } from './floor';
 import { joinDetails } from './formatters';
 
+const MAX_SHORT_LABEL_LENGTH = 4;
+
 export interface OpenCall extends Call {
   tableLabel: string;
   zoneName: string | undefined;
@@ -69,6 +71,10 @@ export function describeCall(call: OpenCall): { title: string; body: string } {
     title: i18n.t('calls.calling', { table: call.tableLabel }),
     body: joinDetails([call.zoneName, call.request && i18n.t(`calls.requests.${call.request}`)]),
   };
+}
+
+export function hasLongLabel(call: OpenCall): boolean {
+  return call.tableLabel.length > MAX_SHORT_LABEL_LENGTH;
 }
 
 /** Formats a duration as minutes and seconds, as in "1:05". */

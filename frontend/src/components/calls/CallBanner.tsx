@@ -9,7 +9,7 @@ import { TapGuard } from '../ui/TapGuard';
 /** The map's banner for the oldest call. */
 export function CallBanner(): ReactElement | null {
   const { t } = useTranslation();
-  const [call, ...newerCalls] = useDisplayedCalls();
+  const [call] = useDisplayedCalls();
   if (!call) return null;
   if (call.isAttending) {
     const title = t('calls.attending', { table: call.tableLabel });
@@ -22,15 +22,10 @@ export function CallBanner(): ReactElement | null {
       />
     );
   }
-  return <OpenCallBanner key={call.id} call={call} newerCallCount={newerCalls.length} />;
+  return <OpenCallBanner key={call.id} call={call} />;
 }
 
-interface OpenCallBannerProps {
-  call: OpenCall;
-  newerCallCount: number;
-}
-
-function OpenCallBanner({ call, newerCallCount }: OpenCallBannerProps): ReactElement {
+function OpenCallBanner({ call }: { call: OpenCall }): ReactElement {
   const { t } = useTranslation();
   const attendAction = useAttendAction(call);
   const waitingTime = useWaitingTime(call);
@@ -38,11 +33,7 @@ function OpenCallBanner({ call, newerCallCount }: OpenCallBannerProps): ReactEle
     <MapBanner
       tone="alert"
       icon="notifications"
-      title={
-        newerCallCount > 0
-          ? t('calls.callingWithOthers', { table: call.tableLabel, count: newerCallCount })
-          : t('calls.calling', { table: call.tableLabel })
-      }
+      title={t('calls.calling', { table: call.tableLabel })}
       message={joinDetails([
         waitingTime,
         call.request ? t(`calls.requests.${call.request}`) : call.zoneName,

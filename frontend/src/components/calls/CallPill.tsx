@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import type { DisplayedCall } from '../../domain/calls';
+import { hasLongLabel, type DisplayedCall } from '../../domain/calls';
 import { useAttendAction, useDisplayedCalls } from '../../hooks/calls';
-import { createThemedStyles, radius, size } from '../../styles/theme';
+import { createThemedStyles, radius, size, spacing } from '../../styles/theme';
 import { Icon } from '../ui/Icon';
 import { Row } from '../ui/Row';
 import { TapGuard } from '../ui/TapGuard';
@@ -60,16 +60,22 @@ function AttendPill({ call, minHeight }: { call: DisplayedCall; minHeight: numbe
 }
 
 function TableLabel({ call }: { call: DisplayedCall }): ReactElement {
-  const styles = useStyles();
   const color = call.isAttending ? 'success' : 'onOpenCall';
+  if (hasLongLabel(call)) {
+    return (
+      <Text preset="badge" color={color} numberOfLines={1} ellipsizeMode="middle">
+        {call.tableLabel}
+      </Text>
+    );
+  }
   return (
-    <Row gap="xs" style={styles.labelRow}>
+    <Row gap="xs">
       <Icon
         name={call.isAttending ? 'checkmark-circle' : 'notifications'}
         size={14}
         color={color}
       />
-      <Text preset="label" color={color} numberOfLines={1} style={styles.label}>
+      <Text preset="label" color={color}>
         {call.tableLabel}
       </Text>
     </Row>
@@ -81,11 +87,9 @@ const useStyles = createThemedStyles((colors) => ({
     alignItems: 'center',
     justifyContent: 'center',
     maxWidth: MAX_WIDTH,
-    paddingHorizontal: 14,
+    paddingHorizontal: spacing.md,
     borderRadius: radius.pill,
     backgroundColor: colors.openCall,
   },
   attendingPill: { backgroundColor: colors.successSoft },
-  labelRow: { maxWidth: '100%' },
-  label: { flexShrink: 1 },
 }));

@@ -2,10 +2,11 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { describeCall, type DisplayedCall } from '../../domain/calls';
+import { hasLongLabel, type DisplayedCall } from '../../domain/calls';
 import { joinDetails } from '../../domain/formatters';
 import { useAttendAction, useWaitingTime } from '../../hooks/calls';
 import { spacing } from '../../styles/theme';
+import { getTextStyle } from '../../styles/typography';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { Icon } from '../ui/Icon';
@@ -19,36 +20,47 @@ export function OpenCallCard({ call }: { call: DisplayedCall }): ReactElement {
   const navigation = useNavigation();
   const attendAction = useAttendAction(call);
   const waitingTime = useWaitingTime(call);
-  const { title, body } = describeCall(call);
-  const { isAttending, tabId, tableLabel } = call;
+  const { isAttending, repeatCount, request, tabId, tableLabel } = call;
+  // A long label does not fit the thumbnail, so it gets its own line.
+  const isLabelLong = hasLongLabel(call);
+  const details = joinDetails([
+    call.zoneName,
+    request && t(`calls.shortRequests.${request}`),
+    repeatCount > 0 && t('calls.callCount', { callCount: repeatCount + 1 }),
+  ]);
 
   return (
     <Card>
       <Row gap="md">
         <Touchable
-          accessibilityLabel={`${title}, ${waitingTime}, ${body}`}
+          accessibilityLabel={`${t('calls.calling', { table: tableLabel })}, ${waitingTime}, ${details}`}
           accessibilityHint={t('calls.openTabHint')}
           onPress={() => navigation.navigate('TabDetail', { tabId })}
           // The second half of a double tap on Attend lands here.
           disabled={isAttending}
           style={styles.summary}
         >
-          <Thumbnail text={tableLabel} tone={isAttending ? 'success' : 'alert'} size={56} />
-          <Fill style={styles.details}>
+          <Thumbnail
+            icon={isLabelLong ? 'notifications' : undefined}
+            text={tableLabel}
+            tone={isAttending ? 'success' : 'alert'}
+            size={56}
+          />
+          <Fill>
             {isAttending ? (
-              <Text preset="bodyStrong" color="success">
-                {t('calls.attending', { table: tableLabel })}
+              <Text preset="bodyStrong" color="success" style={styles.confirmation}>
+                {isLabelLong
+                  ? t('calls.attendingCaption')
+                  : t('calls.attending', { table: tableLabel })}
               </Text>
             ) : (
               <Text preset="amount" isTabular>
                 {waitingTime}
               </Text>
             )}
+            {isLabelLong && <Text preset="heading">{tableLabel}</Text>}
             <Text preset="caption" color="textMuted">
-              {joinDetails([
-                call.zoneName,
-                call.request && t(`calls.shortRequests.${call.request}`),
-              ])}
+              {details}
             </Text>
           </Fill>
         </Touchable>
@@ -63,14 +75,7 @@ export function OpenCallCard({ call }: { call: DisplayedCall }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  // A long table label pushes the details to a second row.
-  summary: {
-    flex: 1,
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    columnGap: spacing.md,
-    rowGap: spacing.sm,
-  },
-  details: { minWidth: 100 },
+  summary: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  // As tall as the time that it replaces, so that the cards below do not move.
+  confirmation: { lineHeight: getTextStyle('amount').lineHeight },
 });

@@ -46,6 +46,12 @@ it('updates the elapsed time', async () => {
   expect(screen.getByText('0:05')).toBeOnTheScreen();
 });
 
+it('shows the request and how often the guest called', async () => {
+  await renderCalls([buildCallingTable(4, { request: 'water', repeatCount: 1 })]);
+
+  expect(screen.getByText('Main room · water · called 2×')).toBeOnTheScreen();
+});
+
 it('opens the tab of a calling table', async () => {
   await renderCalls([buildCallingTable(4)]);
 
