@@ -1,6 +1,6 @@
 import { EventEmitter } from 'node:events';
 import type { EventSocket, Network } from '../../src/adapters/network';
-import type { ErrorCode, SocketEvents } from '../../src/api/types';
+import type { ErrorCode, SocketEvents, StaffMember } from '../../src/api/types';
 import { buildAccount, buildMenu, buildSnapshot } from '../factories';
 
 /** Returns the JSON body of a 200 response, or a Response. */
@@ -20,6 +20,7 @@ export class FakeServer implements Network {
   account = buildAccount();
   menu = buildMenu();
   snapshot = buildSnapshot();
+  staff: StaffMember[] = [];
   isReachable = true;
 
   private readonly requests: { route: string; body: unknown }[] = [];
@@ -28,6 +29,7 @@ export class FakeServer implements Network {
     ['GET /calls/attended', () => ({ calls: [] })],
     ['PUT /me/push-token', () => ({ ok: true })],
     ['GET /me', () => this.account],
+    ['GET /members', () => ({ members: this.staff })],
     ['GET /menu', () => this.menu],
     ['GET /tables', () => this.snapshot],
   ]);

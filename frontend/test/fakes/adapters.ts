@@ -10,7 +10,7 @@ import { FakeServer } from './FakeServer';
 import { createMemoryStorage, createMemoryTokenStorage } from './memoryStorage';
 
 export type ServerState = Partial<
-  Pick<FakeServer, 'account' | 'isReachable' | 'menu' | 'snapshot'>
+  Pick<FakeServer, 'account' | 'isReachable' | 'menu' | 'snapshot' | 'staff'>
 >;
 export type FakeAdapters = ReturnType<typeof createFakeAdapters>;
 

@@ -1,0 +1,84 @@
+import { getData } from '../support/ApiSession';
+import { API_URL } from '../support/environment';
+import { test } from '../support/fixtures';
+import { captureScreen } from '../support/screenshots';
+import { openMoreRow } from '../support/settings';
+import { createEmailAddress } from '../support/signIn';
+
+const LONGEST_DISPLAY_NAME = 'Maximiliana Wolfeschlegelsteinhausenberg';
+
+test('staff', async ({ managerPhone: phone, managerApi }) => {
+  const body = { email: createEmailAddress(), displayName: 'Zoe', role: 'waiter' } as const;
+  await getData(managerApi.client.POST('/members', { body }));
+  await phone.tapControl('More');
+  await captureScreen(phone.page, 'more-manager');
+  await phone.tapTile('Staff');
+  await captureScreen(phone.page, 'staff');
+  await phone.tapControl('Invite someone');
+  await phone.getField('E-mail').fill(body.email);
+  await phone.tapControl('Send invitation');
+  await captureScreen(phone.page, 'staff-invite-error');
+  await phone.tapControl('Dismiss');
+  await phone.tapTile('Zoe');
+  await captureScreen(phone.page, 'staff-invitation');
+  await phone.tapTile('Manager');
+  await captureScreen(phone.page, 'staff-change-role');
+});
+
+test('staff with the longest name, in French', async ({ launchPhone, managerApi, waiterApi }) => {
+  await getData(waiterApi.client.PATCH('/me', { body: { displayName: LONGEST_DISPLAY_NAME } }));
+  const phone = await launchPhone({ session: managerApi, locale: 'fr-FR' });
+  await phone.tapControl('Plus');
+  await phone.tapTile('Équipe');
+  await captureScreen(phone.page, 'staff-long');
+  await phone.tapTile(LONGEST_DISPLAY_NAME);
+  await phone.tapControl('Retirer de l’équipe');
+  await captureScreen(phone.page, 'staff-remove-long');
+});
+
+test('staff without a response', async ({ managerPhone: phone }) => {
+  await phone.page.route(`${API_URL}/members`, () => undefined);
+  await openMoreRow(phone, 'Staff');
+  await captureScreen(phone.page, 'staff-loading');
+  await phone.disconnectServer();
+  await phone.restartApp();
+  await openMoreRow(phone, 'Staff');
+  await phone.getControl('Try again').waitFor();
+  await captureScreen(phone.page, 'staff-offline');
+});
+
+test('restaurant settings', async ({ managerPhone: phone }) => {
+  await openMoreRow(phone, 'Restaurant and service fee');
+  await captureScreen(phone.page, 'restaurant');
+  await phone.tapTile('Service fee');
+  await captureScreen(phone.page, 'restaurant-fee');
+  await phone.tapControl('Dismiss');
+  await phone.tapTile('Print language');
+  await captureScreen(phone.page, 'restaurant-language');
+  await phone.tapControl('Dismiss');
+  await phone.tapTile('Currency');
+  await captureScreen(phone.page, 'restaurant-currency');
+  await phone.tapControl('Back');
+  await phone.tapTile('Time zone');
+  await phone.page.getByRole('searchbox').fill('spain');
+  await captureScreen(phone.page, 'restaurant-time-zone');
+});
+
+test('profile', async ({ waiterPhone: phone }) => {
+  await phone.tapTile('T1');
+  await phone.addItem('Soup');
+  await phone.tapControl('Back');
+  await openMoreRow(phone, 'Appearance and language');
+  await captureScreen(phone.page, 'appearance');
+  await phone.tapControl('Back');
+  await captureScreen(phone.page, 'more-waiter');
+  await phone.tapTile('Leo');
+  await captureScreen(phone.page, 'profile');
+  await phone.tapTile('Delete account');
+  await captureScreen(phone.page, 'profile-delete');
+  await phone.tapControl('Cancel');
+  await phone.tapTile('Leave the restaurant');
+  await phone.tapControl('Leave the restaurant');
+  await phone.getControl('Continue').waitFor();
+  await captureScreen(phone.page, 'membership-ended');
+});
