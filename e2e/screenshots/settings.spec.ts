@@ -1,6 +1,7 @@
 import { getData } from '../support/ApiSession';
 import { API_URL } from '../support/environment';
 import { test } from '../support/fixtures';
+import { createRestaurant, LONGEST_RESTAURANT_NAME } from '../support/restaurants';
 import { captureScreen } from '../support/screenshots';
 import { openMoreRow } from '../support/settings';
 import { createEmailAddress } from '../support/signIn';
@@ -81,4 +82,20 @@ test('profile', async ({ waiterPhone: phone }) => {
   await phone.tapControl('Leave the restaurant');
   await phone.getControl('Continue').waitFor();
   await captureScreen(phone.page, 'membership-ended');
+});
+
+test('setup checklist', async ({ launchPhone }) => {
+  const session = await createRestaurant(LONGEST_RESTAURANT_NAME, []);
+  const phone = await launchPhone({ session });
+  await phone.getText('No tables yet').waitFor();
+  await captureScreen(phone.page, 'setup-banner');
+  await getData(session.client.POST('/tables', { body: { label: 'T1' } }));
+  await phone.tapControl('Open the checklist');
+  await captureScreen(phone.page, 'setup');
+  await phone.tapTile('Invite your staff');
+  await captureScreen(phone.page, 'staff-only-member');
+  await phone.restartApp();
+  await openMoreRow(phone, 'Owner');
+  await phone.tapTile('Delete account');
+  await captureScreen(phone.page, 'profile-delete-only-member');
 });

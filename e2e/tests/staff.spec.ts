@@ -3,7 +3,10 @@ import { expect, test } from '../support/fixtures';
 import { inviteMember, openMoreRow } from '../support/settings';
 import { createEmailAddress, signIn } from '../support/signIn';
 
-test('someone waiting on Create restaurant joins when invited', async ({ managerPhone, launchPhone }) => {
+test('someone waiting on Create restaurant joins when invited', async ({
+  managerPhone,
+  launchPhone,
+}) => {
   const email = createEmailAddress();
   const inviteePhone = await launchPhone();
   await signIn(inviteePhone, email);
@@ -49,7 +52,11 @@ test('a manager who demotes themselves leaves the manager screens', async ({ man
   await expect(managerPhone.getTile('Staff')).toBeHidden();
 });
 
-test('a new service fee changes an open tab on another phone', async ({ managerPhone, waiterPhone, waiterApi }) => {
+test('a new service fee changes an open tab on another phone', async ({
+  managerPhone,
+  waiterPhone,
+  waiterApi,
+}) => {
   await waiterApi.openTable('T2');
   await waiterApi.sendRound('T2', 'Soup', 2);
   await waiterPhone.tapControl(/^T2, occupied/);

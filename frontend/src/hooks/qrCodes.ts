@@ -10,6 +10,7 @@ import { unwrapResponse } from '../api/client';
 import type { QrCode } from '../api/types';
 import { buildQrSheet } from '../printing/qrSheet';
 import { showToast } from '../stores/toastStore';
+import { useDeviceSetting } from './deviceSettings';
 import { useAppServices, useMembership } from './services';
 
 const QR_CODES_QUERY_KEY = ['qrCodes'];
@@ -45,9 +46,11 @@ export function useExportQrSheet(
   const { t } = useTranslation();
   const { documentExporter } = useAppServices().adapters;
   const { restaurant } = useMembership();
+  const [, setHasExportedQrCodes] = useDeviceSetting('hasExportedQrCodes');
   return useMutation({
     mutationFn: async ({ qrCodes, pageFormat }) =>
       documentExporter[method](await buildQrSheet(restaurant, qrCodes, pageFormat)),
+    onSuccess: () => setHasExportedQrCodes(true),
     onError: () => showToast(t('qrCodes.exportFailed'), 'error'),
   });
 }

@@ -18,6 +18,7 @@ import { PrinterScreen } from '../screens/settings/PrinterScreen';
 import { ProfileScreen } from '../screens/settings/ProfileScreen';
 import { QrCodesScreen } from '../screens/settings/QrCodesScreen';
 import { RestaurantSettingsScreen } from '../screens/settings/RestaurantSettingsScreen';
+import { SetupScreen } from '../screens/settings/SetupScreen';
 import { StaffScreen } from '../screens/settings/StaffScreen';
 import { TimeZoneScreen } from '../screens/settings/TimeZoneScreen';
 import { AssignOrderScreen } from '../screens/tables/AssignOrderScreen';
@@ -48,20 +49,13 @@ export function MemberNavigator(): ReactElement {
       <Stack.Navigator initialRouteName="Home" screenOptions={useStackOptions()}>
         <Stack.Screen name="Appearance" component={AppearanceScreen} />
         <Stack.Screen name="AssignOrder" component={AssignOrderScreen} />
-        <Stack.Screen name="ClosedTab" component={ClosedTabScreen} />
         <Stack.Screen name="CheckPreview" component={CheckPreviewScreen} />
         <Stack.Screen name="CallAlerts" component={CallAlertsScreen} />
+        <Stack.Screen name="ClosedTab" component={ClosedTabScreen} />
         <Stack.Screen name="Home" component={HomeTabs} />
-        <Stack.Screen name="MenuEditor" component={MenuEditorScreen} />
-        <Stack.Screen name="MenuImport" component={MenuImportScreen} />
-        <Stack.Screen name="MenuItemEditor" component={MenuItemEditorScreen} />
-        <Stack.Screen name="MenuOrder" component={MenuOrderScreen} />
         <Stack.Screen name="MenuPicker" component={MenuPickerScreen} />
-        <Stack.Screen name="Profile" component={ProfileScreen} />
         <Stack.Screen name="Printer" component={PrinterScreen} />
-        <Stack.Screen name="QrCodes" component={QrCodesScreen} />
-        <Stack.Screen name="OptionGroupEditor" component={OptionGroupEditorScreen} />
-        <Stack.Screen name="OptionGroups" component={OptionGroupsScreen} />
+        <Stack.Screen name="Profile" component={ProfileScreen} />
         <Stack.Screen name="TabDetail" component={TabDetailScreen} />
         <Stack.Screen name="Transfer" component={TransferScreen} />
         {/* When a manager is demoted, the navigator closes the screens of this group. */}
@@ -69,7 +63,15 @@ export function MemberNavigator(): ReactElement {
           <Stack.Group>
             <Stack.Screen name="Currency" component={CurrencyScreen} />
             <Stack.Screen name="EditLayout" component={EditLayoutScreen} />
+            <Stack.Screen name="MenuEditor" component={MenuEditorScreen} />
+            <Stack.Screen name="MenuImport" component={MenuImportScreen} />
+            <Stack.Screen name="MenuItemEditor" component={MenuItemEditorScreen} />
+            <Stack.Screen name="MenuOrder" component={MenuOrderScreen} />
+            <Stack.Screen name="OptionGroupEditor" component={OptionGroupEditorScreen} />
+            <Stack.Screen name="OptionGroups" component={OptionGroupsScreen} />
+            <Stack.Screen name="QrCodes" component={QrCodesScreen} />
             <Stack.Screen name="RestaurantSettings" component={RestaurantSettingsScreen} />
+            <Stack.Screen name="Setup" component={SetupScreen} />
             <Stack.Screen name="Staff" component={StaffScreen} />
             <Stack.Screen name="TimeZone" component={TimeZoneScreen} />
           </Stack.Group>

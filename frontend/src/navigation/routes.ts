@@ -16,27 +16,28 @@ export type HomeTabParams = {
 export type MemberStackParams = {
   Appearance: undefined;
   AssignOrder: { tabId: string };
-  Currency: undefined;
-  ClosedTab: { tabId: string };
-  EditLayout: { zoneId?: string; addedTableId?: string; isAddingSeveral?: boolean } | undefined;
   CheckPreview: { tabId: string };
   CallAlerts: undefined;
+  ClosedTab: { tabId: string };
+  Currency: undefined;
+  EditLayout: { zoneId?: string; addedTableId?: string; isAddingSeveral?: boolean } | undefined;
   Home: NavigatorScreenParams<HomeTabParams> | undefined;
   MenuEditor: undefined;
   MenuImport: undefined;
   MenuItemEditor: { itemId?: string; categoryId?: string; createdGroupId?: string };
   MenuOrder: { categoryId?: string };
   MenuPicker: { tabId: string };
-  Profile: undefined;
-  RestaurantSettings: undefined;
-  Staff: undefined;
-  Printer: undefined;
-  QrCodes: undefined;
   OptionGroupEditor: { groupId?: string; isForItem?: boolean };
   OptionGroups: undefined;
+  Printer: undefined;
+  Profile: undefined;
+  QrCodes: undefined;
+  RestaurantSettings: undefined;
+  Setup: undefined;
+  Staff: undefined;
   TabDetail: { tabId: string };
-  Transfer: { tabId: string };
   TimeZone: undefined;
+  Transfer: { tabId: string };
 };
 
 export type AuthScreenProps<Name extends keyof AuthStackParams> = StackScreenProps<

@@ -8,6 +8,8 @@ const deviceSettingsSchema = z.object({
   appearance: z.enum(['system', 'light', 'dark']),
   /** Without a printer, this phone leaves checks to another phone instead of the print dialog. */
   delegatesChecks: z.boolean().default(false),
+  /** Completes a step of the setup checklist. */
+  hasExportedQrCodes: z.boolean().default(false),
   language: z.enum(['system', ...LANGUAGES]),
   tableView: z.enum(['map', 'list']),
 });
@@ -23,6 +25,7 @@ export function createDeviceSettingsStore(storage: KeyValueStorage): StoreApi<De
     initialState: {
       appearance: 'system',
       delegatesChecks: false,
+      hasExportedQrCodes: false,
       language: 'system',
       tableView: 'map',
     },

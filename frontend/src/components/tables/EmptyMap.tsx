@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { useIsManager } from '../../hooks/services';
 import { createThemedStyles, radius, spacing } from '../../styles/theme';
 import { AddTableButton } from '../layoutEditor/AddTableButton';
+import { BANNER_HEIGHT } from '../ui/Banner';
 import { Button } from '../ui/Button';
 import { EmptyState } from '../ui/EmptyState';
 import { Logo } from '../ui/Logo';
@@ -50,7 +51,7 @@ export function EmptyMap(): ReactElement {
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  surface: { marginVertical: spacing.md },
+  surface: { marginVertical: spacing.md, paddingBottom: BANNER_HEIGHT },
   tableOutline: {
     width: 60,
     height: 60,

@@ -35,8 +35,8 @@ export function MoreScreen(): ReactElement {
           <ListCard>
             <MenuSettingsRow />
             <StaffRow />
-            <QrCodesRow />
             <RestaurantRow />
+            <QrCodesRow />
           </ListCard>
         </Section>
       )}

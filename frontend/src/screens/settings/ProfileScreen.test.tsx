@@ -15,14 +15,17 @@ it('saves the trimmed display name', async () => {
   expect(network.listRequestBodies('PATCH /me')).toEqual([{ displayName: 'Anabel' }]);
 });
 
-it.each([/^Leave the restaurant/, /^Delete account/])('sends the last manager from %s to Staff', async (rowLabel) => {
-  await renderScreen('Profile', undefined, { staff: [ANA, LEO] });
+it.each([/^Leave the restaurant/, /^Delete account/])(
+  'sends the last manager from %s to Staff',
+  async (rowLabel) => {
+    await renderScreen('Profile', undefined, { staff: [ANA, LEO] });
 
-  await pressControl(rowLabel);
-  await pressControl('Open Staff');
+    await pressControl(rowLabel);
+    await pressControl('Open Staff');
 
-  expect(screen.getByText('Invite someone')).toBeOnTheScreen();
-});
+    expect(screen.getByText('Invite someone')).toBeOnTheScreen();
+  },
+);
 
 it('warns the only member that deleting the account closes the restaurant', async () => {
   await renderScreen('Profile', undefined, { staff: [ANA] });
@@ -53,11 +56,14 @@ describe('for a waiter with a draft', () => {
     return createOrdersStore(adapters.storage, LEO).getState().drafts.length;
   }
 
-  it.each([/^Leave the restaurant/, /^Delete account/])('warns about it on %s', async (rowLabel) => {
-    await pressControl(rowLabel);
+  it.each([/^Leave the restaurant/, /^Delete account/])(
+    'warns about it on %s',
+    async (rowLabel) => {
+      await pressControl(rowLabel);
 
-    expect(screen.getByText('Unsent work for T1')).toBeOnTheScreen();
-  });
+      expect(screen.getByText('Unsent work for T1')).toBeOnTheScreen();
+    },
+  );
 
   it('returns to Sign-in after the deletion', async () => {
     await deleteAccount();

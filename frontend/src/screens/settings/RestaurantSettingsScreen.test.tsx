@@ -51,7 +51,11 @@ it('saves the print language on a tap', async () => {
 describe('service fee', () => {
   beforeEach(() => pressControl('Service fee, 10%'));
 
-  it.each([['12,5', 12.5], ['8.35', 8.35], ['20', 20]])('saves %s as %d', async (text, serviceFeePct) => {
+  it.each([
+    ['12,5', 12.5],
+    ['8.35', 8.35],
+    ['20', 20],
+  ])('saves %s as %d', async (text, serviceFeePct) => {
     await enterText('Percentage', text);
     await pressControl('Save');
 
@@ -80,7 +84,11 @@ describe('currency', () => {
   beforeEach(() => pressControl('Currency, US Dollar'));
 
   it('lists the current currency first, then the others by name', () => {
-    expect(listOptionLabels()).toEqual(['US Dollar, USD', 'British Pound, GBP', 'Japanese Yen, JPY']);
+    expect(listOptionLabels()).toEqual([
+      'US Dollar, USD',
+      'British Pound, GBP',
+      'Japanese Yen, JPY',
+    ]);
   });
 
   it('saves the currency on a tap', async () => {

@@ -30,7 +30,9 @@ it('invites with the address, name and role', async () => {
   await pressControl(/^Manager, /);
   await pressControl('Send invitation');
 
-  expect(server.listRequestBodies('POST /members')).toEqual([{ email: 'max@bistro.example', displayName: 'Max', role: 'manager' }]);
+  expect(server.listRequestBodies('POST /members')).toEqual([
+    { email: 'max@bistro.example', displayName: 'Max', role: 'manager' },
+  ]);
 });
 
 it('keeps a refused address in its field with the reason', async () => {

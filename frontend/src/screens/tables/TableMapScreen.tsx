@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { playHaptic } from '../../adapters/haptics';
 import type { Table } from '../../api/types';
 import { CallBanner } from '../../components/calls/CallBanner';
+import { SetupBanner } from '../../components/setup/SetupBanner';
 import { AppScreen } from '../../components/shell/AppScreen';
 import { OfflineNotice } from '../../components/sync/OfflineNotice';
 import { RejectionBanners } from '../../components/sync/RejectionBanners';
@@ -115,6 +116,7 @@ export function TableMapScreen(): ReactElement {
         <MapBanners>
           <CallBanner />
           <RejectionBanners />
+          <SetupBanner />
         </MapBanners>
       </Fill>
       {hasTables && isMap && !isOffline && <MapLegend zoneId={zoneId} />}
