@@ -78,6 +78,14 @@ def test_row_matches_an_item_regardless_of_case(manager_client, menu_item):
     assert fetch_prices(manager_client) == [("Starters", "Soup", 1200)]
 
 
+def test_straight_apostrophe_matches_a_typographic_one(manager_client, restaurant):
+    factories.create_menu_item(restaurant, name="Chef\u2019s soup")
+
+    response = import_file(manager_client, build_csv("Starters,Chef's soup,12"))
+
+    assert list_actions(response) == ["update"]
+
+
 def test_new_item_follows_the_existing_ones_of_its_category(manager_client, menu_item):
     import_file(manager_client, build_csv("starters,Olives,4"))
 

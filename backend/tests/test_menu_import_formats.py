@@ -102,6 +102,16 @@ def test_layout_gives_the_same_item(manager_client, text):
     assert fetch_prices(manager_client) == [("Mains", "Duck", 2700)]
 
 
+@pytest.mark.parametrize("encoding", ["utf-8", "cp1252"])
+def test_only_accent_at_the_end_of_a_long_file_is_decoded(manager_client, encoding):
+    ascii_content = build_csv(*(f"Mains,Dish {index:055},27" for index in range(4000)))
+    content = ascii_content + "\nDrinks,Café,2".encode(encoding)
+
+    response = import_file(manager_client, content, dryRun="true")
+
+    assert response.json["rows"][-1]["name"] == "Café"
+
+
 def test_line_break_in_a_name_becomes_a_space(manager_client):
     import_file(manager_client, build_csv('Mains,"Duck\r\nconfit",27'))
 

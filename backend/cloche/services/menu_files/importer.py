@@ -126,4 +126,5 @@ def _create_missing_categories(restaurant_id: UUID, rows: list[FileRow]) -> dict
 
 
 def _fold_name(name: str) -> str:
-    return normalize_text(name).casefold()
+    # An iPhone types a typographic apostrophe where a spreadsheet has a straight one.
+    return normalize_text(name).casefold().replace("\u2019", "'")
