@@ -6,8 +6,8 @@ export interface DiscardGuard {
   isConfirming: boolean;
   discardInput(): void;
   keepEditing(): void;
-  /** Call it before leaving the screen after a save or a deletion. */
-  disableGuard(): void;
+  /** Leaves without a confirmation, after a save or a deletion. `navigate` defaults to goBack. */
+  leaveScreen(navigate?: () => void): void;
 }
 
 /** Intercepts every way of leaving the screen while it has unsaved input. */
@@ -27,8 +27,10 @@ export function useDiscardGuard(hasUnsavedInput: boolean): DiscardGuard {
       if (blockedAction) navigation.dispatch(blockedAction);
     },
     keepEditing: () => setBlockedAction(null),
-    disableGuard() {
+    leaveScreen(navigate = navigation.goBack) {
       isDisabled.current = true;
+      // The user may have left while the request was pending.
+      if (navigation.isFocused()) navigate();
     },
   };
 }

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { DiscardGuard } from '../../hooks/discardGuard';
@@ -30,7 +29,6 @@ export function EditorFrame({
   ...headerProps
 }: EditorFrameProps): ReactElement {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const [isDeleting, setIsDeleting] = useState(false);
 
   function closeSheet(): void {
@@ -40,8 +38,7 @@ export function EditorFrame({
 
   function finishDeletion(): void {
     closeSheet();
-    guard.disableGuard();
-    navigation.goBack();
+    guard.leaveScreen();
   }
 
   const discardSheet = guard.isConfirming && (

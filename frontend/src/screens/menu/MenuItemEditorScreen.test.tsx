@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { buildMenu, buildMenuItem } from '../../../test/factories';
-import { enterText, pressControl, renderScreen } from '../../../test/renderApp';
+import { advanceTime, enterText, pressControl, renderScreen } from '../../../test/renderApp';
 
 async function enterItem(name: string, price: string): Promise<void> {
   await enterText('Name', name);
@@ -84,6 +84,22 @@ it('leaves once discarding is confirmed', async () => {
   await pressControl('Discard');
 
   expect(screen.queryByText('New item')).not.toBeOnTheScreen();
+});
+
+it('stays on the menu when a save finishes after the form was left', async () => {
+  const responseDelayMs = 5000;
+  const { network } = await renderScreen('MenuEditor', undefined);
+  network.setHandler(
+    'PATCH /menu/items/soup',
+    () => new Promise((resolve) => setTimeout(resolve, responseDelayMs, buildMenuItem())),
+  );
+  await pressControl('Soup, $10.00');
+  await pressControl('Save');
+
+  await pressControl('Back');
+  await advanceTime(responseDelayMs);
+
+  expect(screen.getByRole('button', { name: 'Add category' })).toBeOnTheScreen();
 });
 
 it('leaves after deleting the item', async () => {

@@ -22,7 +22,7 @@ export function MenuItemEditorScreen(props: ScreenProps): ReactElement {
   return <MenuScreenLoader>{(menu) => <MenuItemEditor {...props} menu={menu} />}</MenuScreenLoader>;
 }
 
-function MenuItemEditor({ menu, navigation, route }: ScreenProps & { menu: Menu }): ReactElement {
+function MenuItemEditor({ menu, route }: ScreenProps & { menu: Menu }): ReactElement {
   const { t } = useTranslation();
   const { currency } = useMembership().restaurant;
   const { itemId = null, categoryId, createdGroupId } = route.params;
@@ -32,7 +32,7 @@ function MenuItemEditor({ menu, navigation, route }: ScreenProps & { menu: Menu 
     menu,
     item,
     initialCategoryId: item?.categoryId ?? categoryId,
-    onSave: () => (shouldAddAnother.current ? startNextItem() : leaveScreen()),
+    onSave: () => (shouldAddAnother.current ? startNextItem() : guard.leaveScreen()),
   });
   const guard = useDiscardGuard(form.formState.isDirty);
 
@@ -54,11 +54,6 @@ function MenuItemEditor({ menu, navigation, route }: ScreenProps & { menu: Menu 
       { keepFieldsRef: true },
     );
     form.setFocus('name');
-  }
-
-  function leaveScreen(): void {
-    guard.disableGuard();
-    navigation.goBack();
   }
 
   return (

@@ -46,9 +46,9 @@ function OptionGroupEditor({
   async function submitGroup(values: GroupValues): Promise<void> {
     const { id, name } = await saveGroup.mutateAsync(values);
     showToast(t('menu.saved', { name }));
-    guard.disableGuard();
-    if (isForItem) navigation.popTo('MenuItemEditor', { createdGroupId: id }, { merge: true });
-    else navigation.goBack();
+    const returnToItem = (): void =>
+      navigation.popTo('MenuItemEditor', { createdGroupId: id }, { merge: true });
+    guard.leaveScreen(isForItem ? returnToItem : undefined);
   }
 
   return (
