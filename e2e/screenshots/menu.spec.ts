@@ -1,7 +1,9 @@
 import { writeFile } from 'node:fs/promises';
+import { getData } from '../support/ApiSession';
 import { API_URL } from '../support/environment';
 import { test } from '../support/fixtures';
-import { createEmptyRestaurant, openMenuEditor, previewMenuFile } from '../support/menu';
+import { openMenuEditor, previewMenuFile } from '../support/menu';
+import { createRestaurant } from '../support/restaurants';
 import { captureScreen } from '../support/screenshots';
 
 const LONGEST_NAME = 'Slow-roasted shoulder of lamb with rosemary and white beans!';
@@ -53,7 +55,7 @@ test('option groups', async ({ managerPhone: phone }) => {
 });
 
 test('empty menu', async ({ launchPhone }) => {
-  const phone = await launchPhone({ session: await createEmptyRestaurant() });
+  const phone = await launchPhone({ session: await createRestaurant('Test Bistro', []) });
   await openMenuEditor(phone);
   await captureScreen(phone.page, 'menu-empty');
   await phone.tapControl('Add item');
@@ -90,4 +92,30 @@ test('import preview', async ({ managerPhone: phone }, testInfo) => {
   await phone.page.route(`${API_URL}/menu/imports*`, () => undefined);
   await previewMenuFile(phone, filePath);
   await captureScreen(phone.page, 'menu-import-loading');
+});
+
+test('menu that does not load', async ({ managerPhone: phone }) => {
+  await phone.waitForCache();
+  await phone.page.route(`${API_URL}/menu`, (route) => route.abort());
+  await phone.page.addInitScript(() => localStorage.removeItem('query.v1.menu'));
+  await phone.restartApp();
+  await phone.tapControl('More');
+  await phone.tapControl('Menu');
+  await captureScreen(phone.page, 'menu-error');
+  await phone.page.route(`${API_URL}/menu`, () => undefined);
+  await phone.tapControl('Try again');
+  await captureScreen(phone.page, 'menu-loading');
+});
+
+test('demoted manager', async ({ managerPhone: phone, managerApi, waiterApi }) => {
+  await openMenuEditor(phone);
+  for (const [session, role] of [
+    [waiterApi, 'manager'],
+    [managerApi, 'waiter'],
+  ] as const) {
+    const { member } = await getData(session.client.GET('/me'));
+    const params = { path: { member_id: member?.id ?? '' } };
+    await getData(managerApi.client.PATCH('/members/{member_id}', { params, body: { role } }));
+  }
+  await captureScreen(phone.page, 'menu-forbidden');
 });

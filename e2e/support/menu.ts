@@ -1,17 +1,8 @@
 import path from 'node:path';
-import { ApiSession, getData } from './ApiSession';
 import type { Phone } from './Phone';
-import { createEmailAddress } from './signIn';
 
 export function getMenuCasePath(fileName: string): string {
   return path.join(__dirname, '../../cases/menu-import', fileName);
-}
-
-/** Returns the manager of a new restaurant, whose menu is empty. */
-export async function createEmptyRestaurant(): Promise<ApiSession> {
-  const session = await ApiSession.signIn(createEmailAddress());
-  await getData(session.client.POST('/restaurants', { body: { name: 'Test Bistro' } }));
-  return session;
 }
 
 export async function openMenuEditor(phone: Phone): Promise<void> {

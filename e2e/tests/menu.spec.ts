@@ -1,13 +1,8 @@
 import { getData, type ApiSession } from '../support/ApiSession';
 import type { Phone } from '../support/Phone';
 import { expect, test } from '../support/fixtures';
-import {
-  createEmptyRestaurant,
-  getMenuCasePath,
-  importMenuFile,
-  openMenuEditor,
-  previewMenuFile,
-} from '../support/menu';
+import { getMenuCasePath, importMenuFile, openMenuEditor, previewMenuFile } from '../support/menu';
+import { createRestaurant } from '../support/restaurants';
 
 const LONG_PRESS_MS = 600;
 
@@ -22,7 +17,7 @@ async function fetchCategoryNames(session: ApiSession): Promise<string[]> {
 }
 
 test('the first two items and their category take three taps', async ({ launchPhone }) => {
-  const phone = await launchPhone({ session: await createEmptyRestaurant() });
+  const phone = await launchPhone({ session: await createRestaurant('Test Bistro', []) });
   await openMenuEditor(phone);
 
   await phone.tapControl('Add item');
@@ -79,7 +74,7 @@ test('dragging a category saves the new order', async ({ managerPhone: phone, ma
 });
 
 test('a file in Windows-1252 is imported with its accents', async ({ launchPhone }) => {
-  const phone = await launchPhone({ session: await createEmptyRestaurant() });
+  const phone = await launchPhone({ session: await createRestaurant('Test Bistro', []) });
   await openMenuEditor(phone);
 
   await importMenuFile(phone, getMenuCasePath('windows-1252.csv'));

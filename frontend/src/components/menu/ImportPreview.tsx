@@ -1,18 +1,15 @@
 import { FlashList } from '@shopify/flash-list';
 import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import {
   countChangedRows,
   groupImportRows,
   type ImportAction,
   type ImportRow,
 } from '../../domain/menuImport';
-import { spacing } from '../../styles/theme';
 import { CardSegment } from '../ui/Card';
-import { Chip } from '../ui/Chip';
 import { NoticeBar } from '../ui/NoticeBar';
-import { Row } from '../ui/Row';
+import { ImportFilters } from './ImportFilters';
 import { ImportPreviewRow } from './ImportPreviewRow';
 import { LIST_CONTENT_STYLE } from './listStyle';
 
@@ -36,17 +33,7 @@ export function ImportPreview({ rows }: { rows: ImportRow[] }): ReactElement {
       <FlashList
         data={visibleRows}
         ListHeaderComponent={
-          <Row isWrapping style={styles.filters}>
-            {groups.map(({ action, rows: groupRows }) => (
-              <Chip
-                key={action}
-                role="checkbox"
-                label={t(`menu.import.count.${action}`, { count: groupRows.length })}
-                isSelected={action === filter}
-                onPress={() => setFilter(action === filter ? null : action)}
-              />
-            ))}
-          </Row>
+          <ImportFilters groups={groups} selectedAction={filter} onChange={setFilter} />
         }
         renderItem={({ item: row, index }) => (
           <CardSegment isFirst={index === 0} isLast={index === visibleRows.length - 1}>
@@ -60,5 +47,3 @@ export function ImportPreview({ rows }: { rows: ImportRow[] }): ReactElement {
     </>
   );
 }
-
-const styles = StyleSheet.create({ filters: { paddingBottom: spacing.md } });

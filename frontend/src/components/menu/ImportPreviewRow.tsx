@@ -31,7 +31,10 @@ export function ImportPreviewRow({ row }: { row: ImportRow }): ReactElement {
           {describeImportRow(row, formatters)}
         </Text>
       </Fill>
-      <Badge {...BADGES_BY_ACTION[row.action]} label={t(`menu.import.action.${row.action}`)} />
+      <Badge
+        {...BADGES_BY_ACTION[row.action]}
+        label={t(`menu.import.action.${row.action}`, { count: 1 })}
+      />
     </Row>
   );
 }

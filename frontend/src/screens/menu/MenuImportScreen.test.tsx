@@ -70,7 +70,7 @@ it('shows what an update changes', async () => {
 it('filters the rows by action', async () => {
   await previewFile({ rows: [ADDED_ROW, SKIPPED_ROW] });
 
-  await pressControl('1 new');
+  await pressControl('New, 1');
 
   expect(screen.queryByText('Caviar')).not.toBeOnTheScreen();
 });
