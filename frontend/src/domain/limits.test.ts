@@ -12,6 +12,7 @@ it.each([
   ['CustomItem.properties.name.maxLength', limits.MAX_ITEM_NAME_LENGTH],
   ['CustomItem.properties.priceCents.maximum', limits.MAX_PRICE_CENTS],
   ['CreateRestaurantRequest.properties.name.maxLength', limits.MAX_RESTAURANT_NAME_LENGTH],
+  ['CreateRestaurantRequest.properties.serviceFeePct.maximum', limits.MAX_SERVICE_FEE_PCT],
   [
     'CreateRestaurantRequest.properties.managerName.anyOf.0.maxLength',
     limits.MAX_DISPLAY_NAME_LENGTH,

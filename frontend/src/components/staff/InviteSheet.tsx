@@ -8,7 +8,7 @@ import { useValidatedForm } from '../../hooks/forms';
 import { useInviteMember } from '../../hooks/staff';
 import { showToast } from '../../stores/toastStore';
 import { FormSheet } from '../ui/FormSheet';
-import { FormTextField } from '../ui/TextField';
+import { EMAIL_FIELD_PROPS, FormTextField } from '../ui/TextField';
 import { RolePicker } from './RolePicker';
 
 const invitationSchema = z.object({
@@ -42,10 +42,7 @@ export function InviteSheet({ onClose }: { onClose(): void }): ReactElement {
         name="email"
         label={t('staff.invite.email')}
         placeholder={t('auth.signIn.emailPlaceholder')}
-        icon="mail-outline"
-        inputMode="email"
-        autoCapitalize="none"
-        autoCorrect={false}
+        {...EMAIL_FIELD_PROPS}
         enterKeyHint="next"
         submitBehavior="submit"
         onSubmitEditing={() => form.setFocus('displayName')}

@@ -3,10 +3,10 @@ import { useTranslation } from 'react-i18next';
 import type { StaffMember } from '../../api/types';
 import { joinDetails } from '../../domain/formatters';
 import { useMembership } from '../../hooks/services';
-import { Badge } from '../ui/Badge';
 import { ListCard } from '../ui/Card';
 import { ListRow } from '../ui/ListRow';
 import { Section } from '../ui/Section';
+import { Thumbnail } from '../ui/Thumbnail';
 import { Avatar } from './Avatar';
 import { ContactRow } from './ContactRow';
 
@@ -39,21 +39,20 @@ function ActiveMemberRow({ member, onPress }: ActiveMemberRowProps): ReactElemen
   const { t } = useTranslation();
   const isCurrentMember = useMembership().member.id === member.id;
   const { displayName, role, hasAlertsEnabled } = member;
-  const details = joinDetails([t(`staff.roles.${role}.name`), isCurrentMember && t('staff.you')]);
+  const roleName = t(`staff.roles.${role}.name`);
   const alertStatus = t(hasAlertsEnabled ? 'staff.alertsOn' : 'staff.alertsOff');
   return (
     <ListRow
       leading={<Avatar member={member} />}
       title={displayName}
-      subtitle={details}
+      subtitle={joinDetails([isCurrentMember && t('staff.you'), roleName, alertStatus])}
       trailing={
-        <Badge
-          label={alertStatus}
+        <Thumbnail
+          isRound
           tone={hasAlertsEnabled ? 'success' : 'neutral'}
           icon={hasAlertsEnabled ? 'notifications' : 'notifications-off-outline'}
         />
       }
-      accessibilityLabel={`${displayName}, ${details}, ${alertStatus}`}
       onPress={onPress}
     />
   );

@@ -5,11 +5,11 @@ import { View } from 'react-native';
 import { useIsManager } from '../../hooks/services';
 import { createThemedStyles, radius, spacing } from '../../styles/theme';
 import { AddTableButton } from '../layoutEditor/AddTableButton';
-import { BANNER_HEIGHT } from '../ui/Banner';
 import { Button } from '../ui/Button';
 import { EmptyState } from '../ui/EmptyState';
 import { Logo } from '../ui/Logo';
 import { Row } from '../ui/Row';
+import { MAP_BANNER_INSET } from './MapBanners';
 import { MapSurface } from './MapSurface';
 
 export function EmptyMap(): ReactElement {
@@ -51,7 +51,7 @@ export function EmptyMap(): ReactElement {
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  surface: { marginVertical: spacing.md, paddingBottom: BANNER_HEIGHT },
+  surface: { marginTop: spacing.md, paddingBottom: MAP_BANNER_INSET },
   tableOutline: {
     width: 60,
     height: 60,

@@ -24,6 +24,13 @@ export interface TextFieldProps extends Omit<TextInputProps, 'style'> {
   ref?: Ref<TextInput>;
 }
 
+export const EMAIL_FIELD_PROPS = {
+  icon: 'mail-outline',
+  inputMode: 'email',
+  autoCapitalize: 'none',
+  autoCorrect: false,
+} satisfies Partial<TextFieldProps>;
+
 export function TextField({
   label,
   isLabelInside,

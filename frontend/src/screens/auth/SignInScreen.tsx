@@ -6,7 +6,7 @@ import { Banner } from '../../components/ui/Banner';
 import { Button } from '../../components/ui/Button';
 import { ErrorText } from '../../components/ui/ErrorText';
 import { Text } from '../../components/ui/Text';
-import { FormTextField } from '../../components/ui/TextField';
+import { EMAIL_FIELD_PROPS, FormTextField } from '../../components/ui/TextField';
 import { emailRule } from '../../domain/fieldRules';
 import { useRequestCode, useSession } from '../../hooks/account';
 import { useValidatedForm } from '../../hooks/forms';
@@ -42,11 +42,8 @@ export function SignInScreen({ navigation }: AuthScreenProps<'SignIn'>): ReactEl
         name="email"
         label={t('auth.signIn.email')}
         placeholder={t('auth.signIn.emailPlaceholder')}
-        icon="mail-outline"
-        inputMode="email"
+        {...EMAIL_FIELD_PROPS}
         autoComplete="email"
-        autoCapitalize="none"
-        autoCorrect={false}
         enterKeyHint="send"
         onSubmitEditing={form.submitForm}
       />

@@ -11,8 +11,8 @@ async function renderStaff(staff = [ANA, LEO, INVITED_ZOE]): Promise<FakeServer>
 it('shows who has alerts on', async () => {
   await renderStaff();
 
-  expect(screen.getByLabelText('Ana, Manager · You, Alerts on')).toBeOnTheScreen();
-  expect(screen.getByLabelText('Leo, Waiter, Alerts off')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Ana, You · Manager · Alerts on')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Leo, Waiter · Alerts off')).toBeOnTheScreen();
 });
 
 it('suggests an invitation to the only member', async () => {

@@ -26,6 +26,7 @@ import { useDeviceSetting } from '../../hooks/deviceSettings';
 import { useFloor, useFloorQuery } from '../../hooks/floor';
 import { useIsManager, useMemberServices, useMembership } from '../../hooks/services';
 import { showToast } from '../../stores/toastStore';
+import { spacing } from '../../styles/theme';
 import { openTab, type Party } from '../../sync/orderActions';
 
 export function TableMapScreen(): ReactElement {
@@ -109,7 +110,7 @@ export function TableMapScreen(): ReactElement {
       hasOwnCallControl
       hasOwnOfflineNotice
     >
-      <Fill>
+      <Fill style={!hasTables && { marginBottom: spacing.md }}>
         <QueryContent query={floorQuery} skeletonColumnCount={3}>
           {renderTables}
         </QueryContent>
