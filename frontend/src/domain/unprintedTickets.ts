@@ -1,6 +1,7 @@
 import type { Schemas, Tab, Table, Ticket } from '../api/types';
 import type { OutboxEntry } from './outbox';
 import { findJobWrite, isJobResolved, type PrintJob, type QueuedTicket } from './printJobs';
+import { isWithinClaimPeriod } from './tickets';
 
 /** A ticket that is pending for longer counts as a failure. */
 export const PENDING_TIMEOUT_MS = 30_000;
@@ -34,6 +35,10 @@ export interface UnprintedTicket {
   timeoutAt: number;
   /** This member sent the ticket, or this phone is printing it. */
   isOwn: boolean;
+  /** This phone has a job for the ticket. */
+  hasJob: boolean;
+  /** A phone without a printer can have another one retry the ticket. */
+  isDelegable: boolean;
   /** The preceding ticket is unprinted, so this one must wait. */
   isBlocked: boolean;
 }
@@ -86,8 +91,16 @@ function hasUnprintedRound(tables: Table[], roundId: string): boolean {
 
 function describeServerTicket(ticket: Ticket, state: PrintState): TicketProgress {
   const timeoutAt = Date.parse(ticket.createdAt) - state.clockOffsetMs + PENDING_TIMEOUT_MS;
-  const isOwn = ticket.createdBy === state.memberId;
-  return { id: ticket.id, ticket, problem: getTicketProblem(ticket, timeoutAt), timeoutAt, isOwn };
+  const isRecent = isWithinClaimPeriod(ticket.content, Date.now() + state.clockOffsetMs);
+  return {
+    id: ticket.id,
+    ticket,
+    problem: getTicketProblem(ticket, timeoutAt),
+    timeoutAt,
+    isOwn: ticket.createdBy === state.memberId,
+    hasJob: false,
+    isDelegable: ticket.status === 'failed' && isRecent && state.isOnline,
+  };
 }
 
 function getTicketProblem(ticket: Ticket, timeoutAt: number): PrintProblem | null {
@@ -100,7 +113,15 @@ function getTicketProblem(ticket: Ticket, timeoutAt: number): PrintProblem | nul
 function describeJob(job: PrintJob, isOnline: boolean): TicketProgress {
   const timeoutAt = job.queuedAt + PENDING_TIMEOUT_MS;
   const problem = getJobProblem(job, isOnline, timeoutAt);
-  return { id: job.id, ticket: job.ticket, problem, timeoutAt, isOwn: true };
+  return {
+    id: job.id,
+    ticket: job.ticket,
+    problem,
+    timeoutAt,
+    isOwn: true,
+    hasJob: true,
+    isDelegable: false,
+  };
 }
 
 function getJobProblem(job: PrintJob, isOnline: boolean, timeoutAt: number): PrintProblem | null {

@@ -6,6 +6,7 @@ import { useElapsedMinutes } from './clock';
 import { useHasDraft } from './drafts';
 import { useFormatters } from './formatters';
 import { useIsSyncDelayed } from './outbox';
+import { useTabPrintFailures } from './tickets';
 
 export interface TableSummary {
   status: DisplayStatus;
@@ -44,6 +45,8 @@ function useTableFlag(table: Table): TableSummary['flag'] {
   const { t } = useTranslation();
   const hasDraft = useHasDraft(table.currentTabId);
   const isSyncDelayed = useIsSyncDelayed((entry) => entry.tab.id === table.currentTabId);
+  const printFailures = useTabPrintFailures(table.tab);
+  if (printFailures.length > 0) return { label: t('tickets.status.failed'), tone: 'danger' };
   if (hasDraft) return { label: t('tables.notSent'), tone: 'warning' };
   if (isSyncDelayed) return { label: t('sync.pending'), tone: 'warning' };
   return null;

@@ -1,6 +1,7 @@
 import { createNavigationContainerRef, NavigationContainer } from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
 import type { ReactElement } from 'react';
+import { PrintFailureAlert } from '../components/tickets/PrintFailureAlert';
 import { useCallAnnouncement, useNotificationPress } from '../hooks/callAlerts';
 import { useRoleChangeToast } from '../hooks/membership';
 import { useIsManager } from '../hooks/services';
@@ -27,6 +28,8 @@ import { CheckPreviewScreen } from '../screens/tabs/CheckPreviewScreen';
 import { MenuPickerScreen } from '../screens/tabs/MenuPickerScreen';
 import { TabDetailScreen } from '../screens/tabs/TabDetailScreen';
 import { TransferScreen } from '../screens/tabs/TransferScreen';
+import { PrintFailuresScreen } from '../screens/tickets/PrintFailuresScreen';
+import { TicketScreen } from '../screens/tickets/TicketScreen';
 import { HomeTabs } from './HomeTabs';
 import type { MemberStackParams } from './routes';
 import { useNavigationTheme, useStackOptions } from './stackOptions';
@@ -55,8 +58,14 @@ export function MemberNavigator(): ReactElement {
         <Stack.Screen name="Home" component={HomeTabs} />
         <Stack.Screen name="MenuPicker" component={MenuPickerScreen} />
         <Stack.Screen name="Printer" component={PrinterScreen} />
+        <Stack.Screen name="PrintFailures" component={PrintFailuresScreen} />
         <Stack.Screen name="Profile" component={ProfileScreen} />
         <Stack.Screen name="TabDetail" component={TabDetailScreen} />
+        <Stack.Screen
+          name="Ticket"
+          component={TicketScreen}
+          getId={({ params }) => params.ticketId}
+        />
         <Stack.Screen name="Transfer" component={TransferScreen} />
         {/* When a manager is demoted, the navigator closes the screens of this group. */}
         {isManager && (
@@ -77,6 +86,7 @@ export function MemberNavigator(): ReactElement {
           </Stack.Group>
         )}
       </Stack.Navigator>
+      <PrintFailureAlert />
     </NavigationContainer>
   );
 }

@@ -30,12 +30,14 @@ export type MemberStackParams = {
   OptionGroupEditor: { groupId?: string; isForItem?: boolean };
   OptionGroups: undefined;
   Printer: undefined;
+  PrintFailures: { tabId?: string };
   Profile: undefined;
   QrCodes: undefined;
   RestaurantSettings: undefined;
   Setup: undefined;
   Staff: undefined;
   TabDetail: { tabId: string };
+  Ticket: { ticketId: string; tabId: string };
   TimeZone: undefined;
   Transfer: { tabId: string };
 };

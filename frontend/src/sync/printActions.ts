@@ -1,4 +1,5 @@
 import type { Schemas } from '../api/types';
+import type { OutboxEntry } from '../domain/outbox';
 import {
   buildTicketReport,
   createCopyJob,
@@ -9,9 +10,12 @@ import {
 import type { PrintableTicket } from '../domain/tickets';
 import type { UnprintedTicket } from '../domain/unprintedTickets';
 import { getServerTime } from '../stores/connectionStore';
-import { findPrintJob, setPrintJob } from '../stores/ordersStore';
+import { findPrintJob, setPrintJob, type OrdersState } from '../stores/ordersStore';
 import type { MemberServices } from './memberServices';
 import { hasPrinter } from './printState';
+
+// The claiming phone marks a ticket that has attempts as REPRINT.
+const RETRY_REPORT: Schemas['TicketReport'] = { status: 'pending', attempts: 1 };
 
 /** Prints a copy of `ticket` on this phone, and shows a failure on this phone only. */
 export function printTicketCopy(
@@ -26,44 +30,48 @@ export function printTicketCopy(
 }
 
 /** Restarts the attempts, on this phone if it has a printer and on any other one if not. */
-export function reprintTicket(services: MemberServices, { id, ticket }: UnprintedTicket): void {
-  const isLocal = findPrintJob(services.ordersStore.getState(), id)?.isLocal ?? false;
-  const job = createPrintJob(ticket, { id, isLocal, isReprint: true });
-  if (hasPrinter(services) || isLocal) storeAndReportJob(services, job);
-  // The claiming phone marks a ticket that has attempts as REPRINT.
-  else
-    storeAndReportJob(
-      services,
-      { ...job, status: 'delegated' },
-      { status: 'pending', attempts: 1 },
-    );
+export function reprintTickets(services: MemberServices, tickets: UnprintedTicket[]): void {
+  let state = services.ordersStore.getState();
+  for (const { id, ticket } of tickets) {
+    const isLocal = findPrintJob(state, id)?.isLocal ?? false;
+    const job = createPrintJob(ticket, { id, isLocal, isReprint: true });
+    state =
+      hasPrinter(services) || isLocal
+        ? setPrintJob(state, job)
+        : setReportedJob(services, state, { ...job, status: 'delegated' }, RETRY_REPORT);
+  }
+  services.ordersStore.setState(state);
 }
 
 /** Records that the member told the kitchen in person. */
-export function dismissTicket(services: MemberServices, { id, ticket }: UnprintedTicket): void {
-  const job = findPrintJob(services.ordersStore.getState(), id) ?? createPrintJob(ticket);
-  storeAndReportJob(services, { ...job, status: 'dismissed' });
+export function dismissTickets(services: MemberServices, tickets: UnprintedTicket[]): void {
+  let state = services.ordersStore.getState();
+  for (const { id, ticket } of tickets) {
+    const job = findPrintJob(state, id) ?? createPrintJob(ticket);
+    state = setReportedJob(services, state, { ...job, status: 'dismissed' });
+  }
+  services.ordersStore.setState(state);
 }
 
-/** Stores `job` and the outbox entry for `report` in one write. */
-export function storeAndReportJob(
+/** Returns `state` with `job` and with an outbox entry for `report`. */
+export function setReportedJob(
   services: MemberServices,
+  state: OrdersState,
   job: PrintJob,
   report: Schemas['TicketReport'] | null = buildTicketReport(job),
-): void {
-  const state = setPrintJob(services.ordersStore.getState(), job);
-  const outbox = [...state.outbox];
+): OrdersState {
+  const nextState = setPrintJob(state, job);
   // A rejected write carries the report when it is sent again.
-  if (report && findJobWrite(outbox, job)?.status !== 'rejected') {
-    outbox.push({
-      kind: 'reportTicket',
-      id: services.adapters.generateId(),
-      tab: { id: job.ticket.tabId },
-      occurredAt: new Date(getServerTime(services.connectionStore)).toISOString(),
-      status: 'pending',
-      ticketId: job.id,
-      report,
-    });
-  }
-  services.ordersStore.setState({ ...state, outbox });
+  if (!report || findJobWrite(state.outbox, job)?.status === 'rejected') return nextState;
+
+  const entry: OutboxEntry = {
+    kind: 'reportTicket',
+    id: services.adapters.generateId(),
+    tab: { id: job.ticket.tabId },
+    occurredAt: new Date(getServerTime(services.connectionStore)).toISOString(),
+    status: 'pending',
+    ticketId: job.id,
+    report,
+  };
+  return { ...nextState, outbox: [...state.outbox, entry] };
 }

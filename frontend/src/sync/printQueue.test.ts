@@ -1,4 +1,5 @@
 import { buildLine, buildRound, buildTab } from '../../test/factories';
+import { FakeKitchenPrinter } from '../../test/fakes/FakeKitchenPrinter';
 import { createErrorResponse } from '../../test/fakes/FakeServer';
 import {
   acceptRounds,
@@ -17,7 +18,7 @@ import { MAX_RETRY_COUNT, RETRY_INTERVAL_MS } from '../domain/printJobs';
 import { ACCEPTANCE_TIMEOUT_MS } from '../domain/printSchedule';
 import { PENDING_TIMEOUT_MS } from '../domain/unprintedTickets';
 import { printCheck } from './orderActions';
-import { dismissTicket, printTicketCopy, reprintTicket } from './printActions';
+import { dismissTickets, printTicketCopy, reprintTickets } from './printActions';
 
 const ALL_RETRIES_MS = MAX_RETRY_COUNT * RETRY_INTERVAL_MS;
 
@@ -28,8 +29,8 @@ beforeEach(async () => {
   acceptRounds(phone.server);
 });
 
-async function applyToUnprintedTickets(action: typeof reprintTicket): Promise<void> {
-  for (const item of phone.services.unprintedTicketsStore.getState()) action(phone.services, item);
+async function applyToUnprintedTickets(action: typeof reprintTickets): Promise<void> {
+  action(phone.services, phone.services.unprintedTicketsStore.getState());
   await jest.advanceTimersByTimeAsync(1);
 }
 
@@ -79,6 +80,30 @@ it('prints one job at a time', async () => {
   await sendRound(phone);
 
   expect(phone.printer.attemptCount).toBe(1);
+});
+
+it('prints three tickets when three phones send at once to a printer with one connection', async () => {
+  const sharedPrinter = new FakeKitchenPrinter();
+  sharedPrinter.printDurationMs = 1500;
+  const phones = [phone, await startPhone(), await startPhone()];
+  for (const { printer, server } of phones) {
+    acceptRounds(server);
+    printer.print = async (ticket) => {
+      const printing = sharedPrinter.print(ticket);
+      sharedPrinter.setFailure('unreachable');
+      await printing;
+      sharedPrinter.setFailure(null);
+    };
+  }
+
+  for (const sender of phones) await sendRound(sender);
+  await jest.advanceTimersByTimeAsync(ALL_RETRIES_MS);
+
+  expect(sharedPrinter.printedTickets.map(({ isReprint }) => isReprint)).toEqual([
+    false,
+    false,
+    false,
+  ]);
 });
 
 it('does not print an offline round again after it syncs', async () => {
@@ -171,13 +196,13 @@ describe('while the printer is off', () => {
     await jest.advanceTimersByTimeAsync(ALL_RETRIES_MS);
     phone.printer.setFailure(null);
 
-    await applyToUnprintedTickets(reprintTicket);
+    await applyToUnprintedTickets(reprintTickets);
 
     expect(phone.printer.printedTickets).toMatchObject([{ id: ticketId, isReprint: true }]);
   });
 
   it('reports a dismissal', async () => {
-    await applyToUnprintedTickets(dismissTicket);
+    await applyToUnprintedTickets(dismissTickets);
 
     expect(phone.server.listRequestBodies(`PATCH /tickets/${ticketId}`)).toMatchObject([
       { isDismissed: true },
@@ -232,7 +257,7 @@ describe('a CANCELLED slip', () => {
     phone.printer.setFailure(null);
 
     await cancelFirstLine(phone);
-    await applyToUnprintedTickets(reprintTicket);
+    await applyToUnprintedTickets(reprintTickets);
 
     expect(phone.printer.printedTickets).toMatchObject([
       { kind: 'round' },

@@ -13,7 +13,7 @@ import { PENDING_TIMEOUT_MS } from '../domain/unprintedTickets';
 import { isOnline } from '../stores/connectionStore';
 import { findPrintJob, removePrintJob, setPrintJob } from '../stores/ordersStore';
 import type { MemberServices } from './memberServices';
-import { storeAndReportJob } from './printActions';
+import { setReportedJob } from './printActions';
 import { readPrintState, watchPrintState } from './printState';
 import { fetchTicket, SNAPSHOT_QUERY_KEY } from './queries';
 
@@ -57,8 +57,9 @@ export function startPrintQueue(services: MemberServices): () => void {
     if (isStopped || currentJob?.status !== 'pending') return;
     const nextJob = applyAttempt({ ...currentJob, isReprint: job.isReprint }, failure);
     const hasNewOutcome = nextJob.status !== 'pending' || nextJob.failureCause !== job.failureCause;
-    if (hasNewOutcome) storeAndReportJob(services, nextJob);
-    else ordersStore.setState((state) => setPrintJob(state, nextJob));
+    ordersStore.setState((state) =>
+      hasNewOutcome ? setReportedJob(services, state, nextJob) : setPrintJob(state, nextJob),
+    );
   }
 
   const unsubscribe = watchPrintState(services, processQueue);

@@ -1,24 +1,26 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import type { Line, Round } from '../../api/types';
 import { joinDetails } from '../../domain/formatters';
 import { listSentLines } from '../../domain/totals';
 import { useFormatters } from '../../hooks/formatters';
 import { useIsSyncDelayed } from '../../hooks/outbox';
 import { spacing } from '../../styles/theme';
+import { RoundPrintBadge } from '../tickets/RoundPrintBadge';
 import { Badge } from '../ui/Badge';
 import { Button } from '../ui/Button';
 import { Row } from '../ui/Row';
 import { Text } from '../ui/Text';
 
 interface RoundHeaderProps {
+  tabId: string;
   round: Round;
   lines: Line[];
   onRepeat?(lines: Line[]): void;
 }
 
-export function RoundHeader({ round, lines, onRepeat }: RoundHeaderProps): ReactElement {
+export function RoundHeader({ tabId, round, lines, onRepeat }: RoundHeaderProps): ReactElement {
   const { t } = useTranslation();
   const { formatTime } = useFormatters();
   const isSyncDelayed = useIsSyncDelayed((entry) => entry.id === round.id);
@@ -27,40 +29,49 @@ export function RoundHeader({ round, lines, onRepeat }: RoundHeaderProps): React
     ? t('orders.round.origin', { table: round.originLabel })
     : round.sentByName;
   return (
-    <Row isWrapping style={styles.header}>
-      <Row style={styles.title}>
-        <Text preset="label" role="heading">
-          {t('orders.round.title', { round: round.number })}
-        </Text>
-        <Text preset="caption" color="textMuted" numberOfLines={1} style={styles.details}>
-          {joinDetails([formatTime(round.sentAt), source])}
-        </Text>
+    <View style={styles.header}>
+      <Row>
+        <View style={styles.title}>
+          <Text preset="label" role="heading">
+            {t('orders.round.title', { round: round.number })}
+          </Text>
+          <Text preset="caption" color="textMuted" style={styles.details}>
+            {joinDetails([formatTime(round.sentAt), source])}
+          </Text>
+        </View>
+        <Row>
+          <RoundPrintBadge tabId={tabId} round={round} lines={lines} />
+          {onRepeat && sentLines.length > 0 && (
+            <Button
+              label={t('orders.repeat.action')}
+              accessibilityLabel={t('orders.repeat.round', { round: round.number })}
+              variant="secondary"
+              shape="small"
+              onPress={() => onRepeat(sentLines)}
+            />
+          )}
+        </Row>
       </Row>
-      <Row style={styles.controls}>
-        {isSyncDelayed && <Badge label={t('sync.pending')} tone="warning" />}
-        {onRepeat && sentLines.length > 0 && (
-          <Button
-            label={t('orders.repeat.action')}
-            accessibilityLabel={t('orders.repeat.round', { round: round.number })}
-            variant="secondary"
-            shape="small"
-            onPress={() => onRepeat(sentLines)}
-          />
-        )}
-      </Row>
-    </Row>
+      {isSyncDelayed && (
+        <Row>
+          <Badge label={t('sync.pending')} tone="warning" icon="cloud-upload-outline" />
+        </Row>
+      )}
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  header: {
-    minHeight: 42,
-    paddingHorizontal: 14,
-    paddingTop: 10,
-    rowGap: spacing.xs,
+  header: { gap: spacing.xs, paddingHorizontal: 14, paddingTop: spacing.sm },
+  // As high as two lines, so that a wider print status does not shift the rows below.
+  title: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
     alignContent: 'center',
+    columnGap: spacing.sm,
+    minHeight: 38,
   },
-  title: { flexGrow: 1, flexShrink: 1, flexBasis: 120 },
-  details: { flex: 1 },
-  controls: { gap: 6, marginLeft: 'auto' },
+  details: { flexShrink: 1 },
 });

@@ -31,7 +31,7 @@ export function RoundList({
     if (row.kind === 'round') {
       return (
         <CardSegment isFirst isLast={false}>
-          <RoundHeader round={row.round} lines={row.lines} onRepeat={onRepeat} />
+          <RoundHeader tabId={tab.id} round={row.round} lines={row.lines} onRepeat={onRepeat} />
         </CardSegment>
       );
     }

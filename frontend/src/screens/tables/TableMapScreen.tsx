@@ -15,6 +15,7 @@ import { OpenTableSheet } from '../../components/tables/OpenTableSheet';
 import { TableList } from '../../components/tables/TableList';
 import { TableMap } from '../../components/tables/TableMap';
 import { useSelectedZone, ZoneChips } from '../../components/tables/ZoneChips';
+import { MapPrintFailureBanner } from '../../components/tickets/MapPrintFailureBanner';
 import { BottomSheet } from '../../components/ui/BottomSheet';
 import { IconButton } from '../../components/ui/IconButton';
 import { QueryContent } from '../../components/ui/QueryContent';
@@ -116,6 +117,7 @@ export function TableMapScreen(): ReactElement {
         </QueryContent>
         <MapBanners>
           <CallBanner />
+          <MapPrintFailureBanner />
           <RejectionBanners />
           <SetupBanner />
         </MapBanners>

@@ -11,6 +11,7 @@ import { RoundList } from '../../components/tabs/RoundList';
 import { TabDetailSheet } from '../../components/tabs/TabDetailSheet';
 import { TabFooter } from '../../components/tabs/TabFooter';
 import { TabScreenLoader, type TabScreenData } from '../../components/tabs/TabScreenLoader';
+import { TabPrintFailureBanner } from '../../components/tickets/TabPrintFailureBanner';
 import { TransferLog } from '../../components/transfers/TransferLog';
 import { IconButton } from '../../components/ui/IconButton';
 import { NoticeBar } from '../../components/ui/NoticeBar';
@@ -102,6 +103,7 @@ function TabDetail({ tab, menu }: TabScreenData): ReactElement {
           tab={tab}
           header={
             <>
+              <TabPrintFailureBanner tab={tab} />
               <CheckStatusCard tab={tab} />
               <TransferLog tab={tab} />
               <DraftCard tabId={tab.id} menu={menu} onEditLine={editDraftLine} />
