@@ -1,9 +1,10 @@
 import { test } from '../support/fixtures';
-import { createEmptyRestaurant, dragElement } from '../support/layout';
+import { dragElement } from '../support/dragging';
+import { createRestaurant } from '../support/restaurants';
 import { captureScreen } from '../support/screenshots';
 
 test('first tables', async ({ launchPhone }) => {
-  const phone = await launchPhone({ session: await createEmptyRestaurant() });
+  const phone = await launchPhone({ session: await createRestaurant('Test Bistro', []) });
   await phone.getControl('Add table').waitFor();
   await captureScreen(phone.page, 'layout-empty-map');
   await phone.tapControl('Add several at once');

@@ -1,8 +1,9 @@
 import { expect, test } from '../support/fixtures';
-import { createEmptyRestaurant, dragElement, getBox, startDrag } from '../support/layout';
+import { dragElement, getBox, startDrag } from '../support/dragging';
+import { createRestaurant } from '../support/restaurants';
 
 test('a dragged table keeps its position after the app reopens', async ({ launchPhone }) => {
-  const session = await createEmptyRestaurant();
+  const session = await createRestaurant('Test Bistro', []);
   const phone = await launchPhone({ session });
   await phone.tapControl('Add table');
   await phone.getControl('Done').waitFor();
@@ -59,7 +60,7 @@ test('a failed save puts the table back and says why', async ({ managerPhone: ph
 });
 
 test('the empty map gets 12 tables in 2 taps', async ({ launchPhone }) => {
-  const phone = await launchPhone({ session: await createEmptyRestaurant() });
+  const phone = await launchPhone({ session: await createRestaurant('Test Bistro', []) });
 
   await phone.tapControl('Add several at once');
   await phone.tapControl('Add 12 tables');

@@ -89,6 +89,8 @@ export function useEditableFrame(
       .maxPointers(1)
       .onStart(() => {
         gestureStartFrame.set(restingFrame);
+        // Ends a running animation, whose intermediate values must not be saved.
+        displayedFrame.set(restingFrame);
         scheduleOnRN(onSelect, tableId);
       })
       .onUpdate(({ translationX, translationY }) => {

@@ -32,15 +32,14 @@ function ClosedTabRow({ tab }: { tab: ClosedTab }): ReactElement {
     formatTime(tab.closedAt),
     t('common.guestCount', { count: tab.guests }),
   ]);
-  const labelledTitle = joinDetails([tab.tableLabel, title]);
   const minutes = differenceInMinutes(tab.closedAt, tab.openedAt);
   return (
     <AmountRow
       leading={
         isLabelShort ? <Thumbnail text={tab.tableLabel} /> : <Thumbnail icon="receipt-outline" />
       }
-      title={isLabelShort ? title : labelledTitle}
-      accessibilityTitle={labelledTitle}
+      title={isLabelShort ? title : `${tab.tableLabel}\n${title}`}
+      accessibilityTitle={joinDetails([tab.tableLabel, title])}
       subtitle={joinDetails([
         tab.openedByName,
         t('common.minutesShort', { minutes }),

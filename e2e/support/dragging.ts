@@ -1,15 +1,6 @@
 import type { Locator } from '@playwright/test';
-import { ApiSession, getData } from './ApiSession';
-import { createEmailAddress } from './signIn';
 
 type Box = Record<'x' | 'y' | 'width' | 'height', number>;
-
-/** Returns the session of a manager whose restaurant has no tables. */
-export async function createEmptyRestaurant(): Promise<ApiSession> {
-  const session = await ApiSession.signIn(createEmailAddress());
-  await getData(session.client.POST('/restaurants', { body: { name: 'Test Bistro' } }));
-  return session;
-}
 
 export async function getBox(locator: Locator): Promise<Box> {
   // Hovering waits until the element has stopped moving and nothing covers it.
