@@ -20,6 +20,8 @@ interface AppScreenProps
   hasOwnCallControl?: boolean;
   /** Set by a screen whose controls must not shift, and that shows being offline in its own way. */
   hasOwnOfflineNotice?: boolean;
+  /** Set by a screen that has an action such as Done in place of the back button. */
+  hasOwnBackAction?: boolean;
 }
 
 /** The frame of every screen of a signed-in member: header, back button and shared notices. */
@@ -30,6 +32,7 @@ export function AppScreen({
   headerContent,
   hasOwnCallControl,
   hasOwnOfflineNotice,
+  hasOwnBackAction,
   ...screenProps
 }: AppScreenProps): ReactElement {
   const navigation = useNavigation();
@@ -46,7 +49,7 @@ export function AppScreen({
             {actions}
           </>
         }
-        onBack={hasTabBar ? undefined : navigation.goBack}
+        onBack={hasTabBar || hasOwnBackAction ? undefined : navigation.goBack}
       >
         {headerContent ? (
           <Row style={styles.headerContent}>

@@ -96,6 +96,7 @@ export function EditLayoutScreen({
         )
       }
       hasOwnOfflineNotice
+      hasOwnBackAction
     >
       <QueryContent query={floorQuery} skeletonColumnCount={3}>
         {renderZone}
