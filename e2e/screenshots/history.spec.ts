@@ -14,7 +14,10 @@ test('history of a manager', async ({ managerPhone: phone, waiterApi }) => {
   await phone.tapControl('Cancellations');
   await captureScreen(phone.page, 'history-cancellations');
   await phone.tapControl('Closed tabs');
-  await phone.getControl(/^T2 · /).first().click();
+  await phone
+    .getControl(/^T2 · /)
+    .first()
+    .click();
   await captureScreen(phone.page, 'history-tab');
 });
 

@@ -1,5 +1,5 @@
-import { test } from '../support/fixtures';
 import { dragElement } from '../support/dragging';
+import { test } from '../support/fixtures';
 import { createRestaurant } from '../support/restaurants';
 import { captureScreen } from '../support/screenshots';
 

@@ -31,7 +31,9 @@ test('a closed tab prints its check again', async ({ waiterPhone, waiterApi }) =
   await waiterPhone.tapControl('Print the check again');
   await waiterPhone.tapControl('Print again');
 
-  await expect.poll(() => readPrintedTickets(waiterPhone)).toEqual([expect.stringContaining('Burrata')]);
+  await expect
+    .poll(() => readPrintedTickets(waiterPhone))
+    .toEqual([expect.stringContaining('Burrata')]);
 });
 
 test('a deleted table’s closed tab still opens', async ({ managerPhone: phone, waiterApi }) => {

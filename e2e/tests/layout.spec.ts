@@ -1,5 +1,5 @@
-import { expect, test } from '../support/fixtures';
 import { dragElement, getBox, startDrag } from '../support/dragging';
+import { expect, test } from '../support/fixtures';
 import { createRestaurant } from '../support/restaurants';
 
 test('a dragged table keeps its position after the app reopens', async ({ launchPhone }) => {
