@@ -1,5 +1,6 @@
 """The production entry: `app` for gunicorn, `celery` for the Celery worker and beat."""
 
+import gc
 import sys
 from typing import TypeVar
 
@@ -40,3 +41,5 @@ app = create_app(
     SocketPushSender(),
 )
 celery = app.extensions["celery"]
+# Keeps the objects of the imported modules out of every later garbage collection.
+gc.freeze()

@@ -1,12 +1,12 @@
 """Relays Socket.IO events between server processes through Redis."""
 
-import json
 import logging
 import time
 from collections.abc import Iterator
 from queue import Full, Queue
 from typing import Any
 
+from pydantic_core import from_json, to_json
 from redis import Redis, RedisError
 from socketio import PubSubManager, Server
 
@@ -44,25 +44,27 @@ class RedisMessageQueue(PubSubManager):  # type: ignore[misc]  # python-socketio
 
     def _run_publisher(self) -> None:
         while True:
-            message_json = json.dumps(self._outgoing_messages.get())
-            while not self._send_message(message_json):
+            batch = [self._outgoing_messages.get()]
+            while not self._outgoing_messages.empty():
+                batch.append(self._outgoing_messages.get())
+            while not self._send_batch(batch):
                 time.sleep(RETRY_DELAY_SECONDS)
 
-    def _send_message(self, message_json: str) -> bool:
+    def _send_batch(self, batch: list[dict[str, Any]]) -> bool:
         try:
-            self._redis.publish(CHANNEL_NAME, message_json)
+            self._redis.publish(CHANNEL_NAME, to_json(batch))
         except RedisError as error:
             logger.error("publishing to Redis failed: %s", error)
             return False
         return True
 
-    def _listen(self) -> Iterator[bytes]:
+    def _listen(self) -> Iterator[dict[str, Any]]:
         has_missed_messages = False
         while True:
             try:
                 for message in self._receive_messages():
                     if message["type"] == "message":
-                        yield message["data"]
+                        yield from from_json(message["data"])
                     elif message["type"] == "subscribe":
                         # A missed message may have been a sign-out. Reconnecting makes each phone
                         # authenticate again and refetch.

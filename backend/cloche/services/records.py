@@ -1,10 +1,11 @@
 """Queries that keep a request within its restaurant."""
 
 from collections.abc import Collection, Mapping
-from typing import TypeVar
+from functools import cache
+from typing import Any, TypeVar
 from uuid import UUID
 
-from sqlalchemy import Select, func, select
+from sqlalchemy import ARRAY, Select, Uuid, any_, bindparam, func, select
 from sqlalchemy.orm.interfaces import ORMOption
 
 from cloche.database import db_session
@@ -17,7 +18,7 @@ SoftDeletableT = TypeVar("SoftDeletableT", bound=SoftDeletableRecord)
 
 def find_record(model: type[RecordT], restaurant_id: UUID, record_id: UUID) -> RecordT | None:
     """Return None if `record_id` is unused. Another restaurant's ID raises NotFoundError."""
-    record = db_session.get(model, record_id)
+    record: RecordT | None = db_session.scalar(_select_by_id(model), {"record_id": record_id})
     if record is not None and record.restaurant_id != restaurant_id:
         raise NotFoundError(model.__name__, record_id)
     return record
@@ -38,8 +39,9 @@ def get_records_by_id(
     """Return the records, soft-deleted ones included, or raise NotFoundError for a missing ID."""
     if not record_ids:
         return {}
-    query = select(model).where(model.restaurant_id == restaurant_id, model.id.in_(record_ids))
-    records_by_id = {record.id: record for record in db_session.scalars(query.options(*options))}
+    parameters = {"restaurant_id": restaurant_id, "record_ids": list(record_ids)}
+    records = db_session.scalars(_select_by_ids(model, *options), parameters)
+    records_by_id = {record.id: record for record in records}
     for record_id in record_ids:
         if record_id not in records_by_id:
             raise NotFoundError(model.__name__, record_id)
@@ -64,3 +66,19 @@ def get_next_sort(model: type[Zone | MenuCategory | MenuItem], restaurant_id: UU
 def update_record(record: Base, values_by_column: Mapping[str, object]) -> None:
     for column_name, value in values_by_column.items():
         setattr(record, column_name, value)
+
+
+# Building a statement takes longer than running it, and these two run for every round.
+@cache
+def _select_by_id(model: type[RestaurantRecord]) -> Select[Any]:
+    return select(model).where(model.id == bindparam("record_id"))
+
+
+@cache
+def _select_by_ids(model: type[RestaurantRecord], *options: ORMOption) -> Select[Any]:
+    is_requested = model.id == any_(bindparam("record_ids", type_=ARRAY(Uuid)))
+    return (
+        select(model)
+        .where(model.restaurant_id == bindparam("restaurant_id"), is_requested)
+        .options(*options)
+    )

@@ -7,7 +7,16 @@ from sqlalchemy.orm import joinedload
 from cloche.database import db_session
 from cloche.errors import check_limit
 from cloche.limits import MAX_LINES_PER_TAB
-from cloche.models import Member, MenuItem, OptionChoice, Restaurant, Round, TabLine, TicketKind
+from cloche.models import (
+    Member,
+    MenuCategory,
+    MenuItem,
+    OptionChoice,
+    Restaurant,
+    Round,
+    TabLine,
+    TicketKind,
+)
 from cloche.schemas.rounds import CustomItem, RoundLineRequest, SendRoundRequest
 from cloche.schemas.tabs import LineOption
 from cloche.services.changes import ChangeSet
@@ -19,6 +28,7 @@ MAX_RECENT_NOTE_COUNT = 5
 
 OrderedItem = MenuItem | CustomItem
 
+_LOAD_CATEGORY_SORT = joinedload(MenuItem.category, innerjoin=True).load_only(MenuCategory.sort)
 _ROUND_AND_LINE_COUNTS = select(
     select(func.count()).where(Round.tab_id == bindparam("tab_id")).scalar_subquery(),
     select(func.count()).where(TabLine.tab_id == bindparam("tab_id")).scalar_subquery(),
@@ -105,7 +115,7 @@ def _get_ordered_items(
     """Inactive, sold-out and deleted items are accepted: the kitchen may be cooking them."""
     menu_item_ids = {line.menu_item_id for line in lines if line.menu_item_id}
     menu_items_by_id = get_records_by_id(
-        MenuItem, restaurant_id, menu_item_ids, joinedload(MenuItem.category)
+        MenuItem, restaurant_id, menu_item_ids, _LOAD_CATEGORY_SORT
     )
     items_by_line_id: dict[UUID, OrderedItem] = {}
     for line in lines:

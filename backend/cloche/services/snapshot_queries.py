@@ -7,7 +7,7 @@ number of tables, and each table is consistent without a lock or a stricter isol
 from typing import Any
 
 from pydantic import BaseModel
-from sqlalchemy import ColumnElement, Select, bindparam, func, or_, select, text
+from sqlalchemy import ARRAY, ColumnElement, Select, Uuid, any_, bindparam, func, or_, select, text
 from sqlalchemy.orm import InstrumentedAttribute
 
 from cloche.models import (
@@ -116,4 +116,4 @@ TAB_BY_ID = _TABS.where(
     Tab.id == bindparam("tab_id"), Tab.restaurant_id == bindparam("restaurant_id")
 )
 TABLES_BY_RESTAURANT = _TABLES.where(DiningTable.restaurant_id == bindparam("restaurant_id"))
-TABLES_BY_ID = _TABLES.where(DiningTable.id.in_(bindparam("table_ids")))
+TABLES_BY_ID = _TABLES.where(DiningTable.id == any_(bindparam("table_ids", type_=ARRAY(Uuid))))
