@@ -124,6 +124,14 @@ def test_mail_failure_returns_503(anonymous_client, mail_sender):
     assert (response.status_code, response.json["code"]) == (503, "mail_failed")
 
 
+def test_undelivered_codes_count_toward_the_limit(anonymous_client, mail_sender):
+    mail_sender.is_failing = True
+
+    statuses = [request_code(anonymous_client).status_code for _ in range(6)]
+
+    assert statuses == [503] * 5 + [429]
+
+
 def test_mail_failure_keeps_the_earlier_code_valid(anonymous_client, mail_sender, receive_code):
     code = receive_code()
     mail_sender.is_failing = True

@@ -2,12 +2,20 @@ import email
 import email.policy
 import socket
 import ssl
+import traceback
+from unittest.mock import AsyncMock
 
 import pytest
 import trustme
 from aiosmtpd.controller import Controller
 
-from cloche.adapters.mail import Mail, MailDeliveryError, SmtpMailSender, SmtpSettings
+from cloche.adapters.mail import (
+    Mail,
+    MailDeliveryError,
+    RecipientRefusedError,
+    SmtpMailSender,
+    SmtpSettings,
+)
 
 MAIL = Mail(to="ana@bistro.example", subject="Votre code à usage unique", text="Crème 123456")
 
@@ -80,6 +88,15 @@ def test_send_delivers_recipient_subject_and_text(smtp_server):
 def test_send_fails_when_the_server_is_unreachable(unused_port):
     with pytest.raises(MailDeliveryError):
         create_sender(unused_port).send(MAIL)
+
+
+def test_refused_recipient_stays_out_of_the_error(smtp_server):
+    smtp_server.handler.handle_RCPT = AsyncMock(return_value="550 No such user")
+
+    with pytest.raises(RecipientRefusedError) as error_info:
+        create_sender(smtp_server.port).send(MAIL)
+
+    assert MAIL.to not in "".join(traceback.format_exception(error_info.value))
 
 
 def test_send_fails_when_the_server_lacks_starttls(smtp_server):

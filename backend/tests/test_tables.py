@@ -74,7 +74,7 @@ def test_batch_uses_the_requested_zone_and_shape(manager_client, restaurant):
 
 
 @pytest.mark.parametrize(
-    ("labels", "expected_code"), [(["T2", "t1"], "label_taken"), (["T2", "t2"], "duplicate")]
+    ("labels", "expected_code"), [(["T2", "t1"], "label_taken"), (["T2", "t2"], "invalid_input")]
 )
 def test_batch_with_a_conflicting_label_adds_nothing(manager_client, table, labels, expected_code):
     response = create_batch(manager_client, labels)

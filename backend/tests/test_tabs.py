@@ -84,6 +84,18 @@ def test_empty_allergy_note_removes_it(waiter_client, waiter, table):
     assert get_changed_tab(response)["allergyNote"] is None
 
 
+@pytest.mark.parametrize(("seen_note", "expected_note"), [("nuts", "gluten"), ("", "nuts; gluten")])
+def test_allergy_note_replaces_only_the_note_that_the_waiter_saw(
+    waiter_client, waiter, table, seen_note, expected_note
+):
+    tab = factories.create_tab(table, waiter, allergy_note="nuts")
+    body = {"allergyNote": "gluten", "expectedAllergyNote": seen_note}
+
+    response = waiter_client.patch(f"/tabs/{tab.id}", json=body)
+
+    assert get_changed_tab(response)["allergyNote"] == expected_note
+
+
 def test_changing_guests_reopens_a_tab_with_a_printed_check(waiter_client, waiter, table):
     tab = factories.create_tab(table, waiter, status=TabStatus.CHECK_PRINTED)
 

@@ -22,6 +22,10 @@ class MailDeliveryError(Exception):
     """The mail server was unreachable or refused the mail."""
 
 
+class RecipientRefusedError(MailDeliveryError):
+    """The mail server does not accept the address."""
+
+
 class MailSender(Protocol):
     def send(self, mail: Mail) -> None:
         """Deliver `mail`, or raise MailDeliveryError."""
@@ -53,6 +57,9 @@ class SmtpMailSender:
                 if settings.username:
                     connection.login(settings.username, settings.password.get_secret_value())
                 connection.send_message(self._build_message(mail))
+        except smtplib.SMTPRecipientsRefused:
+            # The original error has the address, which must not reach the logs.
+            raise RecipientRefusedError(f"{settings.host} refused the recipient") from None
         except OSError as error:
             raise MailDeliveryError(
                 f"SMTP delivery through {settings.host}:{settings.port} failed: {error}"

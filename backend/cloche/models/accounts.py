@@ -24,6 +24,7 @@ class SignInCode(Base):
     ip_address: Mapped[str]
     code_hash: Mapped[str]
     failed_attempt_count: Mapped[int] = mapped_column(default=0)
+    is_undelivered: Mapped[bool] = mapped_column(default=False)
     is_used: Mapped[bool] = mapped_column(default=False)
     created_at: Mapped[datetime] = mapped_column(default=get_current_time)
 

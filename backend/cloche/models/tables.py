@@ -2,7 +2,7 @@ import secrets
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import BigInteger, CheckConstraint, ForeignKey, Index, text
+from sqlalchemy import BigInteger, CheckConstraint, ForeignKey, Index, func, text
 from sqlalchemy.orm import Mapped, mapped_column
 
 from cloche.models.base import SoftDeletableRecord
@@ -52,3 +52,7 @@ class DiningTable(SoftDeletableRecord):
     call_token: Mapped[str] = mapped_column(unique=True, default=generate_call_token)
     # The revision of the last write that changed the table, its tab or its call.
     revision: Mapped[int] = mapped_column(BigInteger, default=0)
+
+
+# The length sorts T2 before T10.
+LABEL_ORDER = (func.char_length(DiningTable.label), DiningTable.label)

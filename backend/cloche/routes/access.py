@@ -63,6 +63,8 @@ def _guard_view(
 ) -> Callable[Params, ResultT]:
     @wraps(view)
     def call_view(*args: Params.args, **kwargs: Params.kwargs) -> ResultT:
+        # Reads the body first, so that a stalled upload holds no connection and no write slot.
+        request.get_data()
         check_access()
         member = get_current_account().member
         if member is None or request.method == "GET":

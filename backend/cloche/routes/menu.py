@@ -4,7 +4,12 @@ from apiflask import APIBlueprint
 from flask import Response
 
 from cloche.models import MenuCategory, MenuItem, Restaurant
-from cloche.routes.access import get_current_member, require_manager, require_member
+from cloche.routes.access import (
+    get_current_member,
+    lock_current_manager,
+    require_manager,
+    require_member,
+)
 from cloche.routes.conditional import create_conditional_response
 from cloche.schemas.base import OkResponse
 from cloche.schemas.menu import (
@@ -40,7 +45,7 @@ def get_menu() -> Response:
 @blueprint.output(MenuCategoryResponse)
 def create_category(body: CategoryRequest) -> MenuCategoryResponse:
     """Add a category at the end of the menu."""
-    restaurant = lock_restaurant(get_current_member().restaurant_id)
+    restaurant = lock_current_manager().restaurant
     return _commit_category(restaurant, menu_service.create_category(restaurant.id, body.name))
 
 
@@ -50,7 +55,7 @@ def create_category(body: CategoryRequest) -> MenuCategoryResponse:
 @blueprint.output(MenuCategoryResponse)
 def rename_category(category_id: UUID, body: CategoryRequest) -> MenuCategoryResponse:
     """Rename a category."""
-    restaurant = lock_restaurant(get_current_member().restaurant_id)
+    restaurant = lock_current_manager().restaurant
     category = menu_service.rename_category(restaurant.id, category_id, body.name)
     return _commit_category(restaurant, category)
 
@@ -60,7 +65,7 @@ def rename_category(category_id: UUID, body: CategoryRequest) -> MenuCategoryRes
 @blueprint.output(MenuCategoryResponse)
 def delete_category(category_id: UUID) -> MenuCategoryResponse:
     """Delete a category and its items. Sent lines keep their snapshots."""
-    restaurant = lock_restaurant(get_current_member().restaurant_id)
+    restaurant = lock_current_manager().restaurant
     return _commit_category(restaurant, menu_service.delete_category(restaurant.id, category_id))
 
 
@@ -70,7 +75,7 @@ def delete_category(category_id: UUID) -> MenuCategoryResponse:
 @blueprint.output(OkResponse)
 def reorder_categories(body: ReorderRequest) -> OkResponse:
     """Set the order of the categories."""
-    restaurant = lock_restaurant(get_current_member().restaurant_id)
+    restaurant = lock_current_manager().restaurant
     menu_service.reorder_categories(restaurant.id, body.ids)
     commit_and_publish_changes(ChangeSet(restaurant, is_menu_changed=True))
     return OkResponse(ok=True)
@@ -82,7 +87,7 @@ def reorder_categories(body: ReorderRequest) -> OkResponse:
 @blueprint.output(OkResponse)
 def reorder_items(category_id: UUID, body: ReorderRequest) -> OkResponse:
     """Set the order of a category's items."""
-    restaurant = lock_restaurant(get_current_member().restaurant_id)
+    restaurant = lock_current_manager().restaurant
     menu_service.reorder_items(restaurant.id, category_id, body.ids)
     commit_and_publish_changes(ChangeSet(restaurant, is_menu_changed=True))
     return OkResponse(ok=True)
@@ -94,7 +99,7 @@ def reorder_items(category_id: UUID, body: ReorderRequest) -> OkResponse:
 @blueprint.output(MenuItemResponse)
 def create_item(body: CreateItemRequest) -> MenuItemResponse:
     """Add an item at the end of its category."""
-    restaurant = lock_restaurant(get_current_member().restaurant_id)
+    restaurant = lock_current_manager().restaurant
     return _commit_item(restaurant, menu_service.create_item(restaurant.id, body))
 
 
@@ -104,7 +109,7 @@ def create_item(body: CreateItemRequest) -> MenuItemResponse:
 @blueprint.output(MenuItemResponse)
 def update_item(item_id: UUID, body: UpdateItemRequest) -> MenuItemResponse:
     """Change an item. Sent lines keep their snapshots."""
-    restaurant = lock_restaurant(get_current_member().restaurant_id)
+    restaurant = lock_current_manager().restaurant
     return _commit_item(restaurant, menu_service.update_item(restaurant.id, item_id, body))
 
 
@@ -124,7 +129,7 @@ def set_item_availability(item_id: UUID, body: AvailabilityRequest) -> MenuItemR
 @blueprint.output(MenuItemResponse)
 def delete_item(item_id: UUID) -> MenuItemResponse:
     """Delete an item. Sent lines keep their snapshots."""
-    restaurant = lock_restaurant(get_current_member().restaurant_id)
+    restaurant = lock_current_manager().restaurant
     return _commit_item(restaurant, menu_service.delete_item(restaurant.id, item_id))
 
 

@@ -3,10 +3,11 @@ from io import BytesIO
 from apiflask import APIBlueprint, FileSchema
 from flask import Response, request, send_file
 
+from cloche.errors import FieldError
 from cloche.limits import MAX_UPLOAD_BYTES
-from cloche.routes.access import get_current_member, require_manager
+from cloche.routes.access import get_current_member, lock_current_manager, require_manager
 from cloche.schemas.menu_files import MenuImportQuery, MenuImportRequest, MenuImportResponse
-from cloche.services.changes import ChangeSet, commit_and_publish_changes, lock_restaurant
+from cloche.services.changes import ChangeSet, commit_and_publish_changes
 from cloche.services.menu_files import importer
 from cloche.services.menu_files.exporter import export_menu_csv
 from cloche.services.menu_files.rows import parse_menu_file
@@ -32,7 +33,11 @@ def import_menu(query: MenuImportQuery, body: MenuImportRequest) -> MenuImportRe
     if query.dry_run:
         return importer.describe_import(importer.plan_import(restaurant.id, rows))
 
-    restaurant = lock_restaurant(restaurant.id)
+    parsed_currency = restaurant.currency
+    lock_current_manager()
+    if restaurant.currency != parsed_currency:
+        message = f"currency changed from {parsed_currency} to {restaurant.currency} during import"
+        raise FieldError("file", message)
     steps = importer.plan_import(restaurant.id, rows)
     if importer.has_changes(steps):
         importer.apply_import(restaurant.id, steps)

@@ -3,10 +3,10 @@ from uuid import UUID
 from apiflask import APIBlueprint
 
 from cloche.models import OptionGroup, Restaurant
-from cloche.routes.access import get_current_member, require_manager
+from cloche.routes.access import lock_current_manager, require_manager
 from cloche.schemas.menu import OptionGroupRequest, OptionGroupResponse
 from cloche.services import option_groups as group_service
-from cloche.services.changes import ChangeSet, commit_and_publish_changes, lock_restaurant
+from cloche.services.changes import ChangeSet, commit_and_publish_changes
 from cloche.services.menu_reader import read_option_groups
 
 blueprint = APIBlueprint("option_groups", __name__)
@@ -18,7 +18,7 @@ blueprint = APIBlueprint("option_groups", __name__)
 @blueprint.output(OptionGroupResponse)
 def create_option_group(body: OptionGroupRequest) -> OptionGroupResponse:
     """Create an option group that items can share."""
-    restaurant = lock_restaurant(get_current_member().restaurant_id)
+    restaurant = lock_current_manager().restaurant
     return _commit_group(restaurant, group_service.create_option_group(restaurant.id, body))
 
 
@@ -28,7 +28,7 @@ def create_option_group(body: OptionGroupRequest) -> OptionGroupResponse:
 @blueprint.output(OptionGroupResponse)
 def replace_option_group(group_id: UUID, body: OptionGroupRequest) -> OptionGroupResponse:
     """Replace an option group's settings and choices."""
-    restaurant = lock_restaurant(get_current_member().restaurant_id)
+    restaurant = lock_current_manager().restaurant
     group = group_service.replace_option_group(restaurant.id, group_id, body)
     return _commit_group(restaurant, group)
 
@@ -38,7 +38,7 @@ def replace_option_group(group_id: UUID, body: OptionGroupRequest) -> OptionGrou
 @blueprint.output(OptionGroupResponse)
 def delete_option_group(group_id: UUID) -> OptionGroupResponse:
     """Delete an option group and detach it from its items."""
-    restaurant = lock_restaurant(get_current_member().restaurant_id)
+    restaurant = lock_current_manager().restaurant
     return _commit_group(restaurant, group_service.delete_option_group(restaurant.id, group_id))
 
 

@@ -2,10 +2,10 @@ from uuid import UUID
 
 from apiflask import APIBlueprint
 
-from cloche.routes.access import get_current_member, require_manager
+from cloche.routes.access import get_current_member, lock_current_manager, require_manager
 from cloche.schemas.qr_codes import QrCodeListResponse, QrCodeResponse
 from cloche.services import qr_codes as qr_code_service
-from cloche.services.changes import ChangeSet, commit_and_publish_changes, lock_restaurant
+from cloche.services.changes import ChangeSet, commit_and_publish_changes
 
 blueprint = APIBlueprint("qr_codes", __name__)
 
@@ -24,7 +24,7 @@ def list_qr_codes() -> QrCodeListResponse:
 @blueprint.output(QrCodeResponse)
 def replace_qr_code(table_id: UUID) -> QrCodeResponse:
     """Give the table a new call token. The previous one returns 404 from now on."""
-    restaurant = lock_restaurant(get_current_member().restaurant_id)
+    restaurant = lock_current_manager().restaurant
     qr_code = qr_code_service.replace_qr_code(restaurant.id, table_id)
     commit_and_publish_changes(ChangeSet(restaurant, is_restaurant_changed=True))
     return qr_code

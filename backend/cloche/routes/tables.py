@@ -3,7 +3,12 @@ from uuid import UUID
 from apiflask import APIBlueprint
 from flask import Response
 
-from cloche.routes.access import get_current_member, require_manager, require_member
+from cloche.routes.access import (
+    get_current_member,
+    lock_current_manager,
+    require_manager,
+    require_member,
+)
 from cloche.routes.conditional import create_conditional_response
 from cloche.schemas.tables import (
     ChangeSetResponse,
@@ -13,7 +18,7 @@ from cloche.schemas.tables import (
     UpdateTableRequest,
 )
 from cloche.services import tables as table_service
-from cloche.services.changes import commit_and_publish_changes, lock_restaurant
+from cloche.services.changes import commit_and_publish_changes
 from cloche.services.snapshots import read_snapshot
 
 blueprint = APIBlueprint("tables", __name__)
@@ -35,7 +40,7 @@ def get_snapshot() -> Response:
 @blueprint.output(ChangeSetResponse)
 def create_table(body: CreateTableRequest) -> ChangeSetResponse:
     """Add a table to the map."""
-    restaurant = lock_restaurant(get_current_member().restaurant_id)
+    restaurant = lock_current_manager().restaurant
     return commit_and_publish_changes(table_service.create_table(restaurant, body))
 
 
@@ -45,7 +50,7 @@ def create_table(body: CreateTableRequest) -> ChangeSetResponse:
 @blueprint.output(ChangeSetResponse)
 def create_table_batch(body: CreateTableBatchRequest) -> ChangeSetResponse:
     """Add one table for each label, at free positions. Either all are added or none is."""
-    restaurant = lock_restaurant(get_current_member().restaurant_id)
+    restaurant = lock_current_manager().restaurant
     return commit_and_publish_changes(table_service.create_table_batch(restaurant, body))
 
 
@@ -55,7 +60,7 @@ def create_table_batch(body: CreateTableBatchRequest) -> ChangeSetResponse:
 @blueprint.output(ChangeSetResponse)
 def update_table(table_id: UUID, body: UpdateTableRequest) -> ChangeSetResponse:
     """Change a table's label, position, size, shape or zone."""
-    restaurant = lock_restaurant(get_current_member().restaurant_id)
+    restaurant = lock_current_manager().restaurant
     return commit_and_publish_changes(table_service.update_table(restaurant, table_id, body))
 
 
@@ -64,5 +69,5 @@ def update_table(table_id: UUID, body: UpdateTableRequest) -> ChangeSetResponse:
 @blueprint.output(ChangeSetResponse)
 def delete_table(table_id: UUID) -> ChangeSetResponse:
     """Delete a free table. Its closed tabs remain, and its label becomes available."""
-    restaurant = lock_restaurant(get_current_member().restaurant_id)
+    restaurant = lock_current_manager().restaurant
     return commit_and_publish_changes(table_service.delete_table(restaurant, table_id))

@@ -3,10 +3,10 @@ from uuid import UUID
 from apiflask import APIBlueprint
 
 from cloche.models import Restaurant, Zone
-from cloche.routes.access import get_current_member, require_manager
+from cloche.routes.access import lock_current_manager, require_manager
 from cloche.schemas.tables import ChangeSetResponse, ZoneRequest, ZoneResponse
 from cloche.services import zones as zone_service
-from cloche.services.changes import ChangeSet, commit_and_publish_changes, lock_restaurant
+from cloche.services.changes import ChangeSet, commit_and_publish_changes
 
 blueprint = APIBlueprint("zones", __name__)
 
@@ -17,7 +17,7 @@ blueprint = APIBlueprint("zones", __name__)
 @blueprint.output(ZoneResponse)
 def create_zone(body: ZoneRequest) -> ZoneResponse:
     """Add a zone after the existing ones."""
-    restaurant = lock_restaurant(get_current_member().restaurant_id)
+    restaurant = lock_current_manager().restaurant
     return _commit_zone(restaurant, zone_service.create_zone(restaurant.id, body.name))
 
 
@@ -27,7 +27,7 @@ def create_zone(body: ZoneRequest) -> ZoneResponse:
 @blueprint.output(ZoneResponse)
 def rename_zone(zone_id: UUID, body: ZoneRequest) -> ZoneResponse:
     """Rename a zone."""
-    restaurant = lock_restaurant(get_current_member().restaurant_id)
+    restaurant = lock_current_manager().restaurant
     return _commit_zone(restaurant, zone_service.rename_zone(restaurant.id, zone_id, body.name))
 
 
@@ -36,7 +36,7 @@ def rename_zone(zone_id: UUID, body: ZoneRequest) -> ZoneResponse:
 @blueprint.output(ChangeSetResponse)
 def delete_zone(zone_id: UUID) -> ChangeSetResponse:
     """Delete a zone, unless it is the only one. Its tables move to the first remaining zone."""
-    restaurant = lock_restaurant(get_current_member().restaurant_id)
+    restaurant = lock_current_manager().restaurant
     return commit_and_publish_changes(zone_service.delete_zone(restaurant, zone_id))
 
 

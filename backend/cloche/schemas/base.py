@@ -1,3 +1,4 @@
+from collections.abc import Hashable, Sequence
 from typing import Annotated, Any
 from uuid import UUID
 
@@ -38,6 +39,11 @@ def constrain_text(max_length: int, min_length: int = 0) -> StringConstraints:
     return StringConstraints(
         strip_whitespace=True, min_length=min_length, max_length=max_length, pattern=r"^[^\x00]*$"
     )
+
+
+def check_distinct(value_name: str, values: Sequence[Hashable]) -> None:
+    if len(set(values)) != len(values):
+        raise ValueError(f"each {value_name} must be distinct")
 
 
 def _remove_duplicates(ids: list[UUID]) -> list[UUID]:

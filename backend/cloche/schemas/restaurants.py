@@ -33,6 +33,8 @@ TimeZone = Annotated[str, Field(max_length=64), AfterValidator(_validate_time_zo
 ServiceFeePct = Annotated[
     Decimal,
     Field(ge=0, le=MAX_SERVICE_FEE_PCT, decimal_places=2),
+    # Zero passes decimal_places with any exponent, also one that PostgreSQL cannot store.
+    AfterValidator(lambda percent: round(percent, 2)),
     WithJsonSchema({"type": "number", "minimum": 0, "maximum": MAX_SERVICE_FEE_PCT}),
 ]
 

@@ -4,7 +4,14 @@ from uuid import UUID
 from pydantic import Field, field_validator, model_validator
 
 from cloche.limits import MAX_GUESTS, MAX_LINES_PER_ROUND
-from cloche.schemas.base import ApiModel, DistinctIds, PriceCents, Quantity, constrain_text
+from cloche.schemas.base import (
+    ApiModel,
+    DistinctIds,
+    PriceCents,
+    Quantity,
+    check_distinct,
+    constrain_text,
+)
 from cloche.schemas.tickets import TicketWriteRequest
 
 
@@ -36,8 +43,7 @@ class SendRoundRequest(TicketWriteRequest):
     @field_validator("lines")
     @classmethod
     def check_line_ids(cls, lines: list[RoundLineRequest]) -> list[RoundLineRequest]:
-        if len({line.id for line in lines}) != len(lines):
-            raise ValueError("each line must have a distinct id")
+        check_distinct("line id", [line.id for line in lines])
         return lines
 
 

@@ -2,11 +2,11 @@ from enum import StrEnum
 from typing import Annotated
 from uuid import UUID
 
-from pydantic import Field
+from pydantic import Field, field_validator
 
 from cloche.limits import MAX_TABLE_COUNT
 from cloche.models import TableShape
-from cloche.schemas.base import ApiModel, PatchModel, constrain_name
+from cloche.schemas.base import ApiModel, PatchModel, check_distinct, constrain_name
 from cloche.schemas.calls import CallResponse
 from cloche.schemas.tabs import TabResponse
 from cloche.schemas.tickets import TicketResponse
@@ -41,6 +41,12 @@ class CreateTableBatchRequest(ApiModel):
     labels: list[TableLabel] = Field(min_length=1, max_length=MAX_TABLE_COUNT)
     shape: TableShape = TableShape.SQUARE
     zone_id: UUID | None = None
+
+    @field_validator("labels")
+    @classmethod
+    def check_labels(cls, labels: list[str]) -> list[str]:
+        check_distinct("label", [label.lower() for label in labels])
+        return labels
 
 
 class UpdateTableRequest(PatchModel):

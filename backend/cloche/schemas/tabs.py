@@ -10,7 +10,7 @@ from cloche.schemas.base import ApiModel, PatchModel, constrain_text
 from cloche.schemas.writes import IdempotentRequest
 
 CustomerName = Annotated[str, constrain_text(40)]
-# Long enough for the joined notes of merged tabs.
+# Longer than a typed note, because a merge joins the notes of its tabs.
 AllergyNote = Annotated[str, constrain_text(1_000)]
 
 
@@ -26,6 +26,8 @@ class UpdateTabRequest(PatchModel):
     guests: int | None = Field(default=None, strict=True, ge=1, le=MAX_GUESTS)
     customer_name: CustomerName | None = None
     allergy_note: AllergyNote | None = None
+    # The note that `allergy_note` replaces. If the tab has another one by now, both are kept.
+    expected_allergy_note: str | None = None
 
 
 class ExpectedTab(ApiModel):

@@ -4,7 +4,7 @@ from uuid import UUID
 from pydantic import Field, model_validator
 
 from cloche.limits import MAX_LINES_PER_TAB
-from cloche.schemas.base import ApiModel, Quantity
+from cloche.schemas.base import ApiModel, Quantity, check_distinct
 from cloche.schemas.tabs import ExpectedTab
 from cloche.schemas.tickets import TicketWriteRequest
 
@@ -30,6 +30,5 @@ class TransferTabRequest(TicketWriteRequest):
             return self
         if self.expected_target_tab_id is None:
             raise ValueError("lines requires expectedTargetTabId: a free table takes the whole tab")
-        if len({line.id for line in self.lines}) != len(self.lines):
-            raise ValueError("each line must have a distinct id")
+        check_distinct("line id", [line.id for line in self.lines])
         return self

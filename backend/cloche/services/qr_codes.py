@@ -1,11 +1,9 @@
 from uuid import UUID
 
-from sqlalchemy import func
-
 from cloche.database import db_session
 from cloche.dependencies import get_dependencies
 from cloche.models import DiningTable, Zone
-from cloche.models.tables import generate_call_token
+from cloche.models.tables import LABEL_ORDER, generate_call_token
 from cloche.schemas.qr_codes import QrCodeResponse
 from cloche.services.records import get_record, select_records
 
@@ -14,8 +12,7 @@ def list_qr_codes(restaurant_id: UUID) -> list[QrCodeResponse]:
     query = (
         select_records(DiningTable, restaurant_id)
         .join(Zone, Zone.id == DiningTable.zone_id)
-        # The length sorts T2 before T10.
-        .order_by(Zone.sort, func.char_length(DiningTable.label), DiningTable.label)
+        .order_by(Zone.sort, *LABEL_ORDER)
     )
     return [_build_qr_code(table) for table in db_session.scalars(query)]
 

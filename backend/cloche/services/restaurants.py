@@ -12,6 +12,7 @@ from cloche.models import (
     MemberRole,
     MemberStatus,
     MenuItem,
+    OptionChoice,
     Restaurant,
     Tab,
     TabLine,
@@ -84,7 +85,8 @@ def _check_currency_change(restaurant: Restaurant, currency: str) -> None:
 
 def _has_stored_prices(restaurant_id: UUID) -> bool:
     line_id = db_session.scalar(select(TabLine.id).filter_by(restaurant_id=restaurant_id).limit(1))
-    return line_id is not None or count_records(MenuItem, restaurant_id) > 0
+    has_menu_prices = any(count_records(model, restaurant_id) for model in (MenuItem, OptionChoice))
+    return line_id is not None or has_menu_prices
 
 
 def _invalidate_open_checks(restaurant_id: UUID) -> list[DiningTable]:

@@ -71,6 +71,8 @@ def authenticate_token(token: str) -> Account | None:
 
 
 def delete_session(session_id: UUID) -> None:
+    # The row lock keeps a new socket from registering after the list is read.
+    db_session.get(UserSession, session_id, with_for_update=True)
     socket_ids = list_socket_ids(SocketConnection.session_id == session_id)
     db_session.execute(delete(UserSession).filter_by(id=session_id))
     db_session.commit()

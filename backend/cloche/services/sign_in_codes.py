@@ -6,7 +6,7 @@ from http import HTTPStatus
 
 from sqlalchemy import delete, select
 
-from cloche.adapters.mail import MailDeliveryError
+from cloche.adapters.mail import MailDeliveryError, RecipientRefusedError
 from cloche.database import db_session
 from cloche.dependencies import get_dependencies
 from cloche.errors import ApiError, ErrorCode, FieldError
@@ -40,9 +40,11 @@ def send_code(email: str, ip_address: str, default_language: Language) -> None:
         send_mail(
             email, "sign_in_code", language, code=code, lifetime_minutes=CODE_LIFETIME_MINUTES
         )
+    except RecipientRefusedError as error:
+        raise FieldError("email", "the mail server refused the address") from error
     except MailDeliveryError as error:
         logger.exception("sending a sign-in code failed")
-        db_session.delete(record)
+        record.is_undelivered = True
         db_session.commit()
         message = "the mail server did not accept the sign-in code"
         raise ApiError(HTTPStatus.SERVICE_UNAVAILABLE, ErrorCode.MAIL_FAILED, message) from error
@@ -51,7 +53,7 @@ def send_code(email: str, ip_address: str, default_language: Language) -> None:
 def consume_code(email: str, code: str) -> None:
     """Mark the newest code of `email` as used, or raise FieldError if `code` does not match it."""
     lock_account(email)
-    query = select(SignInCode).where(SignInCode.email == email)
+    query = select(SignInCode).filter_by(email=email, is_undelivered=False)
     record = db_session.scalar(query.order_by(SignInCode.created_at.desc()).limit(1))
     invalid_code_error = FieldError("code", "code is wrong or expired", ErrorCode.INVALID_CODE)
     if record is None or not _is_code_usable(record):

@@ -23,6 +23,7 @@ from cloche.models import (
     TransferLog,
     WaiterCall,
 )
+from cloche.models.tables import LABEL_ORDER
 from cloche.schemas.calls import CallResponse
 from cloche.schemas.tables import TableResponse
 from cloche.schemas.tabs import LineResponse, RoundResponse, TabResponse, TransferResponse
@@ -108,8 +109,7 @@ _TABLES = (
         _nest_row(_OPEN_CALL_OF_TABLE).label("open_call"),
     )
     .where(DiningTable.deleted_at.is_(None))
-    # Sorts T2 before T10.
-    .order_by(func.char_length(DiningTable.label), DiningTable.label)
+    .order_by(*LABEL_ORDER)
 )
 
 TAB_BY_ID = _TABS.where(

@@ -46,7 +46,9 @@ def update_tab(member: Member, tab_id: UUID, request: UpdateTabRequest) -> Chang
     if request.customer_name is not None:
         tab.customer_name = request.customer_name or None
     if request.allergy_note is not None:
-        tab.allergy_note = request.allergy_note or None
+        has_conflict = request.expected_allergy_note not in (None, tab.allergy_note)
+        kept_note = tab.allergy_note if has_conflict else None
+        tab.allergy_note = join_allergy_notes(kept_note, request.allergy_note)
     return ChangeSet(member.restaurant, tables=[tab.table])
 
 

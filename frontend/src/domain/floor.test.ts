@@ -88,3 +88,12 @@ it('reopens a tab with a printed check for a pending round', () => {
     applyEntries({ ...TAB_WITH_SOUP, status: 'checkPrinted' }, [buildRoundEntry()])?.tab?.status,
   ).toBe('open');
 });
+
+it("keeps another waiter's allergy note beside a pending one", () => {
+  const changes = { allergyNote: 'gluten', expectedAllergyNote: '' };
+  const update: OutboxEntry = { ...buildRoundEntry(), kind: 'updateTab', changes };
+
+  expect(applyEntries(buildTab({ allergyNote: 'nuts' }), [update])?.tab?.allergyNote).toBe(
+    'nuts; gluten',
+  );
+});

@@ -16,7 +16,13 @@ export const outboxEntrySchema = z.discriminatedUnion('kind', [
   entrySchema.extend({
     kind: z.literal('updateTab'),
     changes: z
-      .object({ guests: z.number(), customerName: z.string(), allergyNote: z.string() })
+      .object({
+        guests: z.number(),
+        customerName: z.string(),
+        allergyNote: z.string(),
+        /** The note that the waiter saw. If the tab has another one by now, both are kept. */
+        expectedAllergyNote: z.string(),
+      })
       .partial(),
   }),
   entrySchema.extend({ kind: z.literal('sendRound'), lines: z.array(draftLineSchema) }),

@@ -1,4 +1,5 @@
 import type { Line, Member, Membership, Round, Tab } from '../api/types';
+import { joinAllergyNotes } from './allergyNotes';
 import { getUnitPrice } from './drafts';
 import type { EntryOfKind, OrderEntry, OutboxEntry, TabChanges } from './outbox';
 import { calculateSubtotal, calculateTotals } from './totals';
@@ -46,11 +47,13 @@ export function applyEntryToTab(tab: Tab, entry: OutboxEntry, member: Member): T
 
 export function applyTabChanges(tab: Tab, changes: TabChanges): Tab {
   const { guests, customerName, allergyNote } = { ...tab, ...changes };
+  const { expectedAllergyNote = tab.allergyNote } = changes;
+  const keptNote = expectedAllergyNote === tab.allergyNote ? null : tab.allergyNote;
   const changedTab = {
     ...tab,
     guests,
     customerName: customerName || null,
-    allergyNote: allergyNote || null,
+    allergyNote: joinAllergyNotes([keptNote, allergyNote]) || null,
   };
   return guests === tab.guests ? changedTab : recalculateTab(changedTab);
 }

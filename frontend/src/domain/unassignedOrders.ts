@@ -9,8 +9,6 @@ import {
 import type { TabReference } from './tabReference';
 import { sumQuantities } from './totals';
 
-const ALLERGY_NOTE_SEPARATOR = '; ';
-
 /** Items whose tab is gone. They stay on the phone until the waiter assigns or cancels them. */
 export interface UnassignedOrder {
   tab: TabReference;
@@ -58,12 +56,6 @@ export function listRoundLines({ entries }: Pick<UnassignedOrder, 'entries'>): D
       return { ...line, qty: line.qty - cancelledQty };
     })
     .filter((line) => line.qty > 0);
-}
-
-/** Joins the distinct parts of `notes`, so that no allergy is lost when an order joins a tab. */
-export function joinAllergyNotes(notes: (string | null)[]): string {
-  const parts = notes.flatMap((note) => note?.split(ALLERGY_NOTE_SEPARATOR) ?? []);
-  return [...new Set(parts)].join(ALLERGY_NOTE_SEPARATOR);
 }
 
 function isPartOfRejectedRound(outbox: OutboxEntry[], entry: OutboxEntry): boolean {

@@ -1,11 +1,12 @@
 import type { Table } from '../api/types';
+import { joinAllergyNotes } from '../domain/allergyNotes';
 import { upsertDraftLine } from '../domain/drafts';
 import { findOpenTab } from '../domain/floor';
 import { MAX_GUESTS_AT_OPENING } from '../domain/limits';
 import { isJobResolved, mayHaveReachedKitchen, type PrintJob } from '../domain/printJobs';
 import { createTabReference } from '../domain/tabReference';
 import { buildTicketLine, listKitchenLines } from '../domain/tickets';
-import { joinAllergyNotes, listRoundLines, type UnassignedOrder } from '../domain/unassignedOrders';
+import { listRoundLines, type UnassignedOrder } from '../domain/unassignedOrders';
 import { i18n } from '../i18n';
 import {
   appendEntry,
@@ -36,7 +37,9 @@ export function assignOrder(
   if (!tab) throw new Error(`table ${table.id} does not have the open tab ${tabId}`);
 
   const allergyNote = joinAllergyNotes([tab.allergyNote, order.tab.allergyNote]) || null;
-  if (allergyNote && allergyNote !== tab.allergyNote) updateTab(services, tab, { allergyNote });
+  if (allergyNote && allergyNote !== tab.allergyNote) {
+    updateTab(services, tab, { allergyNote, expectedAllergyNote: tab.allergyNote ?? '' });
+  }
 
   const reference = createTabReference({ ...tab, allergyNote });
   let state = removeOrder(services.ordersStore.getState(), order);

@@ -36,6 +36,7 @@ def upgrade() -> None:
         sa.Column("ip_address", sa.Text(), nullable=False),
         sa.Column("code_hash", sa.Text(), nullable=False),
         sa.Column("failed_attempt_count", sa.Integer(), nullable=False),
+        sa.Column("is_undelivered", sa.Boolean(), nullable=False),
         sa.Column("is_used", sa.Boolean(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_sign_in_codes")),

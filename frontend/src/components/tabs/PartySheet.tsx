@@ -27,6 +27,10 @@ export function PartySheet({ tab, onClose }: { tab: Tab; onClose(): void }): Rea
   // A merge joins the notes of two tabs, which may then exceed the length of one.
   const isJoinedNote = (tab.allergyNote?.length ?? 0) > MAX_NOTE_LENGTH;
 
+  function changeAllergyNote(allergyNote: string): void {
+    setChanges({ expectedAllergyNote: tab.allergyNote ?? '', ...changes, allergyNote });
+  }
+
   function saveChanges(): void {
     if (Object.keys(changes).length > 0) updateTab(services, tab, changes);
     onClose();
@@ -64,7 +68,7 @@ export function PartySheet({ tab, onClose }: { tab: Tab; onClose(): void }): Rea
         icon="warning-outline"
         maxLength={isJoinedNote ? MAX_ALLERGY_NOTE_LENGTH : MAX_NOTE_LENGTH}
         value={values.allergyNote ?? ''}
-        onChangeText={(allergyNote) => setChanges({ ...changes, allergyNote })}
+        onChangeText={changeAllergyNote}
       />
       <Text preset="caption" color="textMuted">
         {t('orders.party.allergyHint')}
