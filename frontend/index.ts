@@ -1,6 +1,7 @@
 import { registerRootComponent } from 'expo';
 import { randomUUID } from 'expo-crypto';
 import { createElement } from 'react';
+import { Appearance } from 'react-native';
 import { App } from './src/App';
 import type { Adapters } from './src/adapters/adapters';
 import { createSystemAlerts } from './src/adapters/native/alerts';
@@ -24,6 +25,7 @@ const adapters: Adapters = {
   network: createNetwork(apiUrl),
   printerDriver: new EscPosDriver({ bluetooth: bluetoothTransport, network: createTcpTransport() }),
   printerScanner: bluetoothScanner,
+  setSystemColorScheme: Appearance.setColorScheme,
   storage: sqliteStorage,
   tokenStorage: secureTokenStorage,
 };

@@ -43,6 +43,7 @@ export function startDevApp({
     network: createNetwork(apiUrl),
     printerDriver: devPrinter,
     printerScanner: createDevPrinterScanner(devPrinter.store),
+    setSystemColorScheme: () => undefined,
   };
 
   function DevApp(): ReactElement {

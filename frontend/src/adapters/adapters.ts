@@ -15,6 +15,8 @@ export interface Adapters {
   network: Network;
   printerDriver: PrinterDriver;
   printerScanner: PrinterScanner;
+  /** Sets the color scheme of the keyboard and the system's dialogs. */
+  setSystemColorScheme(scheme: 'light' | 'dark' | 'unspecified'): void;
   storage: KeyValueStorage;
   tokenStorage: TokenStorage;
 }

@@ -62,6 +62,9 @@ async function fetchWithTimeout(network: Network, request: Request): Promise<Res
     const response = await network.fetch(request, { signal: controller.signal });
     // Reads the body here, so that the timeout also covers a connection that stalls in it.
     const body = await response.text();
+    // On Android, text() resolves with a partial body after an abort or a lost connection.
+    if (controller.signal.aborted) throw new Error(`no complete body in ${REQUEST_TIMEOUT_MS} ms`);
+    if (body && response.headers.get('Content-Type') === 'application/json') JSON.parse(body);
     return new Response(body || null, { status: response.status, headers: response.headers });
   } finally {
     clearTimeout(timer);

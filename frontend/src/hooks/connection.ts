@@ -1,5 +1,7 @@
 import { useStore } from 'zustand';
+import { i18n } from '../i18n';
 import { isOnline } from '../stores/connectionStore';
+import { useAnnouncement } from './accessibility';
 import { useHasTimePassed } from './clock';
 import { useAppServices } from './services';
 
@@ -13,4 +15,8 @@ export function useIsOnline(): boolean {
 export function useIsOfflineNoticeDue(): boolean {
   const offlineSince = useStore(useAppServices().connectionStore, (state) => state.offlineSince);
   return useHasTimePassed(offlineSince === null ? null : offlineSince + OFFLINE_NOTICE_DELAY_MS);
+}
+
+export function useOfflineAnnouncement(): void {
+  useAnnouncement(useIsOfflineNoticeDue() ? i18n.t('sync.offline') : undefined);
 }

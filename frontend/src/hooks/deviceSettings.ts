@@ -1,4 +1,5 @@
 import { useLocales } from 'expo-localization';
+import { useEffect } from 'react';
 import { useColorScheme } from 'react-native';
 import { useStore } from 'zustand';
 import { selectLocale, type AppLocale } from '../domain/locale';
@@ -16,6 +17,10 @@ export function useDeviceSetting<Name extends keyof DeviceSettings>(
 
 export function useSelectedColorScheme(): ColorScheme {
   const [appearance] = useDeviceSetting('appearance');
+  const { adapters } = useAppServices();
+  useEffect(() => {
+    adapters.setSystemColorScheme(appearance === 'system' ? 'unspecified' : appearance);
+  }, [adapters, appearance]);
   const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
   return appearance === 'system' ? systemScheme : appearance;
 }

@@ -3,6 +3,7 @@ import { createStackNavigator } from '@react-navigation/stack';
 import type { ReactElement } from 'react';
 import { PrintFailureAlert } from '../components/tickets/PrintFailureAlert';
 import { useCallAnnouncement, useNotificationPress } from '../hooks/callAlerts';
+import { useOfflineAnnouncement } from '../hooks/connection';
 import { useRoleChangeToast } from '../hooks/membership';
 import { useIsManager } from '../hooks/services';
 import { CallAlertsScreen } from '../screens/calls/CallAlertsScreen';
@@ -45,6 +46,7 @@ function openCallsScreen(): void {
 export function MemberNavigator(): ReactElement {
   const isManager = useIsManager();
   useRoleChangeToast();
+  useOfflineAnnouncement();
   useCallAnnouncement();
   useNotificationPress(openCallsScreen);
   return (

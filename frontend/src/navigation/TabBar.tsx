@@ -1,6 +1,6 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 import { Text } from '../components/ui/Text';
 import { Touchable } from '../components/ui/Touchable';
 import { createThemedStyles, radius, size, spacing, useColors } from '../styles/theme';
@@ -27,7 +27,8 @@ export function TabBar({
         return (
           <Touchable
             key={route.key}
-            role="tab"
+            // iOS has no trait for a tab.
+            role={Platform.OS === 'ios' ? 'button' : 'tab'}
             aria-selected={focused}
             accessibilityLabel={tabBarAccessibilityLabel ?? title}
             onPress={() => navigation.navigate(route.name)}

@@ -1,7 +1,7 @@
 import { DefaultTheme, type Theme } from '@react-navigation/native';
 import type { StackNavigationOptions } from '@react-navigation/stack';
 import { useReducedMotion } from 'react-native-reanimated';
-import { ANIMATION_DURATION_MS, useColors } from '../styles/theme';
+import { ANIMATION_DURATION_MS, spacing, useColors } from '../styles/theme';
 
 const TRANSITION = { animation: 'timing', config: { duration: ANIMATION_DURATION_MS } } as const;
 
@@ -10,6 +10,10 @@ export function useStackOptions(): StackNavigationOptions {
     headerShown: false,
     cardStyle: { flex: 1 },
     animation: useReducedMotion() ? 'fade' : undefined,
+    // The fade would otherwise make the back swipe vertical.
+    gestureDirection: 'horizontal',
+    // Limits the back swipe to the screen's margin, so that it does not take over a map's pan.
+    gestureResponseDistance: spacing.lg,
     transitionSpec: { open: TRANSITION, close: TRANSITION },
   };
 }

@@ -27,6 +27,7 @@ export function createFakeAdapters(serverState: ServerState = {}) {
     network: Object.assign(new FakeServer(), serverState),
     printerDriver: new FakeKitchenPrinter(),
     printerScanner: new FakePrinterScanner(),
+    setSystemColorScheme: fn(),
     storage: createMemoryStorage({ [DEVICE_ID_KEY]: 'device-1' }),
     tokenStorage: createMemoryTokenStorage('token-1'),
   } satisfies Adapters;

@@ -1,10 +1,11 @@
 import { useId, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Svg, { Defs, RadialGradient, Rect, Stop } from 'react-native-svg';
 import { createThemedStyles, fixedColors, radius, size, spacing } from '../../styles/theme';
+import { FormScrollView } from '../ui/FormScrollView';
 import { IconButton } from '../ui/IconButton';
 import { Logo } from '../ui/Logo';
 import { Text } from '../ui/Text';
@@ -12,6 +13,8 @@ import { ToastHost } from '../ui/ToastHost';
 
 // Below this height, as with the keyboard open, the logo gives its space to the text.
 const MIN_HERO_HEIGHT_WITH_LOGO = 260;
+// A title and a message of three lines.
+const HERO_TEXT_HEIGHT = 120;
 
 interface BrandScreenProps {
   title: string;
@@ -26,6 +29,7 @@ export function BrandScreen({ title, message, onBack, children }: BrandScreenPro
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const { fontScale } = useWindowDimensions();
   const [heroHeight, setHeroHeight] = useState(MIN_HERO_HEIGHT_WITH_LOGO);
   return (
     <KeyboardAvoidingView
@@ -35,7 +39,7 @@ export function BrandScreen({ title, message, onBack, children }: BrandScreenPro
     >
       <BrandBackdrop />
       <View
-        style={[styles.hero, { marginTop: insets.top }]}
+        style={[styles.hero, { marginTop: insets.top, minHeight: HERO_TEXT_HEIGHT * fontScale }]}
         onLayout={(event) => setHeroHeight(event.nativeEvent.layout.height)}
       >
         {heroHeight >= MIN_HERO_HEIGHT_WITH_LOGO && <Logo width={104} />}
@@ -56,14 +60,12 @@ export function BrandScreen({ title, message, onBack, children }: BrandScreenPro
         )}
         <ToastHost />
       </View>
-      <ScrollView
-        keyboardShouldPersistTaps="handled"
-        alwaysBounceVertical={false}
+      <FormScrollView
         style={styles.panel}
         contentContainerStyle={[styles.panelContent, { paddingBottom: insets.bottom + spacing.lg }]}
       >
         {children}
-      </ScrollView>
+      </FormScrollView>
     </KeyboardAvoidingView>
   );
 }
@@ -88,7 +90,6 @@ const useStyles = createThemedStyles((colors) => ({
   screen: { flex: 1, backgroundColor: fixedColors.brandNight },
   hero: {
     flex: 1,
-    minHeight: 110,
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.md,

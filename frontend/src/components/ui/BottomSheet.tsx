@@ -1,8 +1,8 @@
-import { useState, type ReactElement } from 'react';
+import { useContext, useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
-import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { KeyboardAvoidingView, KeyboardController } from 'react-native-keyboard-controller';
 import Modal from 'react-native-modal';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -18,6 +18,7 @@ import { Fill } from './Row';
 import { TapGuard } from './TapGuard';
 import { ToastHost } from './ToastHost';
 import { Touchable } from './Touchable';
+import { CanFocusContext, OpenSheetContext } from './keyboardContexts';
 
 const CLOSING_SWIPE_DISTANCE = 24;
 
@@ -45,10 +46,24 @@ export function BottomSheet({ onClose, children }: BottomSheetProps): ReactEleme
     .activeOffsetY(CLOSING_SWIPE_DISTANCE)
     .runOnJS(true)
     .onStart(() => onClose());
+  const [isShown, setIsShown] = useState(false);
+  const isOpen = Boolean(children);
+  const setHasOpenSheet = useContext(OpenSheetContext);
+  useEffect(() => {
+    if (!isOpen) return undefined;
+    setHasOpenSheet(true);
+    return () => setHasOpenSheet(false);
+  }, [isOpen, setHasOpenSheet]);
+
+  // A number pad has no return key, and a tap that hides it must not discard the form.
+  function dismissKeyboardOrSheet(): void {
+    if (KeyboardController.isVisible()) void KeyboardController.dismiss();
+    else onClose();
+  }
 
   return (
     <Modal
-      isVisible={Boolean(children)}
+      isVisible={isOpen}
       onBackButtonPress={onClose}
       backdropColor={colors.scrim}
       backdropOpacity={1}
@@ -59,7 +74,10 @@ export function BottomSheet({ onClose, children }: BottomSheetProps): ReactEleme
       useNativeDriver
       useNativeDriverForBackdrop
       statusBarTranslucent
+      deviceWidth={frame.width}
       deviceHeight={frame.height}
+      onModalShow={() => setIsShown(true)}
+      onModalHide={() => setIsShown(false)}
       style={styles.modal}
     >
       <GestureHandlerRootView style={[styles.root, !children && styles.closingRoot]}>
@@ -71,7 +89,7 @@ export function BottomSheet({ onClose, children }: BottomSheetProps): ReactEleme
           <Fill style={{ minHeight: insets.top + size.headerHeight }}>
             <Touchable
               accessibilityLabel={t('common.dismiss')}
-              onPress={onClose}
+              onPress={dismissKeyboardOrSheet}
               style={StyleSheet.absoluteFill}
             />
             {children ? <ToastHost /> : null}
@@ -82,7 +100,7 @@ export function BottomSheet({ onClose, children }: BottomSheetProps): ReactEleme
                 <View style={styles.handle} />
               </View>
             </GestureDetector>
-            {lastContent}
+            <CanFocusContext value={isShown}>{lastContent}</CanFocusContext>
           </View>
         </KeyboardAvoidingView>
         <TapGuard />

@@ -1,11 +1,13 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
-import { useContext, type ReactElement, type ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { useContext, useState, type ReactElement, type ReactNode } from 'react';
+import { View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createThemedStyles, size, spacing } from '../../styles/theme';
+import { FormScrollView } from './FormScrollView';
 import { Fill } from './Row';
 import { ToastHost } from './ToastHost';
+import { OpenSheetContext } from './keyboardContexts';
 
 export interface ScreenProps {
   header?: ReactNode;
@@ -30,24 +32,24 @@ export function Screen({
   const insets = useSafeAreaInsets();
   const hasTabBar = useContext(BottomTabBarHeightContext) !== undefined;
   const bottomInset = hasTabBar ? 0 : insets.bottom;
+  const [hasOpenSheet, setHasOpenSheet] = useState(false);
+  const content = <OpenSheetContext value={setHasOpenSheet}>{children}</OpenSheetContext>;
   return (
     // The keyboard covers the bottom inset, so the offset takes it back.
     <KeyboardAvoidingView
       behavior="padding"
+      enabled={!isCovered && !hasOpenSheet}
       keyboardVerticalOffset={-bottomInset}
       style={styles.screen}
     >
       {header}
       <Fill style={!footer && { marginBottom: bottomInset }}>
         {isScrollable ? (
-          <ScrollView
-            keyboardShouldPersistTaps="handled"
-            contentContainerStyle={[styles.column, styles.scrollContent]}
-          >
-            {children}
-          </ScrollView>
+          <FormScrollView contentContainerStyle={[styles.column, styles.scrollContent]}>
+            {content}
+          </FormScrollView>
         ) : (
-          children
+          content
         )}
         {!isCovered && <ToastHost edge={hasTabBar ? 'top' : 'bottom'} />}
       </Fill>

@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../styles/theme';
+import { FormScrollView } from './FormScrollView';
 import { Fill, Row } from './Row';
 import { TapGuard } from './TapGuard';
 import { Text } from './Text';
@@ -37,14 +38,9 @@ export function SheetContent({
         </Fill>
         {accessory}
       </Row>
-      <ScrollView
-        keyboardShouldPersistTaps="handled"
-        alwaysBounceVertical={false}
-        style={styles.body}
-        contentContainerStyle={styles.bodyContent}
-      >
+      <FormScrollView style={styles.body} contentContainerStyle={styles.bodyContent}>
         {children}
-      </ScrollView>
+      </FormScrollView>
       {footer ? <View style={styles.footer}>{footer}</View> : null}
       <TapGuard />
     </>

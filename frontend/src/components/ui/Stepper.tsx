@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { AccessibilityInfo, View } from 'react-native';
 import { createThemedStyles, radius, size } from '../../styles/theme';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
@@ -22,6 +22,11 @@ export function Stepper({ name, value, min, max, isLarge, onChange }: StepperPro
   const styles = useStyles();
   const isRemoval = min === 0 && value === 1;
 
+  function changeValue(nextValue: number): void {
+    AccessibilityInfo.announceForAccessibility(String(nextValue));
+    onChange(nextValue);
+  }
+
   function renderButton(icon: IconName, label: string, nextValue: number): ReactElement {
     const isDisabled = nextValue < min || nextValue > max;
     return (
@@ -29,7 +34,7 @@ export function Stepper({ name, value, min, max, isLarge, onChange }: StepperPro
         accessibilityLabel={label}
         disabled={isDisabled}
         hitSlop={6}
-        onPress={() => onChange(nextValue)}
+        onPress={() => changeValue(nextValue)}
         style={[styles.button, isLarge && styles.largeButton]}
       >
         <Icon name={icon} size={19} color={isDisabled ? 'freeBorder' : 'text'} />
@@ -42,7 +47,7 @@ export function Stepper({ name, value, min, max, isLarge, onChange }: StepperPro
       {isRemoval
         ? renderButton('trash-outline', t('common.stepper.remove', { name }), 0)
         : renderButton('remove', t('common.stepper.decrease', { name }), value - 1)}
-      <Text preset="bodyStrong" isTabular isCentered aria-live="polite" style={styles.value}>
+      <Text preset="bodyStrong" isTabular isCentered style={styles.value}>
         {value}
       </Text>
       {renderButton('add', t('common.stepper.increase', { name }), value + 1)}

@@ -1,4 +1,12 @@
-import { useState, type ReactElement, type Ref } from 'react';
+import {
+  useContext,
+  useEffect,
+  useImperativeHandle,
+  useRef,
+  useState,
+  type ReactElement,
+  type Ref,
+} from 'react';
 import {
   useController,
   type Control,
@@ -12,6 +20,7 @@ import { ErrorText } from './ErrorText';
 import { Icon, type IconName } from './Icon';
 import { Row } from './Row';
 import { Text } from './Text';
+import { CanFocusContext, FocusedFieldContext } from './keyboardContexts';
 
 export interface TextFieldProps extends Omit<TextInputProps, 'style'> {
   label: string;
@@ -21,7 +30,7 @@ export interface TextFieldProps extends Omit<TextInputProps, 'style'> {
   /** A unit or a character count at the end of the field. */
   suffix?: string;
   errorMessage?: string;
-  ref?: Ref<TextInput>;
+  ref?: Ref<Pick<TextInput, 'focus'>>;
 }
 
 export const EMAIL_FIELD_PROPS = {
@@ -37,13 +46,32 @@ export function TextField({
   icon,
   suffix,
   errorMessage,
+  autoFocus,
+  ref,
   ...inputProps
 }: TextFieldProps): ReactElement {
   const styles = useStyles();
   const colors = useColors();
   const [isFocused, setIsFocused] = useState(false);
+  const container = useRef<View>(null);
+  const input = useRef<TextInput>(null);
+  useImperativeHandle(ref, () => ({ focus: () => input.current?.focus() }), []);
+
+  const canFocus = useContext(CanFocusContext);
+  const [isAutoFocused] = useState(autoFocus);
+  useEffect(() => {
+    if (isAutoFocused && canFocus) input.current?.focus();
+  }, [canFocus, isAutoFocused]);
+
+  const setFocusedField = useContext(FocusedFieldContext);
+  useEffect(() => {
+    if (!isFocused) return undefined;
+    setFocusedField(container.current);
+    return () => setFocusedField(null);
+  }, [isFocused, setFocusedField]);
+
   return (
-    <View style={styles.container}>
+    <View ref={container} collapsable={false} style={styles.container}>
       {!isLabelInside && <Text preset="label">{label}</Text>}
       <Row
         style={[
@@ -54,6 +82,7 @@ export function TextField({
       >
         {icon && <Icon name={icon} color="textMuted" />}
         <TextInput
+          ref={input}
           accessibilityLabel={label}
           placeholder={isLabelInside ? label : undefined}
           placeholderTextColor={colors.textMuted}
