@@ -9,6 +9,7 @@ test.describe('in the Menu Picker', () => {
   test('search ignores case and accents', async ({ waiterPhone }) => {
     await waiterPhone.searchMenu('BRUL');
 
+    await expect(waiterPhone.getControl(/^[^,]+, \$/)).toHaveCount(1);
     await expect(waiterPhone.getControl(/^[^,]+, \$/)).toHaveAccessibleName('Crème brûlée, $8.50');
   });
 
