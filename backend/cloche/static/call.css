@@ -120,7 +120,7 @@ button[aria-pressed='true'] {
 }
 
 #illustration {
-  width: clamp(72px, 26vh - 70px, 150px);
+  width: clamp(88px, 21vh - 26px, 150px);
   margin-block: 14px calc(var(--gap) + 10px);
   border-radius: 50%;
   background: var(--surface);
@@ -173,13 +173,14 @@ body:not([data-view='ready']) #action svg {
   justify-content: center;
   gap: 10px 8px;
   margin-top: var(--gap);
-  font-size: 0.9375rem;
+  font-size: clamp(0.8125rem, 4vw, 0.9375rem);
   animation: appear 400ms;
 }
 
 #request-prompt {
   width: 100%;
   color: var(--text);
+  font-size: 0.9375rem;
   font-weight: 600;
 }
 
@@ -217,7 +218,7 @@ body:not([data-view='ready']) #action svg {
   margin: 0 auto 8px;
 }
 
-#hint {
+[data-view='ready'] #hint {
   margin-top: min(var(--gap), 28px);
 }
 

@@ -31,6 +31,13 @@ async function refreshTable() {
 }
 
 /** @returns {Promise<void>} */
+async function retryLoad() {
+  state.isOffline = false;
+  renderPage(state);
+  await refreshTable();
+}
+
+/** @returns {Promise<void>} */
 async function callWaiter() {
   if (state.pendingWrite) return;
   startWrite('call');
@@ -88,7 +95,7 @@ function setRepeatRefused(isRepeatRefused) {
   history.replaceState({ isRepeatRefused }, '');
 }
 
-getElement('action').addEventListener('click', () => (state.table ? callWaiter() : refreshTable()));
+getElement('action').addEventListener('click', () => (state.table ? callWaiter() : retryLoad()));
 for (const request of GUEST_REQUESTS) {
   getElement(request).addEventListener('click', () => toggleRequest(request));
 }

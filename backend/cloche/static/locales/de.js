@@ -14,7 +14,8 @@ export const messages = {
   },
   notOpen: {
     title: 'Dieser Tisch ist nicht geöffnet',
-    detail: 'Bitte wenden Sie sich an unser Personal. Diese Seite aktualisiert sich von selbst.',
+    detail: 'Bitte wenden Sie sich an unser Personal.',
+    hint: 'Diese Seite aktualisiert sich von selbst.',
   },
   unknownCode: {
     title: 'Dieser Code ist nicht gültig',

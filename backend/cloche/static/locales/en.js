@@ -15,7 +15,8 @@ export const messages = {
   },
   notOpen: {
     title: 'This table is not open',
-    detail: 'Please ask a member of staff to seat you. This page updates by itself.',
+    detail: 'Please ask a member of staff to seat you.',
+    hint: 'This page updates by itself.',
   },
   unknownCode: {
     title: 'This code is not in use',

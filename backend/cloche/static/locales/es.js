@@ -9,7 +9,8 @@ export const messages = {
   requests: { prompt: '¿Te llevamos algo?', check: 'La cuenta', water: 'Agua', menu: 'La carta' },
   notOpen: {
     title: 'Esta mesa no está abierta',
-    detail: 'Pide al personal que te acomode. Esta página se actualiza sola.',
+    detail: 'Pide al personal que te acomode.',
+    hint: 'Esta página se actualiza sola.',
   },
   unknownCode: {
     title: 'Este código no está en uso',

@@ -14,7 +14,8 @@ export const messages = {
   },
   notOpen: {
     title: 'Cette table n’est pas ouverte',
-    detail: 'Demandez au personnel de vous installer. Cette page s’actualise toute seule.',
+    detail: 'Demandez au personnel de vous installer.',
+    hint: 'Cette page s’actualise toute seule.',
   },
   unknownCode: {
     title: 'Ce code n’est pas en service',

@@ -17,7 +17,8 @@ export const messages = {
   },
   notOpen: {
     title: 'Questo tavolo non è aperto',
-    detail: 'Chiedi al personale di farti accomodare. Questa pagina si aggiorna da sola.',
+    detail: 'Chiedi al personale di farti accomodare.',
+    hint: 'Questa pagina si aggiorna da sola.',
   },
   unknownCode: {
     title: 'Questo codice non è attivo',

@@ -14,7 +14,8 @@ export const messages = {
   },
   notOpen: {
     title: 'このテーブルはご案内前です',
-    detail: 'スタッフにお声がけください。このページは自動で更新されます。',
+    detail: 'スタッフにお声がけください。',
+    hint: 'このページは自動で更新されます。',
   },
   unknownCode: {
     title: 'このコードは使用できません',

@@ -14,7 +14,8 @@ export const messages = {
   },
   notOpen: {
     title: 'Deze tafel is niet geopend',
-    detail: 'Vraag een medewerker om een plaats. Deze pagina wordt vanzelf bijgewerkt.',
+    detail: 'Vraag een medewerker om een plaats.',
+    hint: 'Deze pagina wordt vanzelf bijgewerkt.',
   },
   unknownCode: {
     title: 'Deze code is niet in gebruik',

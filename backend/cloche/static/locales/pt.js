@@ -9,7 +9,8 @@ export const messages = {
   requests: { prompt: 'Podemos levar algo?', check: 'A conta', water: 'Água', menu: 'O cardápio' },
   notOpen: {
     title: 'Esta mesa não está aberta',
-    detail: 'Peça à equipe para acomodar você. Esta página se atualiza sozinha.',
+    detail: 'Peça à equipe para acomodar você.',
+    hint: 'Esta página se atualiza sozinha.',
   },
   unknownCode: {
     title: 'Este código não está em uso',
