@@ -41,7 +41,7 @@ const STYLE_SHEET = `
   }
   header svg { flex: none; width: 9mm; fill: ${accent}; }
   article > svg { display: block; width: 63mm; margin: 3mm auto 0; }
-  h2 { font-size: 22pt; line-height: 1.2; }
+  h2 { font-size: 20pt; line-height: 1.2; }
   p { margin-top: 1.5mm; color: ${textMuted}; font: 500 12pt system-ui, sans-serif; }
 `;
 

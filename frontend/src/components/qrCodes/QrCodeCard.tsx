@@ -15,7 +15,7 @@ import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
 
 export const CARD_MARGIN = 5;
-const QR_CODE_SIZE = 136;
+const QR_CODE_SIZE = 132;
 // Four modules of the smallest code that holds a call link, which is 37 modules wide.
 const QUIET_ZONE_SIZE = (QR_CODE_SIZE * 4) / 37;
 
@@ -47,7 +47,9 @@ export function QrCodeCard({
         style={styles.preview}
       >
         <Row style={styles.header}>
-          <Logo width={20} />
+          <View>
+            <Logo width={20} />
+          </View>
           <Text preset="title" numberOfLines={1} style={styles.restaurantName}>
             {restaurant.name}
           </Text>
@@ -108,7 +110,12 @@ const useStyles = createThemedStyles((colors) => ({
   },
   restaurantName: { flexShrink: 1, fontSize: 14, lineHeight: 20, color: fixedColors.paper },
   body: { flexGrow: 1, padding: 6, paddingBottom: 10 },
-  qrCode: { alignSelf: 'center', borderRadius: radius.small, overflow: 'hidden' },
+  qrCode: {
+    alignSelf: 'center',
+    marginVertical: spacing.xs,
+    borderRadius: radius.small,
+    overflow: 'hidden',
+  },
   controls: {
     height: size.minTouchTarget,
     paddingHorizontal: spacing.md,
