@@ -2,7 +2,7 @@ import type { FakeAlertsState } from '../../frontend/test/fakes/FakeAlerts';
 import { getData, type ApiSession } from './ApiSession';
 import type { Phone } from './Phone';
 
-export function getAlertsState(phone: Phone): Promise<FakeAlertsState> {
+function getAlertsState(phone: Phone): Promise<FakeAlertsState> {
   return phone.page.evaluate(() => devAlerts.state);
 }
 

@@ -1,7 +1,7 @@
 import type { Menu, MenuCategory, MenuItem, OptionGroup } from '../api/types';
 import { createSearchMatcher, normalizeSearchText } from './search';
 
-export const POPULAR_ITEM_COUNT = 6;
+const POPULAR_ITEM_COUNT = 6;
 
 interface MenuEntry {
   item: MenuItem;

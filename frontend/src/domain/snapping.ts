@@ -7,7 +7,7 @@ export const GRID_SIZE = 10;
 // A smaller table would make the Table Map enlarge its whole zone to keep that table legible.
 export const MIN_TABLE_SIZE = 80;
 
-export interface SnapTargets {
+interface SnapTargets {
   neighbors: Frame[];
   /** A neighbor's edge or center within this distance takes precedence over the grid. */
   maxDistance: number;

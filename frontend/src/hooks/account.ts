@@ -15,7 +15,7 @@ import { createAccountQuery } from '../sync/queries';
 import { useAppLocale } from './deviceSettings';
 import { MemberServicesContext, useAppServices } from './services';
 
-export const INVITATION_POLL_INTERVAL_MS = 3000;
+const INVITATION_POLL_INTERVAL_MS = 3000;
 
 export function useSession(): SessionState {
   return useStore(useAppServices().sessionStore);

@@ -1,7 +1,7 @@
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 import { listOrphanedDrafts } from '../domain/floor';
-import { findNextEntry, listPendingEntries, type OutboxEntry } from '../domain/outbox';
+import { listPendingEntries, type OutboxEntry } from '../domain/outbox';
 import { listUnassignedOrders, type UnassignedOrder } from '../domain/unassignedOrders';
 import type { OrdersState } from '../stores/ordersStore';
 import { useClockOffset, useHasTimePassed } from './clock';
@@ -13,10 +13,6 @@ const SYNC_BADGE_DELAY_MS = 600;
 /** Renders again only when the selected value changes, by shallow comparison. */
 export function useOrders<Selection>(select: (state: OrdersState) => Selection): Selection {
   return useStore(useMemberServices().ordersStore, useShallow(select));
-}
-
-export function useHasPendingEntries(tabId: string | null): boolean {
-  return useOrders(({ outbox }) => tabId !== null && findNextEntry(outbox, tabId) !== undefined);
 }
 
 /** Returns whether a matching entry has been pending for longer than a usual request takes. */

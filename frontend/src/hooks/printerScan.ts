@@ -7,7 +7,7 @@ import { useAppServices } from './services';
 // Also keeps repeated scans under Android's limit of 5 starts per 30 s.
 export const SCAN_DURATION_MS = 12_000;
 
-export type ScanStatus = 'idle' | 'starting' | 'scanning' | 'finished' | ScanProblem;
+type ScanStatus = 'idle' | 'starting' | 'scanning' | 'finished' | ScanProblem;
 
 export interface PrinterScan {
   status: ScanStatus;

@@ -16,7 +16,7 @@ const COLORS_BY_VARIANT = {
   onAlert: { background: 'onOpenCall', content: 'openCall' },
 } satisfies Record<string, { background: ColorName; content: ColorName }>;
 
-export type ButtonVariant = keyof typeof COLORS_BY_VARIANT;
+type ButtonVariant = keyof typeof COLORS_BY_VARIANT;
 
 export interface ButtonProps extends Pick<
   TouchableProps,
