@@ -5,9 +5,7 @@ import { useAppServices } from '../../hooks/services';
 import { showErrorToast } from '../../stores/toastStore';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
-import { Fill, Row } from '../ui/Row';
-import { Text } from '../ui/Text';
-import { Thumbnail } from '../ui/Thumbnail';
+import { CardHeading } from '../ui/CardHeading';
 
 export function NotificationPermissionCard(): ReactElement {
   const { t } = useTranslation();
@@ -16,19 +14,12 @@ export function NotificationPermissionCard(): ReactElement {
   const status = isDenied ? 'denied' : 'granted';
   return (
     <Card>
-      <Row gap="md">
-        <Thumbnail
-          icon={isDenied ? 'notifications-off' : 'notifications'}
-          tone={isDenied ? 'warning' : 'success'}
-          size={52}
-        />
-        <Fill>
-          <Text preset="bodyStrong">{t(`calls.permission.${status}.title`)}</Text>
-          <Text preset="caption" color="textMuted">
-            {t(`calls.permission.${status}.message`)}
-          </Text>
-        </Fill>
-      </Row>
+      <CardHeading
+        icon={isDenied ? 'notifications-off' : 'notifications'}
+        tone={isDenied ? 'warning' : 'success'}
+        title={t(`calls.permission.${status}.title`)}
+        message={t(`calls.permission.${status}.message`)}
+      />
       {isDenied && (
         <Button
           label={t('calls.permission.openSettings')}

@@ -2,7 +2,6 @@ import { FlashList } from '@shopify/flash-list';
 import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { getErrorMessage } from '../../api/errors';
 import type { DaySummary } from '../../api/types';
 import { buildHistoryRows, HISTORY_VIEWS, type HistoryView } from '../../domain/history';
 import type { ClosedTabsQuery } from '../../hooks/history';
@@ -10,7 +9,7 @@ import { size, spacing } from '../../styles/theme';
 import { Button } from '../ui/Button';
 import { CardSegment } from '../ui/Card';
 import { Chip, ChipBar } from '../ui/Chip';
-import { ErrorText } from '../ui/ErrorText';
+import { RequestErrorText } from '../ui/ErrorText';
 import { Section } from '../ui/Section';
 import { Text } from '../ui/Text';
 import { DaySummaryCards } from './DaySummaryCards';
@@ -56,7 +55,7 @@ export function HistoryList({ tabsQuery, ...headerProps }: HistoryListProps): Re
       ListFooterComponent={
         hasNextPage ? (
           <View style={[styles.column, styles.footer]}>
-            <ErrorText message={tabsQuery.error ? getErrorMessage(tabsQuery.error) : undefined} />
+            <RequestErrorText error={tabsQuery.error} />
             <Button
               label={t('history.loadMore')}
               variant="secondary"

@@ -8,11 +8,9 @@ import { MAX_TABLE_COUNT } from '../../domain/limits';
 import { generateLabels, MAX_LABEL_PREFIX_LENGTH } from '../../domain/tableLabels';
 import { useValidatedForm } from '../../hooks/forms';
 import { useCreateTables, useSuggestedLabelPrefix, useTableLabels } from '../../hooks/tables';
-import { Button } from '../ui/Button';
 import { Chip } from '../ui/Chip';
-import { ErrorText } from '../ui/ErrorText';
+import { FormSheet } from '../ui/FormSheet';
 import { Fill, Row } from '../ui/Row';
-import { SheetContent } from '../ui/SheetContent';
 import { FormTextField } from '../ui/TextField';
 import { ICONS_BY_SHAPE, TABLE_SHAPES } from './tableShapes';
 
@@ -49,21 +47,12 @@ export function AddTablesSheet({ zoneId, onAdded }: AddTablesSheetProps): ReactE
   const preview = { count: labels.length, first: labels[0], last: labels.at(-1) };
   const isValid = labels.length > 0;
 
-  const footer = (
-    <>
-      <ErrorText message={form.errorMessage} />
-      <Button
-        label={isValid ? t('tables.batch.submit', preview) : t('common.add')}
-        isLoading={form.isSubmitting}
-        onPress={form.submitForm}
-      />
-    </>
-  );
   return (
-    <SheetContent
+    <FormSheet
+      form={form}
       title={t('tables.batch.title')}
       subtitle={isValid ? t('tables.batch.preview', preview) : t('tables.batch.hint')}
-      footer={footer}
+      submitLabel={isValid ? t('tables.batch.submit', preview) : t('common.add')}
     >
       <Row gap="md" style={styles.fields}>
         <Fill>
@@ -98,7 +87,7 @@ export function AddTablesSheet({ zoneId, onAdded }: AddTablesSheetProps): ReactE
           />
         ))}
       </Row>
-    </SheetContent>
+    </FormSheet>
   );
 }
 

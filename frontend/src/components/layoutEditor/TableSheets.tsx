@@ -1,21 +1,19 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator } from 'react-native';
 import { z } from 'zod';
-import { getErrorMessage } from '../../api/errors';
 import type { Table } from '../../api/types';
 import { createTextRule } from '../../domain/fieldRules';
 import { MAX_TABLE_LABEL_LENGTH } from '../../domain/limits';
 import { useFloor } from '../../hooks/floor';
 import { useValidatedForm } from '../../hooks/forms';
 import { useDeleteTable, useUpdateTable } from '../../hooks/tables';
-import { useColors } from '../../styles/theme';
 import { Button } from '../ui/Button';
 import { ListCard } from '../ui/Card';
 import { ConfirmationSheet } from '../ui/ConfirmationSheet';
-import { ErrorText } from '../ui/ErrorText';
+import { ErrorText, RequestErrorText } from '../ui/ErrorText';
 import { ListRow } from '../ui/ListRow';
 import { SheetContent } from '../ui/SheetContent';
+import { Spinner } from '../ui/Spinner';
 import { FormTextField } from '../ui/TextField';
 
 const labelSchema = z.object({ label: createTextRule(MAX_TABLE_LABEL_LENGTH) });
@@ -63,14 +61,13 @@ interface ChangeZoneSheetProps {
 
 export function ChangeZoneSheet({ table, onMoved }: ChangeZoneSheetProps): ReactElement {
   const { t } = useTranslation();
-  const colors = useColors();
   const otherZones = useFloor(({ zones }) => zones.filter((zone) => zone.id !== table.zoneId));
   const update = useUpdateTable(table.id);
   const pendingZoneId = update.isPending && update.variables.zoneId;
   return (
     <SheetContent
       title={t('tables.changeZone.title', { table: table.label })}
-      footer={update.error && <ErrorText message={getErrorMessage(update.error)} />}
+      footer={update.error && <RequestErrorText error={update.error} />}
     >
       <ListCard>
         {otherZones.map(({ id, name }) => (
@@ -79,7 +76,7 @@ export function ChangeZoneSheet({ table, onMoved }: ChangeZoneSheetProps): React
             title={name}
             accessibilityLabel={t('tables.changeZone.option', { zone: name })}
             icon="grid-outline"
-            trailing={id === pendingZoneId && <ActivityIndicator color={colors.primary} />}
+            trailing={id === pendingZoneId && <Spinner />}
             onPress={() => update.mutate({ zoneId: id }, { onSuccess: () => onMoved(id) })}
           />
         ))}

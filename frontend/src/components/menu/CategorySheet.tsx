@@ -9,9 +9,8 @@ import { useSaveCategory } from '../../hooks/menuEditing';
 import { showToast } from '../../stores/toastStore';
 import { Button } from '../ui/Button';
 import { ListCard } from '../ui/Card';
-import { ErrorText } from '../ui/ErrorText';
+import { FormSheet } from '../ui/FormSheet';
 import { ListRow } from '../ui/ListRow';
-import { SheetContent } from '../ui/SheetContent';
 import { FormTextField } from '../ui/TextField';
 
 interface CategorySheetProps {
@@ -45,7 +44,8 @@ export function CategorySheet({
   }
 
   return (
-    <SheetContent
+    <FormSheet
+      form={form}
       title={t(category ? 'menu.category.editTitle' : 'menu.category.new')}
       subtitle={category && t('common.itemCount', { count: category.items.length })}
       accessory={
@@ -58,16 +58,6 @@ export function CategorySheet({
             onPress={() => onRequestDeletion(category)}
           />
         )
-      }
-      footer={
-        <>
-          <ErrorText message={form.errorMessage} />
-          <Button
-            label={t('common.save')}
-            isLoading={form.isSubmitting}
-            onPress={form.submitForm}
-          />
-        </>
       }
     >
       <FormTextField
@@ -94,6 +84,6 @@ export function CategorySheet({
           )}
         </ListCard>
       )}
-    </SheetContent>
+    </FormSheet>
   );
 }

@@ -1,13 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator } from 'react-native';
 import type { Menu } from '../../api/types';
 import { useExportMenu } from '../../hooks/menuFiles';
-import { useColors } from '../../styles/theme';
 import { ListCard } from '../ui/Card';
 import { ListRow } from '../ui/ListRow';
 import { SheetContent } from '../ui/SheetContent';
+import { Spinner } from '../ui/Spinner';
 
 interface MenuActionsSheetProps {
   menu: Menu;
@@ -16,7 +15,6 @@ interface MenuActionsSheetProps {
 
 export function MenuActionsSheet({ menu, onClose }: MenuActionsSheetProps): ReactElement {
   const { t } = useTranslation();
-  const colors = useColors();
   const navigation = useNavigation();
   const exportMenu = useExportMenu();
 
@@ -56,7 +54,7 @@ export function MenuActionsSheet({ menu, onClose }: MenuActionsSheetProps): Reac
           icon="share-outline"
           title={t('menu.export.title')}
           subtitle={t('menu.export.hint')}
-          trailing={exportMenu.isPending && <ActivityIndicator color={colors.primary} />}
+          trailing={exportMenu.isPending && <Spinner />}
           onPress={shareMenu}
         />
       </ListCard>

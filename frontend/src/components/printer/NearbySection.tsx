@@ -1,21 +1,20 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { usePrinterSettings } from '../../hooks/printer';
 import { usePrinterScan } from '../../hooks/printerScan';
-import { useColors } from '../../styles/theme';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
+import { CardHeading } from '../ui/CardHeading';
 import { Row } from '../ui/Row';
 import { Section } from '../ui/Section';
+import { Spinner } from '../ui/Spinner';
 import { Text } from '../ui/Text';
-import { CardHeading } from './CardHeading';
 import { NearbyDeviceList } from './NearbyDeviceList';
 import { ScanProblemCard } from './ScanProblemCard';
 
 export function NearbySection(): ReactElement {
   const { t } = useTranslation();
-  const colors = useColors();
   const { printer } = usePrinterSettings();
   // A phone that prints over the network is not asked for the Bluetooth permission.
   const { status, devices, startScan, stopScan } = usePrinterScan(
@@ -51,7 +50,7 @@ export function NearbySection(): ReactElement {
 
   const accessory = isScanning ? (
     <Row style={styles.progress}>
-      <ActivityIndicator color={colors.textMuted} aria-hidden />
+      <Spinner color="textMuted" aria-hidden />
       <Text preset="caption" color="textMuted">
         {t('printer.scan.scanning')}
       </Text>

@@ -9,10 +9,10 @@ import { useAppServices } from '../../hooks/services';
 import { Badge } from '../ui/Badge';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
+import { CardHeading } from '../ui/CardHeading';
 import { Chip } from '../ui/Chip';
 import { Fill, Row } from '../ui/Row';
 import { Text } from '../ui/Text';
-import { CardHeading } from './CardHeading';
 import { PrinterFailureBanner } from './PrinterFailureBanner';
 
 const MAX_RELATIVE_TIME_MINUTES = 59;

@@ -5,8 +5,8 @@ import { useAppServices } from '../../hooks/services';
 import { showErrorToast } from '../../stores/toastStore';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
+import { CardHeading } from '../ui/CardHeading';
 import type { IconName } from '../ui/Icon';
-import { CardHeading } from './CardHeading';
 
 const PRESENTATION_BY_PROBLEM: Record<ScanProblem, { icon: IconName; hasSettingsLink: boolean }> = {
   bluetoothOff: { icon: 'bluetooth', hasSettingsLink: true },

@@ -1,6 +1,5 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { getErrorMessage } from '../../api/errors';
 import type { Line, Tab, Table } from '../../api/types';
 import { joinDetails } from '../../domain/formatters';
 import { listSentLines, sumQuantities } from '../../domain/totals';
@@ -17,7 +16,7 @@ import { TabSummaryRow } from '../tabs/TabSummaryRow';
 import { Button } from '../ui/Button';
 import { ListCard } from '../ui/Card';
 import { Chip } from '../ui/Chip';
-import { ErrorText } from '../ui/ErrorText';
+import { RequestErrorText } from '../ui/ErrorText';
 import { Row } from '../ui/Row';
 import { SheetContent } from '../ui/SheetContent';
 import { Text } from '../ui/Text';
@@ -80,7 +79,7 @@ export function OccupiedTableSheet({
         <TotalAfterTransfer tableLabel={tab.tableLabel} totalCents={totals.sourceCents} />
         <TotalAfterTransfer tableLabel={targetTable.label} totalCents={totals.targetCents} />
       </Row>
-      <ErrorText message={error ? getErrorMessage(error) : undefined} />
+      <RequestErrorText error={error} />
       <Button
         label={getConfirmLabel()}
         isLoading={isSubmitting}

@@ -1,7 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
-import { ActivityIndicator, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { radius, size, spacing, useColors, type ColorName } from '../../styles/theme';
 import { Icon, type IconName } from './Icon';
+import { Spinner } from './Spinner';
 import { Text } from './Text';
 import { Touchable, type TouchableProps } from './Touchable';
 
@@ -66,7 +67,7 @@ export function Button({
         style,
       ]}
     >
-      {isLoading && <ActivityIndicator color={colors[content]} />}
+      {isLoading && <Spinner color={content} />}
       {!isLoading && icon && <Icon name={icon} size={isLarge ? 20 : 18} color={content} />}
       <Text
         preset={isLarge ? 'bodyStrong' : 'label'}

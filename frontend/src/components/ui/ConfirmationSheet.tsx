@@ -1,8 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { getErrorMessage } from '../../api/errors';
 import { Button } from './Button';
-import { ErrorText } from './ErrorText';
+import { RequestErrorText } from './ErrorText';
 import { Row } from './Row';
 import { SheetContent } from './SheetContent';
 import { Text } from './Text';
@@ -36,7 +35,7 @@ export function ConfirmationSheet({
   const { t } = useTranslation();
   const footer = (
     <>
-      <ErrorText message={error ? getErrorMessage(error) : undefined} />
+      <RequestErrorText error={error} />
       <Row>
         <Button label={cancelLabel ?? t('common.cancel')} variant="secondary" onPress={onCancel} />
         <Button

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { getErrorMessage } from '../../api/errors';
 import { useAnnouncement } from '../../hooks/accessibility';
 import { Text } from './Text';
 
@@ -10,4 +11,8 @@ export function ErrorText({ message }: { message: string | undefined }): ReactEl
       {message}
     </Text>
   );
+}
+
+export function RequestErrorText({ error }: { error: Error | null | undefined }): ReactElement {
+  return <ErrorText message={error ? getErrorMessage(error) : undefined} />;
 }

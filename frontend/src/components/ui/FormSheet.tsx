@@ -1,17 +1,14 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { ValidatedForm } from '../../hooks/forms';
 import { Button } from './Button';
 import { ErrorText } from './ErrorText';
-import { SheetContent } from './SheetContent';
+import { SheetContent, type SheetContentProps } from './SheetContent';
 
-interface FormSheetProps {
+interface FormSheetProps extends Omit<SheetContentProps, 'footer'> {
   form: Pick<ValidatedForm<FieldValues, unknown>, 'errorMessage' | 'isSubmitting' | 'submitForm'>;
-  title: string;
-  subtitle?: string;
   submitLabel?: string;
-  children: ReactNode;
 }
 
 /** A sheet whose footer has the submission error and the submit button of `form`. */

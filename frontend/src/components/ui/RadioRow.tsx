@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react';
-import { ActivityIndicator } from 'react-native';
-import { useColors } from '../../styles/theme';
 import { Icon, type IconName } from './Icon';
 import { ListRow } from './ListRow';
+import { Spinner } from './Spinner';
 import { Touchable, type TouchableProps } from './Touchable';
 
 interface RadioRowProps extends Pick<TouchableProps, 'onPress' | 'unavailableReason'> {
@@ -22,7 +21,6 @@ export function RadioRow({
   isLoading,
   ...touchableProps
 }: RadioRowProps): ReactElement {
-  const colors = useColors();
   const indicator = (
     <Icon
       name={isSelected ? 'checkmark-circle' : 'ellipse-outline'}
@@ -42,7 +40,7 @@ export function RadioRow({
         title={title}
         subtitle={subtitle}
         icon={icon}
-        trailing={isLoading ? <ActivityIndicator color={colors.primary} /> : indicator}
+        trailing={isLoading ? <Spinner /> : indicator}
       />
     </Touchable>
   );

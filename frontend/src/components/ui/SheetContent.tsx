@@ -6,7 +6,7 @@ import { Fill, Row } from './Row';
 import { TapGuard } from './TapGuard';
 import { Text } from './Text';
 
-interface SheetContentProps {
+export interface SheetContentProps {
   title: string;
   subtitle?: string;
   /** Sits at the end of the title's row. */

@@ -1,10 +1,10 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { getErrorMessage, hasErrorCode } from '../../api/errors';
+import { hasErrorCode } from '../../api/errors';
 import { BrandScreen } from '../../components/auth/BrandScreen';
 import { CODE_LENGTH, CodeInput } from '../../components/auth/CodeInput';
 import { Button } from '../../components/ui/Button';
-import { ErrorText } from '../../components/ui/ErrorText';
+import { RequestErrorText } from '../../components/ui/ErrorText';
 import { FormSection } from '../../components/ui/Section';
 import { useRequestCode, useSignIn } from '../../hooks/account';
 import { useServerTime } from '../../hooks/clock';
@@ -65,7 +65,7 @@ export function EnterCodeScreen({ navigation, route }: AuthScreenProps<'EnterCod
           isInvalid={isCodeWrong}
           onChange={changeCode}
         />
-        <ErrorText message={signIn.error ? getErrorMessage(signIn.error) : undefined} />
+        <RequestErrorText error={signIn.error} />
       </FormSection>
       {code.length === CODE_LENGTH ? (
         <Button

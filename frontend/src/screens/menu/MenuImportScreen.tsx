@@ -8,7 +8,7 @@ import { MenuScreenLoader } from '../../components/menu/MenuScreenLoader';
 import { AppScreen } from '../../components/shell/AppScreen';
 import { Button } from '../../components/ui/Button';
 import { EmptyState } from '../../components/ui/EmptyState';
-import { ErrorText } from '../../components/ui/ErrorText';
+import { RequestErrorText } from '../../components/ui/ErrorText';
 import { Row } from '../../components/ui/Row';
 import { Skeleton } from '../../components/ui/Skeleton';
 import { countChangedRows, type ImportRow } from '../../domain/menuImport';
@@ -58,7 +58,7 @@ export function MenuImportScreen({ navigation }: MemberScreenProps<'MenuImport'>
 
   const footer = (
     <>
-      <ErrorText message={applyImport.error ? getErrorMessage(applyImport.error) : undefined} />
+      <RequestErrorText error={applyImport.error} />
       <Row>
         <Button
           label={t(file ? 'menu.import.changeFile' : 'menu.import.chooseFile')}

@@ -1,12 +1,12 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { CardHeading } from '../../components/printer/CardHeading';
 import { NearbySection } from '../../components/printer/NearbySection';
 import { NetworkPrinterSheet } from '../../components/printer/NetworkPrinterSheet';
 import { PairedPrinterCard } from '../../components/printer/PairedPrinterCard';
 import { AppScreen } from '../../components/shell/AppScreen';
 import { BottomSheet } from '../../components/ui/BottomSheet';
 import { Card, ListCard } from '../../components/ui/Card';
+import { CardHeading } from '../../components/ui/CardHeading';
 import { ConfirmationSheet } from '../../components/ui/ConfirmationSheet';
 import { ListRow } from '../../components/ui/ListRow';
 import { usePrinterSettings } from '../../hooks/printer';

@@ -5,7 +5,7 @@ import {
   type FieldPathByValue,
   type FieldValues,
 } from 'react-hook-form';
-import { SwitchRow } from '../ui/Switch';
+import { SwitchRow } from './Switch';
 
 interface FormSwitchRowProps<Input extends FieldValues, Output> extends Omit<
   ComponentProps<typeof SwitchRow>,

@@ -1,9 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
-import type { Tone } from '../ui/Badge';
-import type { IconName } from '../ui/Icon';
-import { Fill, Row } from '../ui/Row';
-import { Text } from '../ui/Text';
-import { Thumbnail } from '../ui/Thumbnail';
+import type { Tone } from './Badge';
+import type { IconName } from './Icon';
+import { Fill, Row } from './Row';
+import { Text } from './Text';
+import { Thumbnail } from './Thumbnail';
 
 interface CardHeadingProps {
   icon: IconName;
