@@ -12,6 +12,8 @@ export interface Formatters {
 
 export type FormatSettings = Pick<Restaurant, 'currency' | 'currencyDecimals' | 'timeZone'>;
 
+type OptionalText = string | false | null | undefined;
+
 // Constructing an Intl formatter is slow on Hermes.
 const formattersByKey = new Map<string, Formatters>();
 
@@ -33,8 +35,13 @@ export function canFormatWith(settings: FormatSettings, locale: string): boolean
 }
 
 /** Joins the present parts of a detail line, as in "Medium rare · Seat 1". */
-export function joinDetails(parts: (string | false | null | undefined)[]): string {
+export function joinDetails(parts: OptionalText[]): string {
   return parts.filter(Boolean).join(' · ');
+}
+
+/** Joins the present parts of an accessibility label, as in "T4, calling". */
+export function joinLabelParts(parts: OptionalText[]): string {
+  return parts.filter(Boolean).join(', ');
 }
 
 function createFormatters(settings: FormatSettings, locale: string): Formatters {

@@ -13,6 +13,8 @@ it.each([
   ['RoundLineRequest.properties.qty.maximum', limits.MAX_QTY],
   ['RoundLineRequest.properties.note.maxLength', limits.MAX_NOTE_LENGTH],
   ['CancelLineRequest.properties.reason.maxLength', limits.MAX_NOTE_LENGTH],
+  ['CreateItemRequest.properties.optionGroupIds.maxItems', limits.MAX_GROUPS_PER_ITEM],
+  ['OptionGroupRequest.properties.choices.maxItems', limits.MAX_CHOICES_PER_GROUP],
   ['CustomItem.properties.name.maxLength', limits.MAX_ITEM_NAME_LENGTH],
   ['CustomItem.properties.priceCents.maximum', limits.MAX_PRICE_CENTS],
   ['CreateRestaurantRequest.properties.name.maxLength', limits.MAX_RESTAURANT_NAME_LENGTH],

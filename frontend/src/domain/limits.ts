@@ -2,6 +2,8 @@
 export const MAX_GUESTS_AT_OPENING = 30;
 export const MAX_QTY = 99;
 export const MAX_LINES_PER_ROUND = 200;
+export const MAX_GROUPS_PER_ITEM = 10;
+export const MAX_CHOICES_PER_GROUP = 30;
 export const MAX_PRICE_CENTS = 100_000_000;
 export const MAX_SERVICE_FEE_PCT = 20;
 export const MAX_CUSTOMER_NAME_LENGTH = 40;

@@ -20,6 +20,14 @@ export function getCategoryIndex(menu: Menu, itemId: string | null): number {
   return findMenuEntry(menu, itemId)?.categoryIndex ?? menu.categories.length;
 }
 
+export function listMenuItems(menu: Menu): MenuItem[] {
+  return menu.categories.flatMap((category) => category.items);
+}
+
+export function countItemsWithGroup(menu: Menu, groupId: string): number {
+  return listMenuItems(menu).filter((item) => item.optionGroupIds.includes(groupId)).length;
+}
+
 export function listOptionGroups(menu: Menu, item: MenuItem): OptionGroup[] {
   return item.optionGroupIds.flatMap(
     (id) => menu.optionGroups.find((group) => group.id === id) ?? [],

@@ -25,11 +25,3 @@ export function buildMenuEditorRows(menu: Menu, query: string): MenuEditorRow[] 
     return [heading, ...itemRows];
   });
 }
-
-export function listMenuItems(menu: Menu): MenuItem[] {
-  return menu.categories.flatMap((category) => category.items);
-}
-
-export function countItemsWithGroup(menu: Menu, groupId: string): number {
-  return listMenuItems(menu).filter((item) => item.optionGroupIds.includes(groupId)).length;
-}

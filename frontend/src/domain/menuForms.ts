@@ -4,9 +4,6 @@ import type { MenuItem, OptionGroup, Schemas } from '../api/types';
 import { createPriceRule, createTextRule } from './fieldRules';
 import { MAX_ITEM_NAME_LENGTH } from './limits';
 
-export const MAX_GROUPS_PER_ITEM = 10;
-export const MAX_CHOICES_PER_GROUP = 30;
-
 /** A form's input has the typed text in place of the price. */
 type WithPriceText<Values> = Omit<Values, 'priceCents'> & { priceCents: string };
 

@@ -8,6 +8,7 @@ import {
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo } from 'react-native';
 import { playHaptic } from '../adapters/haptics';
+import { waitForDelay } from '../adapters/timers';
 import { unwrapResponse, type ApiClient } from '../api/client';
 import { hasErrorCode } from '../api/errors';
 import type { Schemas } from '../api/types';
@@ -79,7 +80,7 @@ export function useAttendAction(call: OpenCall): AttendAction {
   const isOnline = useIsOnline();
 
   async function attendCall({ id }: OpenCall): Promise<void> {
-    const confirmationDelay = new Promise((resolve) => setTimeout(resolve, ATTEND_CONFIRMATION_MS));
+    const confirmationDelay = waitForDelay(ATTEND_CONFIRMATION_MS);
     const request = api.POST('/calls/{call_id}/attend', { params: { path: { call_id: id } } });
     storeChangeSet(queryClient, await unwrapResponse(request));
     await confirmationDelay;

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { listMenuItems } from '../domain/menuEditorRows';
+import { listMenuItems } from '../domain/menu';
 import { useMenuQuery } from './menu';
 
 /** Returns a line such as "48 items in 6 categories", or undefined until the menu has loaded. */

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import type { Table } from '../api/types';
 import type { Tone } from '../components/ui/Badge';
+import { joinLabelParts } from '../domain/formatters';
 import { getDisplayStatus, type DisplayStatus } from '../domain/tables';
 import { useElapsedMinutes } from './clock';
 import { useHasDraft } from './drafts';
@@ -37,7 +38,7 @@ export function useTableSummary(table: Table): TableSummary {
     status,
     elapsedMinutes,
     flag,
-    accessibilityLabel: labelParts.filter(Boolean).join(', '),
+    accessibilityLabel: joinLabelParts(labelParts),
   };
 }
 

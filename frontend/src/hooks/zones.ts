@@ -1,7 +1,9 @@
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
+import { useState } from 'react';
 import { unwrapResponse } from '../api/client';
 import type { ChangeSet, Schemas, Zone } from '../api/types';
 import { SNAPSHOT_QUERY_KEY } from '../sync/queries';
+import { useFloor } from './floor';
 import { useAppServices } from './services';
 
 /** Renames the zone, or creates one if `zoneId` is undefined. */
@@ -27,4 +29,15 @@ export function useDeleteZone(zoneId: string): UseMutationResult<ChangeSet, Erro
     mutationFn: () => unwrapResponse(api.DELETE('/zones/{zone_id}', { params })),
     onSuccess: () => queryClient.invalidateQueries({ queryKey: SNAPSHOT_QUERY_KEY }),
   });
+}
+
+/** The selection falls back to the first zone, also when the selected one is deleted. */
+export function useSelectedZone(
+  initialZoneId?: string,
+): [string | undefined, (zoneId: string | undefined) => void] {
+  const [selectedZoneId, setSelectedZoneId] = useState(initialZoneId);
+  const zoneId = useFloor(
+    ({ zones }) => (zones.find(({ id }) => id === selectedZoneId) ?? zones[0])?.id,
+  );
+  return [zoneId, setSelectedZoneId];
 }

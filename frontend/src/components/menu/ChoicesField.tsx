@@ -2,12 +2,8 @@ import type { ReactElement } from 'react';
 import { useFieldArray } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import {
-  EMPTY_CHOICE,
-  MAX_CHOICES_PER_GROUP,
-  type GroupInput,
-  type GroupValues,
-} from '../../domain/menuForms';
+import { MAX_CHOICES_PER_GROUP } from '../../domain/limits';
+import { EMPTY_CHOICE, type GroupInput, type GroupValues } from '../../domain/menuForms';
 import { useFormatters } from '../../hooks/formatters';
 import type { ValidatedForm } from '../../hooks/forms';
 import { Button } from '../ui/Button';

@@ -3,7 +3,7 @@ import { useEffect, type ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { OptionGroup } from '../../api/types';
-import { MAX_GROUPS_PER_ITEM } from '../../domain/menuForms';
+import { MAX_GROUPS_PER_ITEM } from '../../domain/limits';
 import type { ItemForm } from '../../hooks/menuItemForm';
 import { showToast } from '../../stores/toastStore';
 import { Chip } from '../ui/Chip';

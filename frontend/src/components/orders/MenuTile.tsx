@@ -2,6 +2,7 @@ import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { MenuItem } from '../../api/types';
+import { joinLabelParts } from '../../domain/formatters';
 import { useDraftItemQty } from '../../hooks/drafts';
 import { useFormatters } from '../../hooks/formatters';
 import type { TileActions } from '../../hooks/menuTiles';
@@ -54,7 +55,7 @@ export const MenuTile = memo(function MenuTile({
   ];
   return (
     <Touchable
-      accessibilityLabel={labelParts.filter(Boolean).join(', ')}
+      accessibilityLabel={joinLabelParts(labelParts)}
       accessibilityHint={t('orders.picker.tileHint')}
       delayLongPress={350}
       onPress={() => actions.addItem(item)}

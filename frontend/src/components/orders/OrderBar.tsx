@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Menu } from '../../api/types';
 import { calculateDraftSubtotal, type DraftLine } from '../../domain/drafts';
-import { joinDetails } from '../../domain/formatters';
+import { joinDetails, joinLabelParts } from '../../domain/formatters';
 import { MAX_QTY } from '../../domain/limits';
 import { sumQuantities } from '../../domain/totals';
 import { useDraftActions, useDraftLines } from '../../hooks/drafts';
@@ -49,11 +49,11 @@ export function OrderBar({ tabId, menu, onEditLine, onReview }: OrderBarProps): 
         )}
       </Row>
       <Touchable
-        accessibilityLabel={[
+        accessibilityLabel={joinLabelParts([
           t('orders.picker.review'),
           t('common.itemCount', { count }),
           subtotal,
-        ].join(', ')}
+        ])}
         onPress={onReview}
         style={styles.reviewButton}
       >

@@ -1,7 +1,8 @@
-import { useRef, useState, type ReactElement, type ReactNode } from 'react';
+import { useRef, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, type LayoutRectangle, type ScrollView } from 'react-native';
 import type { Zone } from '../../api/types';
+import { joinLabelParts } from '../../domain/formatters';
 import { useFloor } from '../../hooks/floor';
 import { useColors } from '../../styles/theme';
 import { Dot } from '../ui/Badge';
@@ -9,17 +10,6 @@ import { Chip, ChipBar } from '../ui/Chip';
 
 // This much of the bar stays visible after the selected chip.
 const TRAILING_WIDTH = 68;
-
-/** The selection falls back to the first zone, also when the selected one is deleted. */
-export function useSelectedZone(
-  initialZoneId?: string,
-): [string | undefined, (zoneId: string | undefined) => void] {
-  const [selectedZoneId, setSelectedZoneId] = useState(initialZoneId);
-  const zoneId = useFloor(
-    ({ zones }) => (zones.find(({ id }) => id === selectedZoneId) ?? zones[0])?.id,
-  );
-  return [zoneId, setSelectedZoneId];
-}
 
 interface ZoneChipsProps {
   selectedZoneId: string | undefined;
@@ -58,13 +48,11 @@ export function ZoneChips({
           <Chip
             key={id}
             label={name}
-            accessibilityLabel={[
+            accessibilityLabel={joinLabelParts([
               name,
               isCalling && t('tables.status.openCall'),
               isEditable && t('tables.zone.edit'),
-            ]
-              .filter(Boolean)
-              .join(', ')}
+            ])}
             icon={isEditable ? 'pencil' : undefined}
             isSelected={id === selectedZoneId}
             trailing={isCalling && <Dot color={colors.openCall} />}

@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { joinLabelParts } from '../../domain/formatters';
 import { size, spacing, type ColorName } from '../../styles/theme';
 import { Icon, type IconName } from './Icon';
 import { Fill, Row } from './Row';
@@ -55,7 +56,7 @@ export function ListRow({
     <Row gap="md" style={styles.row}>
       {onPress ? (
         <Touchable
-          accessibilityLabel={accessibilityLabel ?? (subtitle ? `${title}, ${subtitle}` : title)}
+          accessibilityLabel={accessibilityLabel ?? joinLabelParts([title, subtitle])}
           onPress={onPress}
           style={styles.content}
         >

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { joinLabelParts } from '../../domain/formatters';
 import { Icon, type IconName } from './Icon';
 import { ListRow } from './ListRow';
 import { Spinner } from './Spinner';
@@ -34,7 +35,7 @@ export function RadioRow({
       role="radio"
       aria-checked={isSelected}
       aria-busy={isLoading}
-      accessibilityLabel={subtitle ? `${title}, ${subtitle}` : title}
+      accessibilityLabel={joinLabelParts([title, subtitle])}
     >
       <ListRow
         title={title}

@@ -9,7 +9,7 @@ import { Button } from '../../components/ui/Button';
 import { ListCard } from '../../components/ui/Card';
 import { FormSwitchRow } from '../../components/ui/FormSwitchRow';
 import { FormTextField } from '../../components/ui/TextField';
-import { countItemsWithGroup } from '../../domain/menuEditorRows';
+import { countItemsWithGroup } from '../../domain/menu';
 import { createGroupInput, createGroupSchema, type GroupValues } from '../../domain/menuForms';
 import { useDiscardGuard } from '../../hooks/discardGuard';
 import { useValidatedForm } from '../../hooks/forms';

@@ -9,7 +9,7 @@ import { ListCard } from '../../components/ui/Card';
 import { EmptyState } from '../../components/ui/EmptyState';
 import { ListRow } from '../../components/ui/ListRow';
 import { joinDetails } from '../../domain/formatters';
-import { countItemsWithGroup } from '../../domain/menuEditorRows';
+import { countItemsWithGroup } from '../../domain/menu';
 import type { MemberScreenProps } from '../../navigation/routes';
 
 export function OptionGroupsScreen({

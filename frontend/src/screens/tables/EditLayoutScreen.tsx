@@ -9,7 +9,7 @@ import {
 } from '../../components/layoutEditor/EditorSheetContent';
 import { AppScreen } from '../../components/shell/AppScreen';
 import { EmptyZone } from '../../components/tables/EmptyZone';
-import { useSelectedZone, ZoneChips } from '../../components/tables/ZoneChips';
+import { ZoneChips } from '../../components/tables/ZoneChips';
 import { BottomSheet } from '../../components/ui/BottomSheet';
 import { Button } from '../../components/ui/Button';
 import { IconButton } from '../../components/ui/IconButton';
@@ -17,6 +17,7 @@ import { QueryContent } from '../../components/ui/QueryContent';
 import { Fill } from '../../components/ui/Row';
 import { useIsOfflineNoticeDue } from '../../hooks/connection';
 import { useFloorQuery, useZoneTables } from '../../hooks/floor';
+import { useSelectedZone } from '../../hooks/zones';
 import type { MemberScreenProps } from '../../navigation/routes';
 import { spacing } from '../../styles/theme';
 
