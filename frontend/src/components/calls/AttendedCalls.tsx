@@ -45,7 +45,7 @@ function AttendedCallRow({ call }: { call: AttendedCall }): ReactElement {
   return (
     <ListRow
       leading={<Thumbnail text={call.tableLabel} tone="neutral" />}
-      title={call.attendedBy === member.id ? t('calls.attended.you') : call.attendedByName}
+      title={call.attendedBy === member.id ? t('common.you') : call.attendedByName}
       subtitle={joinDetails([
         formatTime(call.attendedAt),
         t('calls.attended.waitingTime', {

@@ -90,9 +90,9 @@ export function DeleteTableSheet({ table, onClose }: TableSheetProps): ReactElem
   const deletion = useDeleteTable(table.id);
   return (
     <ConfirmationSheet
-      title={t('tables.editor.deleteQuestion', { name: table.label })}
+      title={t('common.deleteQuestion', { name: table.label })}
       message={t('tables.deleteTable.message')}
-      confirmLabel={t('tables.editor.deleteConfirmation', { name: table.label })}
+      confirmLabel={t('common.deleteNamed', { name: table.label })}
       isDestructive
       isSubmitting={deletion.isPending}
       error={deletion.error}

@@ -74,13 +74,13 @@ export function DeleteZoneSheet({ zone, onClose }: { zone: Zone; onClose(): void
   const deletion = useDeleteZone(zone.id);
   return (
     <ConfirmationSheet
-      title={t('tables.editor.deleteQuestion', { name: zone.name })}
+      title={t('common.deleteQuestion', { name: zone.name })}
       message={
         count === 0
           ? t('tables.zone.isEmpty')
           : t('tables.zone.tablesMove', { count, zone: targetZoneName })
       }
-      confirmLabel={t('tables.editor.deleteConfirmation', { name: zone.name })}
+      confirmLabel={t('common.deleteNamed', { name: zone.name })}
       isDestructive
       isSubmitting={deletion.isPending}
       error={deletion.error}

@@ -59,9 +59,9 @@ function DeletionSheet({
 
   return (
     <ConfirmationSheet
-      title={t('menu.deleteTitle', { name })}
+      title={t('common.deleteQuestion', { name })}
       message={message}
-      confirmLabel={t('menu.deleteNamed', { name })}
+      confirmLabel={t('common.deleteNamed', { name })}
       isDestructive
       isSubmitting={deletion.isPending}
       error={deletion.error}

@@ -80,7 +80,7 @@ export const MenuEditorList = memo(function MenuEditorList({
     return (
       <EmptyState
         icon="search"
-        title={t('orders.picker.noResultsTitle')}
+        title={t('common.noResults')}
         message={t('menu.noResultsMessage', { query })}
       />
     );

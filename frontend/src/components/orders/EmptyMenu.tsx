@@ -21,7 +21,7 @@ export function EmptyMenu({ query, onAddCustomItem }: EmptyMenuProps): ReactElem
     return (
       <EmptyState
         icon="search"
-        title={t('orders.picker.noResultsTitle')}
+        title={t('common.noResults')}
         message={t('orders.picker.noResultsMessage', { query })}
       >
         {customItemButton}

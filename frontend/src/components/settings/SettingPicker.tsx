@@ -59,7 +59,7 @@ export function SettingPicker<Item>({
       return (
         <EmptyState
           icon="search"
-          title={t('settings.picker.noMatch')}
+          title={t('common.noResults')}
           message={t(`settings.${settingName}.searchHint`)}
         />
       );

@@ -45,7 +45,7 @@ function ActiveMemberRow({ member, onPress }: ActiveMemberRowProps): ReactElemen
     <ListRow
       leading={<Avatar member={member} />}
       title={displayName}
-      subtitle={joinDetails([isCurrentMember && t('staff.you'), roleName, alertStatus])}
+      subtitle={joinDetails([isCurrentMember && t('common.you'), roleName, alertStatus])}
       trailing={
         <Thumbnail
           isRound

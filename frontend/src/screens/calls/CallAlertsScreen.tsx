@@ -23,7 +23,7 @@ export function CallAlertsScreen(): ReactElement {
   return (
     <AppScreen
       title={t('calls.alerts.title')}
-      subtitle={t('calls.alerts.subtitle')}
+      subtitle={t('common.forThisPhone')}
       isScrollable
       footer={
         <Button

@@ -28,9 +28,7 @@ export function ClosedTabScreen({ route }: MemberScreenProps<'ClosedTab'>): Reac
     <AppScreen
       title={tab ? joinDetails([tab.tableLabel, tab.customerName]) : t('history.closedTab.title')}
       subtitle={
-        tab?.closedAt
-          ? t('history.closedTab.closedAt', { time: formatDateTime(tab.closedAt) })
-          : undefined
+        tab?.closedAt ? t('check.closedAt', { time: formatDateTime(tab.closedAt) }) : undefined
       }
       footer={tab && listSentLines(tab.lines).length > 0 && <ClosedTabFooter tab={tab} />}
     >

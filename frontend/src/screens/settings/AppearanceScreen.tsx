@@ -21,7 +21,7 @@ export function AppearanceScreen(): ReactElement {
   return (
     <AppScreen
       title={t('settings.appearance.title')}
-      subtitle={t('settings.appearance.subtitle')}
+      subtitle={t('common.forThisPhone')}
       isScrollable
     >
       <Section title={t('settings.appearance.theme')}>

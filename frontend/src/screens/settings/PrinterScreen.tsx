@@ -40,7 +40,7 @@ export function PrinterScreen(): ReactElement {
   }
 
   return (
-    <AppScreen title={t('printer.title')} subtitle={t('printer.subtitle')} isScrollable>
+    <AppScreen title={t('printer.title')} subtitle={t('common.forThisPhone')} isScrollable>
       {printer ? (
         <PairedPrinterCard
           key={printer.printerId}
