@@ -47,7 +47,7 @@ export async function unwrapResponse<Data>(
   const { data, error, response } = await request;
   if (data !== undefined) return data;
   if (isErrorResponse(error)) throw new ApiError(response.status, error);
-  // A proxy or a captive portal answered in the server's place.
+  // A proxy or a captive portal responded instead of the server.
   throw new NetworkError(`status ${response.status} has no API error body`);
 }
 

@@ -4,7 +4,7 @@ import type { MenuItem, OptionGroup, Schemas } from '../api/types';
 import { createPriceRule, createTextRule } from './fieldRules';
 import { MAX_ITEM_NAME_LENGTH } from './limits';
 
-/** A form's input has the typed text in place of the price. */
+/** A form's input has the typed text instead of the price. */
 type WithPriceText<Values> = Omit<Values, 'priceCents'> & { priceCents: string };
 
 export type ItemValues = Omit<MenuItem, 'id' | 'categoryId' | 'recentNotes'> & {

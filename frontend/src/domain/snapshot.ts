@@ -8,7 +8,7 @@ interface RevisedRecord {
 
 /**
  * Applies an event or a write response. A printed ticket stays in `unprintedTickets` until the next
- * poll, so that its revision keeps out a late event about an earlier status.
+ * poll, so that its revision rejects a late event about an earlier status.
  */
 export function applyChangeSet(snapshot: Snapshot, changeSet: ChangeSet): Snapshot {
   return {
@@ -34,7 +34,7 @@ export function advanceRevision(
   return isComplete && revision === snapshot.revision + 1 ? { ...snapshot, revision } : snapshot;
 }
 
-/** Removes the resolved tickets whose late events the snapshot's own revision keeps out. */
+/** Removes the resolved tickets whose late events the snapshot's own revision rejects. */
 export function pruneResolvedTickets(snapshot: Snapshot): Snapshot {
   const unprintedTickets = snapshot.unprintedTickets.filter(
     (ticket) => !isTicketResolved(ticket) || ticket.revision > snapshot.revision,

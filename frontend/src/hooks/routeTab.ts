@@ -11,7 +11,7 @@ import { useHasPendingTabWrite } from './tabWrites';
 
 /**
  * Returns the open tab that a screen is about. If the tab is moved, merged, closed or rejected, it
- * tells the waiter and follows the guests, and returns the last known tab until the screen is gone.
+ * shows a toast, redirects if needed, and returns the last known tab until the screen unmounts.
  */
 export function useRouteTab(tabId: string): Tab | undefined {
   const openTab = useOpenTab(tabId);

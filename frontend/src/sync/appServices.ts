@@ -45,7 +45,7 @@ export function createAppServices(adapters: Adapters): AppServices {
     },
   });
   const queryStorage = createQueryStorage(queryClient, storage);
-  // Server state belongs to one session. Drafts and the outbox wait for their user's return.
+  // Server state belongs to one session. Drafts and the outbox persist for their user's next one.
   sessionStore.subscribe(queryStorage.clearQueries);
 
   let deviceId = storage.getItem(DEVICE_ID_KEY);

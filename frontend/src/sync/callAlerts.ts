@@ -54,7 +54,7 @@ export function startCallAlerts(services: AppServices): CallAlerts {
     if (openCalls.length === 0) clearInterval(repeatTimer);
   }
 
-  /** A push has no call ID, so a refetch identifies its call. Its own text is the last resort. */
+  /** A push has no call ID, so a refetch identifies its call. Its own text is the fallback. */
   async function handlePush(message: NotificationText): Promise<void> {
     await queryClient.refetchQueries({ queryKey: SNAPSHOT_QUERY_KEY });
     const hasRefetchFailed = queryClient.getQueryState(SNAPSHOT_QUERY_KEY)?.status === 'error';

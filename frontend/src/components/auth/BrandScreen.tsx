@@ -11,7 +11,7 @@ import { Logo } from '../ui/Logo';
 import { Text } from '../ui/Text';
 import { ToastHost } from '../ui/ToastHost';
 
-// Below this height, as with the keyboard open, the logo gives its space to the text.
+// Below this height, as with the keyboard open, the logo is hidden so that the text fits.
 const MIN_HERO_HEIGHT_WITH_LOGO = 260;
 // A title and a message of three lines.
 const HERO_TEXT_HEIGHT = 120;

@@ -36,7 +36,7 @@ export function OpenCallCard({ call }: { call: DisplayedCall }): ReactElement {
           accessibilityLabel={`${t('calls.calling', { table: tableLabel })}, ${waitingTime}, ${details}`}
           accessibilityHint={t('calls.openTabHint')}
           onPress={() => navigation.navigate('TabDetail', { tabId })}
-          // The second half of a double tap on Attend lands here.
+          // Ignores the second tap of a double tap on Attend.
           disabled={isAttending}
           style={styles.summary}
         >

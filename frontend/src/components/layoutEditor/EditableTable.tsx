@@ -13,7 +13,7 @@ import { TEXT_COLORS_BY_STATUS } from '../tables/statusColors';
 import { Touchable } from '../ui/Touchable';
 
 const STEP = 2 * GRID_SIZE;
-// A screen reader offers these actions in place of the two gestures.
+// A screen reader offers these actions instead of the two gestures.
 const FRAME_ACTIONS = [
   { name: 'moveLeft', transformFrame: moveFrame, delta: { x: -STEP, y: 0 } },
   { name: 'moveRight', transformFrame: moveFrame, delta: { x: STEP, y: 0 } },

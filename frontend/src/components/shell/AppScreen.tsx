@@ -20,7 +20,7 @@ interface AppScreenProps
   hasOwnCallControl?: boolean;
   /** Set by a screen whose controls must not shift, and that shows being offline in its own way. */
   hasOwnOfflineNotice?: boolean;
-  /** Set by a screen that has an action such as Done in place of the back button. */
+  /** Set by a screen that has an action such as Done instead of the back button. */
   hasOwnBackAction?: boolean;
 }
 

@@ -16,7 +16,7 @@ interface TabScreenLoaderProps {
   children(data: TabScreenData): ReactElement;
 }
 
-/** Renders a screen about an open tab once the tab and the menu are there. */
+/** Renders a screen about an open tab once the tab and the menu have loaded. */
 export function TabScreenLoader({ tabId, children }: TabScreenLoaderProps): ReactElement {
   const tab = useRouteTab(tabId);
   const menuQuery = useMenuQuery();

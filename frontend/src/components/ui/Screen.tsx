@@ -35,7 +35,7 @@ export function Screen({
   const [hasOpenSheet, setHasOpenSheet] = useState(false);
   const content = <OpenSheetContext value={setHasOpenSheet}>{children}</OpenSheetContext>;
   return (
-    // The keyboard covers the bottom inset, so the offset takes it back.
+    // The keyboard covers the bottom inset, so the offset subtracts it.
     <KeyboardAvoidingView
       behavior="padding"
       enabled={!isCovered && !hasOpenSheet}

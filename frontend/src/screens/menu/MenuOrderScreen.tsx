@@ -7,7 +7,7 @@ import ReorderableList, {
 } from 'react-native-reorderable-list';
 import type { Menu } from '../../api/types';
 import { MenuScreenLoader } from '../../components/menu/MenuScreenLoader';
-import { OrderRow } from '../../components/menu/OrderRow';
+import { ReorderableRow } from '../../components/menu/ReorderableRow';
 import { LIST_CONTENT_STYLE } from '../../components/menu/listStyle';
 import { AppScreen } from '../../components/shell/AppScreen';
 import { Button } from '../../components/ui/Button';
@@ -16,7 +16,7 @@ import { useSaveMenuOrder } from '../../hooks/menuEditing';
 import type { MemberScreenProps } from '../../navigation/routes';
 import { showErrorToast } from '../../stores/toastStore';
 
-interface OrderEntry {
+interface ReorderableEntry {
   id: string;
   name: string;
 }
@@ -43,12 +43,12 @@ interface MenuOrderProps {
 function MenuOrder({ menu, categoryId, onDone }: MenuOrderProps): ReactElement {
   const { t } = useTranslation();
   const saveOrder = useSaveMenuOrder(categoryId);
-  const [unsavedEntries, setUnsavedEntries] = useState<OrderEntry[] | null>(null);
+  const [unsavedEntries, setUnsavedEntries] = useState<ReorderableEntry[] | null>(null);
   // Activates on vertical movement only, which leaves the back swipe to the navigator.
   const [panGesture] = useState(() => Gesture.Pan().activeOffsetY([-4, 4]));
   const category = menu.categories.find(({ id }) => id === categoryId);
   const savedEntries = categoryId ? (category?.items ?? []) : menu.categories;
-  const entries: OrderEntry[] = unsavedEntries ?? savedEntries;
+  const entries: ReorderableEntry[] = unsavedEntries ?? savedEntries;
 
   function moveEntry({ from, to }: ReorderableListReorderEvent): void {
     const nextEntries = reorderItems(entries, from, to);
@@ -70,7 +70,7 @@ function MenuOrder({ menu, categoryId, onDone }: MenuOrderProps): ReactElement {
         data={entries}
         keyExtractor={({ id }) => id}
         renderItem={({ item: { name }, index }) => (
-          <OrderRow
+          <ReorderableRow
             name={name}
             isFirst={index === 0}
             isLast={index === entries.length - 1}

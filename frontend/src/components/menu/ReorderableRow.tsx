@@ -11,7 +11,7 @@ import { Text } from '../ui/Text';
 
 const DRAG_DELAY_MS = 200;
 
-interface OrderRowProps {
+interface ReorderableRowProps {
   name: string;
   isFirst: boolean;
   isLast: boolean;
@@ -19,7 +19,12 @@ interface OrderRowProps {
 }
 
 /** A row of a ReorderableList. Its buttons are the accessible alternative to dragging. */
-export function OrderRow({ name, isFirst, isLast, onMove }: OrderRowProps): ReactElement {
+export function ReorderableRow({
+  name,
+  isFirst,
+  isLast,
+  onMove,
+}: ReorderableRowProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const dragRow = useReorderableDrag();
