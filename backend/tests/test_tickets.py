@@ -151,7 +151,7 @@ def test_another_device_can_claim_the_retry_of_a_failed_ticket(waiter_client, ti
     claim_ticket(waiter_client, ticket, "phone-1")
     report_ticket(waiter_client, ticket, status="failed", attempts=4)
 
-    report_ticket(waiter_client, ticket, status="pending")
+    report_ticket(waiter_client, ticket, status="pending", isRetry=True)
 
     assert claim_ticket(waiter_client, ticket, "phone-2").status_code == 200
 

@@ -50,6 +50,8 @@ class TicketReport(ApiModel):
     failure_cause: PrintFailureCause | None = None
     # The member told the kitchen in person.
     is_dismissed: bool = False
+    # A phone without a printer asks for another attempt.
+    is_retry: bool = False
 
 
 class ClaimTicketRequest(ApiModel):

@@ -90,8 +90,8 @@ def claim_ticket(member: Member, ticket_id: UUID, device_id: str) -> ChangeSet:
 
 def report_ticket(member: Member, ticket_id: UUID, report: TicketReport) -> ChangeSet:
     ticket = get_ticket(member, ticket_id)
-    if ticket.status == TicketStatus.FAILED and report.status == TicketStatus.PENDING:
-        # The device that failed may be out of range, so any device can claim the retry.
+    if report.is_retry:
+        # The ticket's device may be off or out of range, so any device can claim the retry.
         ticket.printing_device_id = None
     _apply_report(member, ticket, report)
     return _build_change_set(member, ticket)

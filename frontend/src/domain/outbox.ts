@@ -72,8 +72,7 @@ export function rejectEntry(outbox: OutboxEntry[], rejectedEntry: OutboxEntry): 
     const isDependent = rejectedEntries.some((earlierEntry) => dependsOnEntry(entry, earlierEntry));
     if (entry.id !== rejectedEntry.id && !isDependent) return entry;
     rejectedEntries.push(entry);
-    const needsResolution = ['sendRound', 'cancelLine', 'printCheck'].includes(entry.kind);
-    return needsResolution ? { ...entry, status: 'rejected' } : [];
+    return needsResolution(entry) ? { ...entry, status: 'rejected' } : [];
   });
 }
 
@@ -85,4 +84,9 @@ export function dependsOnEntry(entry: OutboxEntry, earlierEntry: OutboxEntry): b
     return earlierEntry.lines.some((line) => line.id === entry.lineId);
   }
   return false;
+}
+
+function needsResolution(entry: OutboxEntry): boolean {
+  if (entry.kind === 'updateTab') return Boolean(entry.changes.allergyNote);
+  return ['sendRound', 'cancelLine', 'printCheck'].includes(entry.kind);
 }

@@ -17,7 +17,7 @@ export interface UnassignedOrder {
   draftLines: DraftLine[];
 }
 
-export type RejectionNotice = EntryOfKind<'cancelLine' | 'printCheck'>;
+export type RejectionNotice = EntryOfKind<'cancelLine' | 'printCheck' | 'updateTab'>;
 
 export function listUnassignedOrders(
   outbox: OutboxEntry[],
@@ -39,10 +39,13 @@ export function listUnassignedOrders(
   );
 }
 
-/** Returns the rejected cancellations and checks, which the waiter only has to acknowledge. */
+/** Returns the rejected cancellations, checks and allergy notes that are part of no order. */
 export function listRejectionNotices(outbox: OutboxEntry[]): RejectionNotice[] {
   return outbox
-    .filter((entry) => entry.kind === 'cancelLine' || entry.kind === 'printCheck')
+    .filter(
+      (entry) =>
+        entry.kind === 'cancelLine' || entry.kind === 'printCheck' || entry.kind === 'updateTab',
+    )
     .filter((entry) => entry.status === 'rejected' && !isPartOfRejectedRound(outbox, entry));
 }
 
@@ -56,6 +59,14 @@ export function listRoundLines({ entries }: Pick<UnassignedOrder, 'entries'>): D
       return { ...line, qty: line.qty - cancelledQty };
     })
     .filter((line) => line.qty > 0);
+}
+
+export function clearSeats(order: UnassignedOrder): UnassignedOrder {
+  const clearSeat = (line: DraftLine): DraftLine => ({ ...line, seat: null });
+  const entries = order.entries.map((entry) =>
+    entry.kind === 'sendRound' ? { ...entry, lines: entry.lines.map(clearSeat) } : entry,
+  );
+  return { ...order, entries, draftLines: order.draftLines.map(clearSeat) };
 }
 
 function isPartOfRejectedRound(outbox: OutboxEntry[], entry: OutboxEntry): boolean {

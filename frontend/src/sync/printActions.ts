@@ -15,7 +15,7 @@ import type { MemberServices } from './memberServices';
 import { hasPrinter } from './printState';
 
 // The claiming phone marks a ticket that has attempts as REPRINT.
-const RETRY_REPORT: Schemas['TicketReport'] = { status: 'pending', attempts: 1 };
+const RETRY_REPORT: Schemas['TicketReport'] = { status: 'pending', attempts: 1, isRetry: true };
 
 /** Prints a copy of `ticket` on this phone, and shows a failure on this phone only. */
 export function printTicketCopy(

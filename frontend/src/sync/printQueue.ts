@@ -1,11 +1,14 @@
 import { PrintError } from '../adapters/printers';
 import { hasErrorCode } from '../api/errors';
 import type { Snapshot } from '../api/types';
+import { joinAllergyNotes } from '../domain/allergyNotes';
+import { findOpenTab } from '../domain/floor';
 import {
   applyAttempt,
   isJobObsolete,
   type AttemptFailure,
   type PrintJob,
+  type QueuedTicket,
 } from '../domain/printJobs';
 import { findNextJob } from '../domain/printSchedule';
 import { isTicketResolved, type PrintableTicket } from '../domain/tickets';
@@ -51,7 +54,10 @@ export function startPrintQueue(services: MemberServices): () => void {
     // Stored before the first byte is sent, so that a restart in mid-print marks the next copy.
     ordersStore.setState((state) => setPrintJob(state, { ...job, isReprint: true }));
     const isReprint = job.isReprint || mayBeDuplicate;
-    const failure = await sendToPrinter(services, { ...job.ticket, isReprint });
+    const failure = await sendToPrinter(services, {
+      ...refreshRoundTicket(services, job.ticket),
+      isReprint,
+    });
 
     const currentJob = findPrintJob(ordersStore.getState(), jobId);
     if (isStopped || currentJob?.status !== 'pending') return;
@@ -82,6 +88,14 @@ async function checkServerStatus(
   } catch (error) {
     return hasErrorCode(error, 'not_found') ? 'unresolved' : 'unknown';
   }
+}
+
+/** A round that prints late must name the guests' current table and all of their allergies. */
+function refreshRoundTicket({ floorStore }: MemberServices, ticket: QueuedTicket): QueuedTicket {
+  const tab = findOpenTab(floorStore.getState(), ticket.tabId);
+  if (!tab || ticket.kind !== 'round') return ticket;
+  const allergyNote = joinAllergyNotes([ticket.content.allergyNote, tab.allergyNote]) || null;
+  return { ...ticket, content: { ...ticket.content, tableLabel: tab.tableLabel, allergyNote } };
 }
 
 /** Returns null if the ticket printed. */

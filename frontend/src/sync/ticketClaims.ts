@@ -71,9 +71,9 @@ export function startTicketClaims(services: MemberServices): () => void {
       return;
 
     // Jobs are stored per user, so an earlier user of this phone may have printed the ticket.
-    const isInherited =
-      !ticketIdsSeenUnassigned.has(ticket.id) &&
-      ticket.createdBy !== services.getMembership().member.id;
+    const isOwnSlip =
+      ticket.kind === 'transfer' && ticket.createdBy === services.getMembership().member.id;
+    const isInherited = !ticketIdsSeenUnassigned.has(ticket.id) && !isOwnSlip;
     const job = createPrintJob(ticket, {
       isReprint: ticket.attempts > 0 || isInherited,
       queuedAt: Date.parse(ticket.createdAt) - services.connectionStore.getState().clockOffsetMs,

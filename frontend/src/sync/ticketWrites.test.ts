@@ -1,4 +1,4 @@
-import { buildLine, buildTab } from '../../test/factories';
+import { buildLine, buildTab, buildTable } from '../../test/factories';
 import { createErrorResponse } from '../../test/fakes/FakeServer';
 import {
   acceptRounds,
@@ -12,6 +12,7 @@ import {
   type TestPhone,
 } from '../../test/printQueue';
 import { findTable } from '../domain/floor';
+import { RETRY_INTERVAL_MS } from '../domain/printJobs';
 import { ACCEPTANCE_TIMEOUT_MS } from '../domain/printSchedule';
 import {
   listRejectionNotices,
@@ -84,6 +85,19 @@ describe('a round that printed offline', () => {
     expect(phone.printer.printedTickets).toMatchObject([{ kind: 'round' }, { kind: 'transfer' }]);
   });
 
+  it('prints again, marked REPRINT, when its tab got an allergy note meanwhile', async () => {
+    acceptRounds(phone.server, {
+      content: { ...buildServerTicket().content, allergyNote: 'nuts' },
+    });
+
+    await setServerReachable(phone.server, true);
+
+    expect(phone.printer.printedTickets[1]).toMatchObject({
+      isReprint: true,
+      content: { allergyNote: 'nuts' },
+    });
+  });
+
   it('gets a CANCELLED slip for its remaining quantity when it is rejected and cancelled', async () => {
     await cancelFirstLine(phone);
     await setServerReachable(phone.server, true);
@@ -117,6 +131,34 @@ describe('a round that was rejected before it printed', () => {
     await cancelUnassignedOrder();
 
     expect(phone.printer.printedTickets).toEqual([]);
+  });
+});
+
+it("prints a delayed round with its tab's current table and allergy note", async () => {
+  phone = await startPhone();
+  acceptRounds(phone.server);
+  phone.printer.setFailure('unreachable');
+  await sendRound(phone);
+  const changes = { tableLabel: 'T9', allergyNote: 'nuts' };
+
+  phone.server.emitEvent('table.changed', buildTable({ tab: buildTab(changes), revision: 9 }));
+  phone.printer.setFailure(null);
+  await jest.advanceTimersByTimeAsync(RETRY_INTERVAL_MS);
+
+  expect(phone.printer.printedTickets).toMatchObject([{ content: changes }]);
+});
+
+it('clears the seats of a rejected round that is put on another occupied table', async () => {
+  phone = await startPhone();
+  rejectRequests(ROUNDS_ROUTE);
+  await sendRound(phone, { seat: 1 });
+  const otherTab = buildTab({ id: 'tab-2', tableId: 'table-2' });
+  phone.server.emitEvent('table.changed', buildTable({ tab: otherTab, revision: 2 }));
+
+  await assignOrderToTable('table-2');
+
+  expect(phone.server.listRequestBodies('POST /tabs/tab-2/rounds')[0]).toMatchObject({
+    lines: [{ seat: null }],
   });
 });
 

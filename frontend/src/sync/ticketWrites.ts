@@ -2,6 +2,7 @@ import type { ChangeSet, Schemas } from '../api/types';
 import type { OutboxEntry } from '../domain/outbox';
 import {
   buildTicketReport,
+  createCopyJob,
   createPrintJob,
   mayHaveReachedKitchen,
   type PrintJob,
@@ -41,7 +42,7 @@ export function applyAcceptedTicket(
   return job && ticket ? replaceJobTicket(services, state, job, ticket) : state;
 }
 
-/** Adds a MOVED slip if the kitchen may have the round under another table's label. */
+/** Corrects a round that the kitchen may have with another table, or without an allergy or a line. */
 export function replaceJobTicket(
   services: MemberServices,
   state: OrdersState,
@@ -49,10 +50,16 @@ export function replaceJobTicket(
   ticket: QueuedTicket,
 ): OrdersState {
   const nextState = setPrintJob(state, { ...job, ticket });
-  const fromTableLabel = job.ticket.content.tableLabel;
-  const hasMoved = ticket.kind === 'round' && ticket.content.tableLabel !== fromTableLabel;
-  if (!hasMoved || !mayHaveReachedKitchen(job)) return nextState;
-  return setPrintJob(nextState, createSlipJob(services, ticket, 'transfer', { fromTableLabel }));
+  if (ticket.kind !== 'round' || !mayHaveReachedKitchen(job)) return nextState;
+
+  const [printed, current] = [job.ticket.content, ticket.content];
+  if (current.tableLabel !== printed.tableLabel) {
+    const fromTableLabel = printed.tableLabel;
+    return setPrintJob(nextState, createSlipJob(services, ticket, 'transfer', { fromTableLabel }));
+  }
+  const hasNewAllergy = current.allergyNote !== null && current.allergyNote !== printed.allergyNote;
+  const isIncomplete = hasNewAllergy || current.lines.length > printed.lines.length;
+  return isIncomplete ? setPrintJob(nextState, createCopyJob(ticket, true)) : nextState;
 }
 
 /** Creates the job of a slip that corrects `roundTicket` and has no record on the server. */

@@ -1,4 +1,4 @@
-import type { Table } from '../api/types';
+import type { Tab, Table } from '../api/types';
 import { joinAllergyNotes } from '../domain/allergyNotes';
 import { upsertDraftLine } from '../domain/drafts';
 import { findOpenTab } from '../domain/floor';
@@ -6,7 +6,12 @@ import { MAX_GUESTS_AT_OPENING } from '../domain/limits';
 import { isJobResolved, mayHaveReachedKitchen, type PrintJob } from '../domain/printJobs';
 import { createTabReference } from '../domain/tabReference';
 import { buildTicketLine, listKitchenLines } from '../domain/tickets';
-import { listRoundLines, type UnassignedOrder } from '../domain/unassignedOrders';
+import {
+  clearSeats,
+  listRejectionNotices,
+  listRoundLines,
+  type UnassignedOrder,
+} from '../domain/unassignedOrders';
 import { i18n } from '../i18n';
 import {
   appendEntry,
@@ -36,14 +41,13 @@ export function assignOrder(
   const tab = findOpenTab(services.floorStore.getState(), tabId);
   if (!tab) throw new Error(`table ${table.id} does not have the open tab ${tabId}`);
 
-  const allergyNote = joinAllergyNotes([tab.allergyNote, order.tab.allergyNote]) || null;
-  if (allergyNote && allergyNote !== tab.allergyNote) {
-    updateTab(services, tab, { allergyNote, expectedAllergyNote: tab.allergyNote ?? '' });
-  }
-
+  const allergyNote = addAllergyNote(services, tab, order.tab.allergyNote);
   const reference = createTabReference({ ...tab, allergyNote });
   let state = removeOrder(services.ordersStore.getState(), order);
-  for (const entry of order.entries) {
+  // At another occupied table, the order's seat numbers belong to other guests.
+  const { entries, draftLines } =
+    table.tab && table.id !== order.tab.tableId ? clearSeats(order) : order;
+  for (const entry of entries) {
     state = appendEntry(state, { ...entry, tab: reference, status: 'pending' });
     const job = findPrintJob(state, entry.id);
     if (!job) continue;
@@ -55,9 +59,22 @@ export function assignOrder(
       { ...job.ticket, tabId, content },
     );
   }
-  const draft = order.draftLines.reduce(upsertDraftLine, getDraft(state, reference));
+  const draft = draftLines.reduce(upsertDraftLine, getDraft(state, reference));
   services.ordersStore.setState(setDraft(state, draft));
   return tabId;
+}
+
+/** Joins `note` to the tab's allergy note, and returns the result. */
+export function addAllergyNote(
+  services: MemberServices,
+  tab: Tab,
+  note: string | null,
+): string | null {
+  const allergyNote = joinAllergyNotes([tab.allergyNote, note]) || null;
+  if (allergyNote && allergyNote !== tab.allergyNote) {
+    updateTab(services, tab, { allergyNote, expectedAllergyNote: tab.allergyNote ?? '' });
+  }
+  return allergyNote;
 }
 
 export function cancelOrder(services: MemberServices, order: UnassignedOrder): void {
@@ -89,7 +106,11 @@ function createCancellationJobs(services: MemberServices, order: UnassignedOrder
 }
 
 function removeOrder(state: OrdersState, order: UnassignedOrder): OrdersState {
-  const stateWithoutEntries = order.entries.reduce(removeEntry, state);
+  // The order's tab reference has the allergy note, so its own notice is no longer needed.
+  const allergyNotices = listRejectionNotices(state.outbox).filter(
+    ({ kind, tab }) => kind === 'updateTab' && tab.id === order.tab.id,
+  );
+  const stateWithoutEntries = [...order.entries, ...allergyNotices].reduce(removeEntry, state);
   // A tab that rejected a round but is still open keeps its own draft.
   return order.draftLines.length > 0
     ? deleteDraft(stateWithoutEntries, order.tab.id)

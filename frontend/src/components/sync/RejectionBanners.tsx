@@ -1,18 +1,16 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { EntryOfKind } from '../../domain/outbox';
 import { sumQuantities } from '../../domain/totals';
-import {
-  listRejectionNotices,
-  listRoundLines,
-  type RejectionNotice,
-} from '../../domain/unassignedOrders';
+import { listRejectionNotices, listRoundLines } from '../../domain/unassignedOrders';
 import { useOpenTab } from '../../hooks/floor';
 import { useFormatters } from '../../hooks/formatters';
 import { useOrders, useUnassignedOrders } from '../../hooks/outbox';
 import { useMemberServices } from '../../hooks/services';
 import { removeEntry } from '../../stores/ordersStore';
 import { MapBanner } from '../tables/MapBanners';
+import { RejectedAllergyBanner } from './RejectedAllergyBanner';
 
 /** One banner for each write that the server rejected and the waiter has not resolved. */
 export function RejectionBanners(): ReactElement {
@@ -37,14 +35,22 @@ export function RejectionBanners(): ReactElement {
           }}
         />
       ))}
-      {notices.map((entry) => (
-        <RejectionNoticeBanner key={entry.id} entry={entry} />
-      ))}
+      {notices.map((entry) =>
+        entry.kind === 'updateTab' ? (
+          <RejectedAllergyBanner key={entry.id} entry={entry} />
+        ) : (
+          <RejectionNoticeBanner key={entry.id} entry={entry} />
+        ),
+      )}
     </>
   );
 }
 
-function RejectionNoticeBanner({ entry }: { entry: RejectionNotice }): ReactElement {
+function RejectionNoticeBanner({
+  entry,
+}: {
+  entry: EntryOfKind<'cancelLine' | 'printCheck'>;
+}): ReactElement {
   const { t } = useTranslation();
   const { formatMoney } = useFormatters();
   const { ordersStore } = useMemberServices();
