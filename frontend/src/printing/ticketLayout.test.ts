@@ -1,6 +1,6 @@
 import { buildRestaurant } from '../../test/factories';
 import { decodeTicketTexts } from '../../test/printers/escPosDecoder';
-import { buildPrintableTicket, buildTicketLine } from '../../test/printers/factories';
+import { buildPrintableTicket, buildPrintableLine } from '../../test/printers/factories';
 import type { PrintableTicket } from '../domain/tickets';
 import { encodeTicketRows } from './escPos/encoder';
 import { buildTicketRows } from './ticketLayout';
@@ -11,8 +11,8 @@ function printTicket(ticket: PrintableTicket, restaurant = buildRestaurant()): s
 
 it('lays out a round', () => {
   const lines = [
-    buildTicketLine({ note: 'No croutons' }),
-    buildTicketLine({
+    buildPrintableLine({ note: 'No croutons' }),
+    buildPrintableLine({
       qty: 1,
       name: 'Steak frites',
       options: ['Medium rare', 'Pepper sauce'],

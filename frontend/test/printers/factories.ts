@@ -4,7 +4,7 @@ import type { PrintableTicket, TicketContent } from '../../src/domain/tickets';
 import { buildRestaurant, SERVICE_TIME } from '../factories';
 import { FAKE_PRINTER } from '../fakes/FakeKitchenPrinter';
 
-export function buildTicketLine(
+export function buildPrintableLine(
   overrides: Partial<Schemas['TicketLine']> = {},
 ): Schemas['TicketLine'] {
   return {
@@ -28,7 +28,7 @@ export function buildPrintableTicket(
     guests: 3,
     allergyNote: null,
     occurredAt: SERVICE_TIME,
-    lines: [buildTicketLine()],
+    lines: [buildPrintableLine()],
     cancelReason: null,
     fromTableLabel: null,
     check: null,

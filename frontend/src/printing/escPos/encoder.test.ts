@@ -5,7 +5,7 @@ import {
   decodeTickets,
   decodeTicketTexts,
 } from '../../../test/printers/escPosDecoder';
-import { buildPrintableTicket, buildTicketLine } from '../../../test/printers/factories';
+import { buildPrintableTicket, buildPrintableLine } from '../../../test/printers/factories';
 import { PAPER_WIDTHS_MM, type PaperWidthMm } from '../../domain/printers';
 import type { PrintableTicket } from '../../domain/tickets';
 import { buildTicketRows } from '../ticketLayout';
@@ -40,7 +40,7 @@ it('decodes "Pão, crème ← 2×" to its accents and no command', () => {
 });
 
 it('prints a cut command in a note as text', () => {
-  const ticket = buildPrintableTicket({ lines: [buildTicketLine({ note: '\x1dV\x01' })] });
+  const ticket = buildPrintableTicket({ lines: [buildPrintableLine({ note: '\x1dV\x01' })] });
 
   expect(decodeTicketTexts(encodeTicket(ticket))).toEqual([
     expect.arrayContaining([expect.stringMatching(/\* +V$/)]),
@@ -108,7 +108,7 @@ describe('with arbitrary Unicode', () => {
       note: textArbitrary,
       options: fc.array(textArbitrary, { maxLength: 2 }),
     })
-    .map(buildTicketLine);
+    .map(buildPrintableLine);
   const contentArbitrary = fc.record({
     tableLabel: textArbitrary,
     waiterName: textArbitrary,

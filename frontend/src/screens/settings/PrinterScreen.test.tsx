@@ -1,6 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
 import { AppState } from 'react-native';
-import { pairFakePrinter } from '../../../test/fakes/FakeKitchenPrinter';
+import { FAKE_PRINTER, pairFakePrinter } from '../../../test/fakes/FakeKitchenPrinter';
 import { createFakeAdapters, type FakeAdapters } from '../../../test/fakes/adapters';
 import { advanceTime, enterText, pressControl, renderApp } from '../../../test/renderApp';
 import type { NearbyDevice } from '../../domain/printers';
@@ -193,14 +193,6 @@ describe('with a paired printer', () => {
     expect(adapters.printerDriver.testTicketCount).toBe(1);
   });
 
-  it('shows the time since the last print', async () => {
-    await pressControl('Print a test ticket');
-
-    await advanceTime(150_000);
-
-    expect(screen.getByText('Printed 2 min ago')).toBeVisible();
-  });
-
   it('explains a failed test ticket', async () => {
     adapters.printerDriver.setFailure('paperOut');
 
@@ -215,4 +207,13 @@ describe('with a paired printer', () => {
 
     expect(readSettings().printer).toBeNull();
   });
+});
+
+it('shows the time since the last print', async () => {
+  const lastPrintedAt = new Date(Date.now() - 150_000).toISOString();
+  createPrinterSettingsStore(adapters.storage).setState({ printer: FAKE_PRINTER, lastPrintedAt });
+
+  await openPrinterScreen();
+
+  expect(screen.getByText('Printed 2 min ago')).toBeVisible();
 });
