@@ -1,5 +1,5 @@
 import { act, screen } from '@testing-library/react-native';
-import { AppState } from 'react-native';
+import { AppState, NativeModules } from 'react-native';
 import { FAKE_PRINTER, pairFakePrinter } from '../../../test/fakes/FakeKitchenPrinter';
 import { createFakeAdapters, type FakeAdapters } from '../../../test/fakes/adapters';
 import { advanceTime, enterText, pressControl, renderApp } from '../../../test/renderApp';
@@ -23,6 +23,14 @@ const SPEAKER: NearbyDevice = {
   rssiDbm: -40,
   advertisesPrinterService: false,
 };
+
+// The preset's mock omits an animation's final value, which leaves a screen at opacity 0 on Android.
+jest
+  .mocked(NativeModules.NativeAnimatedModule.startAnimatingNode)
+  .mockImplementation(
+    (_id: number, _tag: number, config: { toValue: number }, onEnd: (result: object) => void) =>
+      setTimeout(() => onEnd({ finished: true, value: config.toValue }), 16),
+  );
 
 let adapters: FakeAdapters;
 
