@@ -118,7 +118,7 @@ export function printCheck(
   enqueueEntry(services, entry, nextState);
 }
 
-export function createEntryFields(services: MemberServices, tab: TabReference): EntryFields {
+function createEntryFields(services: MemberServices, tab: TabReference): EntryFields {
   return {
     id: services.adapters.generateId(),
     tab: createTabReference(tab),
