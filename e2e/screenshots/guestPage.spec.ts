@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 import { API_URL } from '../support/environment';
-import { test } from '../support/guestFixtures';
+import { test } from '../support/fixtures';
 import { createRestaurant, LONGEST_RESTAURANT_NAME } from '../support/restaurants';
 
 // The page has one color scheme. The smaller size is the narrowest phone that it supports.

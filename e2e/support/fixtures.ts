@@ -7,6 +7,7 @@ import {
 } from '@playwright/test';
 import { TOKEN_KEY } from '../../dev/frontend/browser/storage';
 import { ApiSession, postDevRoute } from './ApiSession';
+import { GuestPage } from './GuestPage';
 import { Phone } from './Phone';
 import { PREVIEW_URL } from './environment';
 
@@ -26,6 +27,8 @@ interface Fixtures {
   waiterApi: ApiSession;
   waiterPhone: Phone;
   launchPhone(options?: PhoneOptions): Promise<Phone>;
+  /** Opens the link of a table's QR code in `page`, which no phone shares a context with. */
+  scanTable(label: string): Promise<GuestPage>;
 }
 
 export const test = baseTest.extend<Fixtures>({
@@ -65,6 +68,15 @@ export const test = baseTest.extend<Fixtures>({
     });
 
     await Promise.all(contexts.map((context) => context.close()));
+    expect(uncaughtErrors).toEqual([]);
+  },
+  async scanTable({ page, managerApi }, provide) {
+    const uncaughtErrors: Error[] = [];
+    page.on('pageerror', (error) => uncaughtErrors.push(error));
+    await provide(async (label) => {
+      await page.goto(await managerApi.fetchCallUrl(label));
+      return new GuestPage(page);
+    });
     expect(uncaughtErrors).toEqual([]);
   },
 });

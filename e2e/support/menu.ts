@@ -1,13 +1,13 @@
 import path from 'node:path';
 import type { Phone } from './Phone';
+import { openMoreRow } from './settings';
 
 export function getMenuCasePath(fileName: string): string {
   return path.join(__dirname, '../../cases/menu-import', fileName);
 }
 
 export async function openMenuEditor(phone: Phone): Promise<void> {
-  await phone.tapControl('More');
-  await phone.tapTile('Menu');
+  await openMoreRow(phone, 'Menu');
 }
 
 /** Starts on the menu editor, and ends on the preview of the import. */

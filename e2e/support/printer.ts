@@ -2,6 +2,7 @@ import type { DevPrinterState } from '../../dev/frontend/printer/devPrinterStore
 import type { TicketRow } from '../../frontend/src/printing/ticketRows';
 import type { PrinterSettings } from '../../frontend/src/stores/printerSettingsStore';
 import type { Phone } from './Phone';
+import { openMoreRow } from './settings';
 
 // Each phone has its own stand-in printer, whose state survives a restart of the app.
 
@@ -47,6 +48,5 @@ function formatRow(row: TicketRow): string {
 
 /** Starts on a screen with the tab bar. */
 export async function openPrinterScreen(phone: Phone): Promise<void> {
-  await phone.tapControl('More');
-  await phone.tapControl(/^Printer, /);
+  await openMoreRow(phone, 'Printer');
 }

@@ -2,10 +2,10 @@ import type { Page } from '@playwright/test';
 import jsQR from 'jsqr';
 import { PNG } from 'pngjs';
 import type { Phone } from './Phone';
+import { openMoreRow } from './settings';
 
 export async function openQrCodes(phone: Phone): Promise<void> {
-  await phone.tapControl('More');
-  await phone.tapControl(/^Table QR codes/);
+  await openMoreRow(phone, 'Table QR codes');
 }
 
 /** Taps Print and returns the browser tab in which the dev entry opens the sheet. */

@@ -5,7 +5,7 @@ import {
   pressNewestNotification,
   restartWithAlertsState,
 } from '../support/alerts';
-import { expect, test } from '../support/guestFixtures';
+import { expect, test } from '../support/fixtures';
 
 const PUSH_TIMEOUT_MS = 10_000;
 

@@ -1,5 +1,5 @@
 import { API_URL } from '../support/environment';
-import { expect, test } from '../support/guestFixtures';
+import { expect, test } from '../support/fixtures';
 
 // In the demo restaurant, T1 is occupied and T2 is free.
 

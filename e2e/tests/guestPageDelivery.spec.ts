@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 import { API_URL } from '../support/environment';
-import { expect, test } from '../support/guestFixtures';
+import { expect, test } from '../support/fixtures';
 import { createRestaurant } from '../support/restaurants';
 
 const CALL_LABELS_BY_LOCALE = {

@@ -1,5 +1,5 @@
 import { GuestPage } from '../support/GuestPage';
-import { expect, test } from '../support/guestFixtures';
+import { expect, test } from '../support/fixtures';
 import { decodeQrCode, openQrCodes, printQrSheet } from '../support/qrCodes';
 import { createRestaurant } from '../support/restaurants';
 
