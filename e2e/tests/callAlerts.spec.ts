@@ -12,7 +12,7 @@ const PUSH_TIMEOUT_MS = 10_000;
 // The demo restaurant starts with an open call.
 test.beforeEach(({ managerApi }) => managerApi.attendCall('T4'));
 
-test('acceptance 7: a call alerts the waiter once and marks the table', async ({
+test('a call alerts the waiter within 10 s and marks the table', async ({
   scanTable,
   waiterPhone,
 }) => {
@@ -25,6 +25,15 @@ test('acceptance 7: a call alerts the waiter once and marks the table', async ({
     .poll(() => listNotificationTitles(waiterPhone), { timeout: PUSH_TIMEOUT_MS })
     .toEqual(['T1 is calling']);
   await expect(waiterPhone.getTile('T1')).toHaveAccessibleName(/calling/);
+});
+
+test('a second tap shows "already called" and does not alert again', async ({
+  scanTable,
+  waiterPhone,
+}) => {
+  const guestPage = await scanTable('T1');
+  await guestPage.callWaiter();
+  await expect.poll(() => countSounds(waiterPhone)).toBe(1);
 
   await guestPage.repeatCall();
 

@@ -117,10 +117,7 @@ test('updates by itself when a waiter attends', async ({ scanTable, waiterApi })
   await expect(guest.getStatusHeading()).toHaveText('Your call was answered');
 });
 
-test('acceptance 8: a free table is not open and gets no call', async ({
-  scanTable,
-  waiterApi,
-}) => {
+test('a free table is not open and gets no call', async ({ scanTable, waiterApi }) => {
   const guest = await scanTable('T2');
 
   await expect(guest.getStatusHeading()).toHaveText('This table is not open');

@@ -51,3 +51,22 @@ test('cancelling a line with a reason takes 4 taps', async ({ waiterPhone, waite
     .toEqual(['3× House red', '1× Soup', '1× Burrata']);
   expect(waiterPhone.tapCount).toBe(4);
 });
+
+test('moving a tab to a free table takes 4 taps', async ({ waiterPhone }) => {
+  await waiterPhone.tapTile('T1');
+  await waiterPhone.tapControl('Transfer');
+  await waiterPhone.tapTile('T2');
+  await waiterPhone.tapControl(/^Move T1 to T2/);
+
+  await expect(waiterPhone.getControl('T1, free')).toBeVisible();
+  expect(waiterPhone.tapCount).toBe(4);
+});
+
+test('closing a tab takes 3 taps', async ({ waiterPhone }) => {
+  await waiterPhone.tapTile('T1');
+  await waiterPhone.tapControl('Close tab');
+  await waiterPhone.tapControl(/^Close T1/);
+
+  await expect(waiterPhone.getControl('T1, free')).toBeVisible();
+  expect(waiterPhone.tapCount).toBe(3);
+});

@@ -24,7 +24,7 @@ async function waitForTicketStatus(api: ApiSession, expectedStatus: string): Pro
 test.describe('with a paired printer', () => {
   test.beforeEach(({ waiterPhone }) => pairPrinter(waiterPhone));
 
-  test('acceptance check 4: a round prints one ticket', async ({ waiterPhone, waiterApi }) => {
+  test('a round prints one ticket', async ({ waiterPhone, waiterApi }) => {
     await orderTwoSoups(waiterPhone);
 
     await waitForTicketStatus(waiterApi, 'printed');
@@ -114,7 +114,7 @@ test.describe('with the printer off', () => {
     await setPrinterState(waiterPhone, { isOn: false });
   });
 
-  test('acceptance check 5: the ticket fails, and Reprint works once the printer is on', async ({
+  test('the ticket fails, and Reprint works once the printer is on', async ({
     waiterPhone,
     waiterApi,
   }) => {
