@@ -1,4 +1,5 @@
 import type { Menu, MenuItem } from '../api/types';
+import { splitIntoChunks } from './chunks';
 import { listPopularItems, searchMenu } from './menu';
 
 export const POPULAR_SECTION_ID = 'popular';
@@ -27,7 +28,7 @@ export function buildMenuRows(
 ): MenuRow[] {
   function buildSectionRows(section: MenuSection, items: MenuItem[]): MenuRow[] {
     if (items.length === 0) return [];
-    const tileRows = splitIntoRows(items, columnCount).map((rowItems, rowIndex): MenuRow => ({
+    const tileRows = splitIntoChunks(items, columnCount).map((rowItems, rowIndex): MenuRow => ({
       kind: 'tiles',
       key: `${section.id}.${rowIndex}`,
       section,
@@ -45,10 +46,4 @@ export function buildMenuRows(
   if (query.trim() !== '') return categoryRows;
   const popularSection = { id: POPULAR_SECTION_ID, name: popularTitle, categoryIndex: null };
   return [...buildSectionRows(popularSection, listPopularItems(menu)), ...categoryRows];
-}
-
-export function splitIntoRows<Item>(items: Item[], columnCount: number): Item[][] {
-  return Array.from({ length: Math.ceil(items.length / columnCount) }, (_row, rowIndex) =>
-    items.slice(rowIndex * columnCount, (rowIndex + 1) * columnCount),
-  );
 }

@@ -2,7 +2,8 @@ import { escape } from 'html-escaper';
 import { toString as renderQrCode } from 'qrcode';
 import { PAGE_SIZES, type HtmlDocument, type PageFormat } from '../adapters/documents';
 import type { QrCode, Restaurant } from '../api/types';
-import { countPages, QR_CODES_PER_PAGE, QR_ERROR_CORRECTION_LEVEL } from '../domain/qrCodes';
+import { splitIntoChunks } from '../domain/chunks';
+import { QR_CODES_PER_PAGE, QR_ERROR_CORRECTION_LEVEL } from '../domain/qrCodes';
 import { i18n } from '../i18n';
 import { LOGO_HEIGHT, LOGO_PATH, LOGO_WIDTH } from '../styles/logo';
 import tokens from '../styles/tokens.json';
@@ -53,9 +54,7 @@ export async function buildQrSheet(
 ): Promise<HtmlDocument> {
   const title = `${i18n.t('qrCodes.title', { lng: restaurant.language })} · ${restaurant.name}`;
   const cards = await Promise.all(qrCodes.map((qrCode) => renderCard(restaurant, qrCode)));
-  const pages = Array.from({ length: countPages(cards.length) }, (_page, pageIndex) =>
-    renderPage(cards.slice(pageIndex * QR_CODES_PER_PAGE, (pageIndex + 1) * QR_CODES_PER_PAGE)),
-  );
+  const pages = splitIntoChunks(cards, QR_CODES_PER_PAGE).map(renderPage);
   const { width, height } = PAGE_SIZES[pageFormat];
   const html = `<!doctype html>
     <html lang="${restaurant.language}">

@@ -1,8 +1,8 @@
 import { useMemo, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { splitIntoChunks } from '../../domain/chunks';
 import { listPopularItems } from '../../domain/menu';
-import { splitIntoRows } from '../../domain/menuRows';
 import { useHasDraft } from '../../hooks/drafts';
 import { useMeasuredSize } from '../../hooks/layout';
 import { useTileActions, useTileColumnCount } from '../../hooks/menuTiles';
@@ -41,7 +41,7 @@ export function NewTabContent({
     1,
     Math.floor((size.height - RESERVED_HEIGHT) / (TILE_ROW_HEIGHT * fontScale)),
   );
-  const tileRows = splitIntoRows(popularItems, columnCount).slice(0, rowCount);
+  const tileRows = splitIntoChunks(popularItems, columnCount).slice(0, rowCount);
   const hasTiles = tileRows.length > 0;
 
   return (
