@@ -20,6 +20,7 @@ test('staff', async ({ managerPhone: phone, managerApi }) => {
   await phone.tapControl('Send invitation');
   await captureScreen(phone.page, 'staff-invite-error');
   await phone.tapControl('Dismiss');
+  await phone.tapControl('Discard');
   await phone.tapTile('Zoe');
   await captureScreen(phone.page, 'staff-invitation');
   await phone.tapTile('Manager');

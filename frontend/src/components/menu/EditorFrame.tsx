@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import type { DiscardGuard } from '../../hooks/discardGuard';
 import { AppScreen } from '../shell/AppScreen';
 import { BottomSheet } from '../ui/BottomSheet';
-import { ConfirmationSheet } from '../ui/ConfirmationSheet';
+import { DiscardSheet } from '../ui/DiscardSheet';
 import { ErrorText } from '../ui/ErrorText';
 import { IconButton } from '../ui/IconButton';
 import { Row } from '../ui/Row';
@@ -42,15 +42,7 @@ export function EditorFrame({
   }
 
   const discardSheet = guard.isConfirming && (
-    <ConfirmationSheet
-      title={t('menu.discard.title')}
-      message={t('menu.discard.message')}
-      confirmLabel={t('menu.discard.confirm')}
-      cancelLabel={t('menu.discard.cancel')}
-      isDestructive
-      onConfirm={guard.discardInput}
-      onCancel={closeSheet}
-    />
+    <DiscardSheet onDiscard={guard.discardInput} onKeepEditing={closeSheet} />
   );
   return (
     <AppScreen

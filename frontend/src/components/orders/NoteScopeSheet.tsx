@@ -7,6 +7,7 @@ import { Card } from '../ui/Card';
 import { Row } from '../ui/Row';
 import { SheetContent } from '../ui/SheetContent';
 import { Thumbnail } from '../ui/Thumbnail';
+import { useUnsavedInput } from '../ui/unsavedInput';
 import { LineDescription } from './LineDescription';
 
 interface NoteScopeSheetProps {
@@ -19,6 +20,7 @@ interface NoteScopeSheetProps {
 export function NoteScopeSheet({ line, previousNote, onSave }: NoteScopeSheetProps): ReactElement {
   const { t } = useTranslation();
   const { adapters } = useAppServices();
+  useUnsavedInput(true);
 
   function saveNoteForOne(): void {
     const remainder = { ...line, qty: line.qty - 1, note: previousNote };

@@ -14,11 +14,13 @@ import {
   spacing,
   useColors,
 } from '../../styles/theme';
+import { DiscardSheet } from './DiscardSheet';
 import { Fill } from './Row';
 import { TapGuard } from './TapGuard';
 import { ToastHost } from './ToastHost';
 import { Touchable } from './Touchable';
 import { CanFocusContext, OpenSheetContext } from './keyboardContexts';
+import { UnsavedInputContext } from './unsavedInput';
 
 const CLOSING_SWIPE_DISTANCE = 24;
 
@@ -42,12 +44,15 @@ export function BottomSheet({ onClose, children }: BottomSheetProps): ReactEleme
   // Keeps the last content on screen while the sheet slides out.
   const [lastContent, setLastContent] = useState(children);
   if (children && children !== lastContent) setLastContent(children);
-  const swipeDown = Gesture.Pan()
-    .activeOffsetY(CLOSING_SWIPE_DISTANCE)
-    .runOnJS(true)
-    .onStart(() => onClose());
+  const [unsavedInputIds] = useState(() => new Set<string>());
+  const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
   const [isShown, setIsShown] = useState(false);
   const isOpen = Boolean(children);
+  const [wasOpen, setWasOpen] = useState(isOpen);
+  if (isOpen !== wasOpen) {
+    setWasOpen(isOpen);
+    if (isOpen) setIsConfirmingDiscard(false);
+  }
   const setHasOpenSheet = useContext(OpenSheetContext);
   useEffect(() => {
     if (!isOpen) return undefined;
@@ -55,16 +60,32 @@ export function BottomSheet({ onClose, children }: BottomSheetProps): ReactEleme
     return () => setHasOpenSheet(false);
   }, [isOpen, setHasOpenSheet]);
 
+  function requestClose(): void {
+    if (isConfirmingDiscard) {
+      setIsConfirmingDiscard(false);
+    } else if (unsavedInputIds.size > 0) {
+      void KeyboardController.dismiss();
+      setIsConfirmingDiscard(true);
+    } else {
+      onClose();
+    }
+  }
+
   // A number pad has no return key, and a tap that hides it must not discard the form.
   function dismissKeyboardOrSheet(): void {
     if (KeyboardController.isVisible()) void KeyboardController.dismiss();
-    else onClose();
+    else requestClose();
   }
+
+  const swipeDown = Gesture.Pan()
+    .activeOffsetY(CLOSING_SWIPE_DISTANCE)
+    .runOnJS(true)
+    .onStart(() => requestClose());
 
   return (
     <Modal
       isVisible={isOpen}
-      onBackButtonPress={onClose}
+      onBackButtonPress={requestClose}
       backdropColor={colors.scrim}
       backdropOpacity={1}
       animationInTiming={animationMs}
@@ -100,7 +121,18 @@ export function BottomSheet({ onClose, children }: BottomSheetProps): ReactEleme
                 <View style={styles.handle} />
               </View>
             </GestureDetector>
-            <CanFocusContext value={isShown}>{lastContent}</CanFocusContext>
+            {/* The content stays mounted during the confirmation, so that it keeps its input. */}
+            <View style={isConfirmingDiscard ? styles.hiddenContent : styles.content}>
+              <UnsavedInputContext value={unsavedInputIds}>
+                <CanFocusContext value={isShown}>{lastContent}</CanFocusContext>
+              </UnsavedInputContext>
+            </View>
+            {isConfirmingDiscard && (
+              <DiscardSheet
+                onDiscard={onClose}
+                onKeepEditing={() => setIsConfirmingDiscard(false)}
+              />
+            )}
           </View>
         </KeyboardAvoidingView>
         <TapGuard />
@@ -122,6 +154,8 @@ const useStyles = createThemedStyles((colors) => ({
     borderTopRightRadius: radius.sheet,
     backgroundColor: colors.surface,
   },
+  content: { flexShrink: 1 },
+  hiddenContent: { display: 'none' },
   handleArea: { alignItems: 'center', paddingTop: spacing.sm, paddingBottom: 14 },
   handle: { width: 40, height: 4, borderRadius: radius.pill, backgroundColor: colors.freeBorder },
 }));

@@ -21,6 +21,7 @@ import { Icon, type IconName } from './Icon';
 import { Row } from './Row';
 import { Text } from './Text';
 import { CanFocusContext, FocusedFieldContext } from './keyboardContexts';
+import { useUnsavedInput } from './unsavedInput';
 
 export interface TextFieldProps extends Omit<TextInputProps, 'style'> {
   label: string;
@@ -56,6 +57,9 @@ export function TextField({
   const container = useRef<View>(null);
   const input = useRef<TextInput>(null);
   useImperativeHandle(ref, () => ({ focus: () => input.current?.focus() }), []);
+
+  const [initialValue] = useState(inputProps.value);
+  useUnsavedInput(inputProps.value !== initialValue);
 
   const canFocus = useContext(CanFocusContext);
   const [isAutoFocused] = useState(autoFocus);
