@@ -17,7 +17,9 @@ export function DaySummaryCards({ summary }: { summary: DaySummary }): ReactElem
       <Card>
         <View accessible>
           <Text preset="caption" color="textMuted">
-            {t('history.summary.totalCaption', { fee: formatMoney(summary.feeCents) })}
+            {summary.feeCents > 0
+              ? t('history.summary.totalCaption', { fee: formatMoney(summary.feeCents) })
+              : t('history.views.tabs')}
           </Text>
           <Text preset="amount" isTabular style={styles.total}>
             {formatMoney(summary.totalCents)}

@@ -8,10 +8,7 @@ import type { HistoryRow } from '../../domain/history';
 import { useFormatters } from '../../hooks/formatters';
 import { ListRow } from '../ui/ListRow';
 import { Text } from '../ui/Text';
-import { Thumbnail } from '../ui/Thumbnail';
-
-// A longer label goes into the row's title, where it can wrap.
-const MAX_THUMBNAIL_LABEL_LENGTH = 3;
+import { MAX_THUMBNAIL_LABEL_LENGTH, Thumbnail } from '../ui/Thumbnail';
 
 export function HistoryListRow({ row }: { row: HistoryRow }): ReactElement {
   switch (row.kind) {

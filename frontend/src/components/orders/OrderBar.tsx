@@ -32,6 +32,7 @@ export function OrderBar({ tabId, menu, onEditLine, onReview }: OrderBarProps): 
   const lines = useDraftLines(tabId, menu);
   const lastLineId = useOrders((state) => findDraft(state, tabId)?.lastLineId);
   const lastLine = lines.find((line) => line.id === lastLineId);
+  const hasTiles = menu.categories.some(({ items }) => items.some((item) => item.active));
   const count = sumQuantities(lines);
   const subtotal = useFormatters().formatMoney(calculateDraftSubtotal(lines));
 
@@ -43,7 +44,7 @@ export function OrderBar({ tabId, menu, onEditLine, onReview }: OrderBarProps): 
         ) : (
           <Fill>
             <Text preset="caption" color="textMuted" isCentered>
-              {t('orders.picker.tileHint')}
+              {hasTiles && t('orders.picker.tileHint')}
             </Text>
           </Fill>
         )}

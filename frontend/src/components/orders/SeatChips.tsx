@@ -30,6 +30,7 @@ export function SeatChips({ guests, selectedSeat, onSelect }: SeatChipsProps): R
           label={String(seat)}
           accessibilityLabel={t('orders.seat.number', { seat })}
           isSelected={seat === selectedSeat}
+          isRound
           onPress={() => onSelect(seat)}
         />
       ))}

@@ -11,7 +11,7 @@ import { Text } from '../ui/Text';
 
 export function MapLegend({ zoneId }: { zoneId: string | undefined }): ReactElement {
   return (
-    <Row gap="md" style={styles.legend}>
+    <Row style={styles.legend}>
       {DISPLAY_STATUSES.map((status) => (
         <LegendEntry key={status} zoneId={zoneId} status={status} />
       ))}
@@ -51,6 +51,6 @@ function LegendEntry({
 
 const styles = StyleSheet.create({
   // As high as the offline notice that replaces it, so that the tables do not shift.
-  legend: { justifyContent: 'center', height: NOTICE_BAR_HEIGHT, paddingHorizontal: spacing.sm },
+  legend: { justifyContent: 'center', height: NOTICE_BAR_HEIGHT, paddingHorizontal: spacing.xs },
   shrinking: { flexShrink: 1 },
 });

@@ -23,7 +23,9 @@ const ICONS_BY_STATUS: Partial<Record<DisplayStatus, IconName>> = {
   openCall: 'notifications',
 };
 const MAX_LARGE_TOTAL_LENGTH = 8;
+const MIN_SPACIOUS_SIDE = 140;
 const RING_WIDTH = 8;
+const STATUS_ICON_SIZE = 26;
 
 interface MapTableProps extends Omit<MapLayout, 'contentSize'> {
   table: Table;
@@ -57,6 +59,8 @@ export const MapTable = memo(function MapTable({
     height: table.h * scale,
     borderRadius: isRound ? radius.pill : radius.card,
   };
+  const isSpacious = Math.min(frameStyle.width, frameStyle.height) >= MIN_SPACIOUS_SIDE;
+  const compactTotalPreset = total.length > MAX_LARGE_TOTAL_LENGTH ? 'badge' : 'label';
 
   return (
     <Touchable
@@ -69,11 +73,11 @@ export const MapTable = memo(function MapTable({
         <View style={[styles.targetRing, { borderRadius: frameStyle.borderRadius + RING_WIDTH }]} />
       )}
       {status === 'openCall' && <CallRing borderRadius={frameStyle.borderRadius + RING_WIDTH} />}
-      <TableLabel label={table.label} color={color} />
+      <TableLabel label={table.label} color={color} isSpacious={isSpacious} />
       {table.tab && (
         <>
           <Text
-            preset={total.length > MAX_LARGE_TOTAL_LENGTH ? 'badge' : 'label'}
+            preset={isSpacious ? 'heading' : compactTotalPreset}
             color={color}
             isTabular
             {...FITTED_TEXT_PROPS}
@@ -82,7 +86,12 @@ export const MapTable = memo(function MapTable({
           </Text>
           <Row style={styles.details}>
             <Icon name="people" size={12} color={color} />
-            <Text preset="badge" color={color} style={styles.detailText} {...FITTED_TEXT_PROPS}>
+            <Text
+              preset={isSpacious ? 'label' : 'badge'}
+              color={color}
+              style={styles.detailText}
+              {...FITTED_TEXT_PROPS}
+            >
               {joinDetails([
                 String(table.tab.guests),
                 t('common.minutesShort', { minutes: elapsedMinutes }),
@@ -134,8 +143,8 @@ const useStyles = createThemedStyles((colors) => ({
     position: 'absolute',
     top: -6,
     right: -6,
-    width: 26,
-    height: 26,
+    width: STATUS_ICON_SIZE,
+    height: STATUS_ICON_SIZE,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radius.pill,
@@ -143,7 +152,8 @@ const useStyles = createThemedStyles((colors) => ({
     borderColor: colors.border,
     backgroundColor: colors.surface,
   },
-  roundStatusIcon: { top: 0, right: 0 },
+  // Centers the icon on the circle's edge at any table size.
+  roundStatusIcon: { top: '14%', right: '14%', margin: -STATUS_ICON_SIZE / 2 },
   flag: {
     position: 'absolute',
     bottom: -spacing.md,

@@ -14,8 +14,10 @@ import { Badge } from '../ui/Badge';
 import { CardSegment } from '../ui/Card';
 import { Chip, ChipBar } from '../ui/Chip';
 import { EmptyState } from '../ui/EmptyState';
+import { Icon } from '../ui/Icon';
 import { ListRow } from '../ui/ListRow';
 import { Text } from '../ui/Text';
+import { MAX_THUMBNAIL_LABEL_LENGTH } from '../ui/Thumbnail';
 import { MAP_BANNER_INSET } from './MapBanners';
 import { TEXT_COLORS_BY_STATUS } from './statusColors';
 
@@ -80,21 +82,24 @@ const TableRow = memo(function TableRow({
   const zoneName = useZoneName(table.zoneId);
   const { status, elapsedMinutes, flag, accessibilityLabel } = useTableSummary(table);
   const { tab } = table;
+  const isLabelShort = table.label.length <= MAX_THUMBNAIL_LABEL_LENGTH;
+  const title = joinDetails([t(`tables.list.status.${status}`), tab?.customerName]);
+  const color = TEXT_COLORS_BY_STATUS[status];
   return (
     <ListRow
-      title={joinDetails([t(`tables.list.status.${status}`), tab?.customerName])}
-      subtitle={joinDetails([
-        zoneName,
-        tab && t('common.guestCount', { count: tab.guests }),
-        tab && t('common.minutesShort', { minutes: elapsedMinutes }),
-      ])}
+      title={isLabelShort ? title : `${table.label}\n${title}`}
+      subtitle={joinDetails([zoneName, tab && t('common.guestCount', { count: tab.guests })])}
       accessibilityLabel={accessibilityLabel}
       onPress={() => onPress(table)}
       leading={
         <View style={[styles.label, { backgroundColor: colors[status] }]}>
-          <Text preset="label" color={TEXT_COLORS_BY_STATUS[status]}>
-            {table.label}
-          </Text>
+          {isLabelShort ? (
+            <Text preset="label" color={color}>
+              {table.label}
+            </Text>
+          ) : (
+            <Icon name="restaurant-outline" color={color} />
+          )}
         </View>
       }
       trailing={
@@ -102,6 +107,9 @@ const TableRow = memo(function TableRow({
           <View style={styles.total}>
             <Text preset="bodyStrong" isTabular>
               {formatMoney(tab.totals.totalCents)}
+            </Text>
+            <Text preset="caption" color="textMuted" isTabular>
+              {t('common.minutesShort', { minutes: elapsedMinutes })}
             </Text>
             {flag && <Badge {...flag} />}
           </View>

@@ -11,10 +11,19 @@ export const FITTED_TEXT_PROPS = {
   maxFontSizeMultiplier: 1.1,
 };
 
-export function TableLabel({ label, color }: { label: string; color: ColorName }): ReactElement {
+interface TableLabelProps {
+  label: string;
+  color: ColorName;
+  /** The table is large enough for larger text, as on a tablet. */
+  isSpacious?: boolean;
+}
+
+export function TableLabel({ label, color, isSpacious }: TableLabelProps): ReactElement {
+  const shortLabelPreset = isSpacious ? 'amount' : 'heading';
+  const longLabelPreset = isSpacious ? 'heading' : 'badge';
   return (
     <Text
-      preset={label.length > MAX_LARGE_LABEL_LENGTH ? 'badge' : 'heading'}
+      preset={label.length > MAX_LARGE_LABEL_LENGTH ? longLabelPreset : shortLabelPreset}
       color={color}
       {...FITTED_TEXT_PROPS}
     >

@@ -14,6 +14,7 @@ export function TabTotals({ totals, serviceFeePct }: TabTotalsProps): ReactEleme
   const { t } = useTranslation();
   const { formatMoney, formatPercent } = useFormatters();
   const total = formatMoney(totals.totalCents);
+  const feeLabel = t('common.serviceFee', { percent: formatPercent(serviceFeePct) });
   return (
     <Row>
       <Fill>
@@ -22,11 +23,11 @@ export function TabTotals({ totals, serviceFeePct }: TabTotalsProps): ReactEleme
           color="textMuted"
           isTabular
         >{`${t('common.subtotal')} ${formatMoney(totals.subtotalCents)}`}</Text>
-        <Text
-          preset="caption"
-          color="textMuted"
-          isTabular
-        >{`${t('common.serviceFee', { percent: formatPercent(serviceFeePct) })} ${formatMoney(totals.feeCents)}`}</Text>
+        <Text preset="caption" color="textMuted" isTabular>
+          {serviceFeePct > 0
+            ? `${feeLabel} ${formatMoney(totals.feeCents)}`
+            : t('common.noServiceFee')}
+        </Text>
       </Fill>
       <Row accessible role="summary" accessibilityLabel={`${t('common.total')} ${total}`}>
         <Text preset="caption" color="textMuted">

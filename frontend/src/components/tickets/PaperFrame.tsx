@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { fixedColors, spacing, useColors } from '../../styles/theme';
 
+export const MAX_PAPER_WIDTH = 420;
 const TOOTH_COUNT = 24;
 const TOOTH_HEIGHT = 7;
 const EDGE_WIDTH = 2 * TOOTH_HEIGHT * TOOTH_COUNT;
@@ -29,7 +30,7 @@ export function PaperFrame({ children }: { children: ReactNode }): ReactElement 
 }
 
 const styles = StyleSheet.create({
-  frame: { width: '100%', maxWidth: 420, alignSelf: 'center' },
+  frame: { width: '100%', maxWidth: MAX_PAPER_WIDTH, alignSelf: 'center' },
   paper: {
     paddingHorizontal: 18,
     paddingTop: 20,

@@ -89,6 +89,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: 6,
+    paddingVertical: spacing.xs,
     borderRadius: radius.pill,
   },
   large: { minHeight: size.buttonHeight, paddingHorizontal: 18, gap: spacing.sm },

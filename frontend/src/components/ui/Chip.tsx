@@ -10,6 +10,8 @@ interface ChipProps extends Pick<TouchableProps, 'onPress' | 'onLongPress' | 'on
   accessibilityLabel?: string;
   /** Omit it for a chip that is an action instead of a choice. */
   isSelected?: boolean;
+  /** Gives numbers of one and two digits the same width. */
+  isRound?: boolean;
   icon?: IconName;
   leading?: ReactNode;
   trailing?: ReactNode;
@@ -19,6 +21,7 @@ export function Chip({
   label,
   accessibilityLabel = label,
   isSelected,
+  isRound,
   icon,
   leading,
   trailing,
@@ -34,7 +37,7 @@ export function Chip({
       aria-checked={isSelected}
       accessibilityLabel={accessibilityLabel}
       hitSlop={(size.minTouchTarget - size.chipHeight) / 2}
-      style={[styles.chip, isSelected && styles.selectedChip]}
+      style={[styles.chip, isRound && styles.roundChip, isSelected && styles.selectedChip]}
     >
       {icon && <Icon name={icon} size={16} color={color} />}
       {leading}
@@ -85,6 +88,7 @@ const useStyles = createThemedStyles((colors) => ({
     borderColor: colors.border,
     backgroundColor: colors.surface,
   },
+  roundChip: { paddingHorizontal: 0 },
   selectedChip: { borderColor: colors.primary, backgroundColor: colors.primary },
   label: { flexShrink: 1 },
   bar: { flexGrow: 0, flexShrink: 0 },

@@ -6,6 +6,8 @@ import { Fill, Row } from './Row';
 import { TapGuard } from './TapGuard';
 import { Text } from './Text';
 
+const MAX_LARGE_TITLE_LENGTH = 40;
+
 export interface SheetContentProps {
   title: string;
   subtitle?: string;
@@ -27,7 +29,10 @@ export function SheetContent({
     <>
       <Row gap="md" style={styles.titleRow}>
         <Fill>
-          <Text preset="title" role="heading" numberOfLines={3}>
+          <Text
+            preset={title.length > MAX_LARGE_TITLE_LENGTH ? 'compactTitle' : 'title'}
+            role="heading"
+          >
             {title}
           </Text>
           {subtitle ? (

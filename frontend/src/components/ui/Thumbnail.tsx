@@ -5,6 +5,9 @@ import { COLORS_BY_TONE, type Tone } from './Badge';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 
+/** A longer label goes into the row's title, where it can wrap. */
+export const MAX_THUMBNAIL_LABEL_LENGTH = 3;
+
 interface ThumbnailProps {
   icon?: IconName;
   /** A quantity, an initial or a table label, instead of `icon`. */

@@ -2,12 +2,13 @@ import { useNavigation } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import type { Tab } from '../../api/types';
 import { CheckDestinationRow } from '../../components/checks/CheckDestinationRow';
 import { CheckPaper } from '../../components/checks/CheckPaper';
 import { AppScreen } from '../../components/shell/AppScreen';
 import { TabScreenLoader } from '../../components/tabs/TabScreenLoader';
+import { MAX_PAPER_WIDTH } from '../../components/tickets/PaperFrame';
 import { Button } from '../../components/ui/Button';
 import { Chip, ChipBar } from '../../components/ui/Chip';
 import { EmptyState } from '../../components/ui/EmptyState';
@@ -94,14 +95,20 @@ function CheckPreview({ tab }: { tab: Tab }): ReactElement {
       footer={footer}
     >
       <Fill style={styles.backdrop}>
-        <ChipBar>
-          <Chip
-            label={t('check.wholeTable')}
-            isSelected={!isBySeat}
-            onPress={() => setIsBySeat(false)}
-          />
-          <Chip label={t('check.bySeat')} isSelected={isBySeat} onPress={() => setIsBySeat(true)} />
-        </ChipBar>
+        <View style={styles.chips}>
+          <ChipBar>
+            <Chip
+              label={t('check.wholeTable')}
+              isSelected={!isBySeat}
+              onPress={() => setIsBySeat(false)}
+            />
+            <Chip
+              label={t('check.bySeat')}
+              isSelected={isBySeat}
+              onPress={() => setIsBySeat(true)}
+            />
+          </ChipBar>
+        </View>
         <ScrollView contentContainerStyle={styles.content}>
           <CheckPaper summary={summary} />
         </ScrollView>
@@ -112,5 +119,6 @@ function CheckPreview({ tab }: { tab: Tab }): ReactElement {
 
 const useStyles = createThemedStyles((colors) => ({
   backdrop: { backgroundColor: colors.surfaceMuted },
+  chips: { width: '100%', maxWidth: MAX_PAPER_WIDTH + 2 * spacing.lg, alignSelf: 'center' },
   content: { paddingHorizontal: spacing.lg, paddingBottom: spacing.xl },
 }));

@@ -20,6 +20,7 @@ import { joinDetails } from '../../domain/formatters';
 import type { TabRow } from '../../domain/tabRows';
 import { useElapsedMinutes } from '../../hooks/clock';
 import { useDraftActions } from '../../hooks/drafts';
+import { useFloor } from '../../hooks/floor';
 import { useTabSheets } from '../../hooks/tabSheets';
 import type { MemberScreenProps } from '../../navigation/routes';
 
@@ -36,6 +37,7 @@ function TabDetail({ tab, menu }: TabScreenData): ReactElement {
   const navigation = useNavigation();
   const draftActions = useDraftActions(tab.id);
   const minutes = useElapsedMinutes(tab.openedAt);
+  const hasCallPill = useFloor(({ tables }) => tables.some((table) => table.openCall));
   const sheets = useTabSheets(tab, menu);
   const { openSheet } = sheets;
   const editParty = (): void => openSheet({ kind: 'party' });
@@ -63,7 +65,7 @@ function TabDetail({ tab, menu }: TabScreenData): ReactElement {
       subtitle={joinDetails([
         t('common.guestCount', { count: tab.guests }),
         minutes === 0 ? t('orders.justOpened') : t('common.minutesShort', { minutes }),
-        minutes > 0 && t('orders.openedBy', { name: tab.openedByName }),
+        minutes > 0 && !hasCallPill && t('orders.openedBy', { name: tab.openedByName }),
       ])}
       actions={
         <IconButton
