@@ -18,9 +18,10 @@ export async function captureScreen(
   devices = [SMALL_PHONE, LARGE_PHONE],
 ): Promise<void> {
   for (const { viewport, insets } of devices) {
+    // The viewport comes first: the preview measures its safe-area frame when the insets change.
+    await page.setViewportSize(viewport);
     const devTools = await page.context().newCDPSession(page);
     await devTools.send('Emulation.setSafeAreaInsetsOverride', { insets });
-    await page.setViewportSize(viewport);
     for (const colorScheme of ['dark', 'light'] as const) {
       await page.emulateMedia({ colorScheme });
       await page.waitForTimeout(SETTLE_TIME_MS);

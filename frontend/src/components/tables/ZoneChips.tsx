@@ -1,10 +1,10 @@
 import { useRef, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View, type LayoutRectangle, type ScrollView } from 'react-native';
+import { useWindowDimensions, type LayoutRectangle, type ScrollView } from 'react-native';
 import type { Zone } from '../../api/types';
 import { joinLabelParts } from '../../domain/formatters';
 import { useFloor } from '../../hooks/floor';
-import { spacing, useColors } from '../../styles/theme';
+import { useColors } from '../../styles/theme';
 import { Dot } from '../ui/Badge';
 import { Chip, ChipBar } from '../ui/Chip';
 
@@ -39,7 +39,6 @@ export function ZoneChips({
     chipBar.current?.scrollTo({ x: Math.max(0, x + width + TRAILING_WIDTH - windowWidth) });
   }
 
-  if (zones.length === 1 && !onEditSelected) return <View style={{ height: spacing.md }} />;
   return (
     <ChipBar ref={chipBar}>
       {zones.map(({ id, name }) => {

@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { spacing } from '../../styles/theme';
 import { Button } from './Button';
 import { RequestErrorText } from './ErrorText';
 import { Row } from './Row';
@@ -50,7 +51,11 @@ export function ConfirmationSheet({
   );
   return (
     <SheetContent title={title} footer={footer}>
-      {message ? <Text color="textMuted">{message}</Text> : null}
+      {message ? (
+        <Text color="textMuted" style={!children && { marginBottom: spacing.sm }}>
+          {message}
+        </Text>
+      ) : null}
       {children}
     </SheetContent>
   );
