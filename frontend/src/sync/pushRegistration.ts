@@ -1,6 +1,6 @@
 import { QueryObserver, type QueryObserverOptions } from '@tanstack/react-query';
 import { unwrapResponse } from '../api/client';
-import { NetworkError } from '../api/errors';
+import { hasErrorCode, NetworkError } from '../api/errors';
 import type { AppServices } from './appServices';
 import { createTaskQueue } from './taskQueue';
 
@@ -26,7 +26,7 @@ export function startPushRegistration(services: AppServices): () => void {
       await unwrapResponse(api.PUT('/me/push-token', { body: { token: deviceId, isEnabled } }));
     } catch (error) {
       // The reconnect reports it again.
-      if (!(error instanceof NetworkError)) throw error;
+      if (!(error instanceof NetworkError || hasErrorCode(error, 'unavailable'))) throw error;
     }
   }
 

@@ -14,3 +14,7 @@ it.each([
 ])('%s', (_description, text, expectedText) => {
   expect(sanitizeText(text)).toBe(expectedText);
 });
+
+it('prints no question mark for a letter without a transliteration', () => {
+  expect(sanitizeText('\u{102b1}')).toBe('*');
+});
