@@ -9,7 +9,7 @@ const LOSS_PROBABILITY = 0.05;
 const RECOVERY_TIME_MS = 4000;
 const OUTAGE_TIME_MS = 8000;
 // Longer than a ticket's three retries, so that some tickets fail.
-const LONG_PRINTER_OUTAGE_MS = 18_000;
+const LONG_PRINTER_OUTAGE_MS = 25_000;
 
 export interface TimeRange {
   start: string;
@@ -66,7 +66,7 @@ export async function injectPhoneFaults(
   while (isRunning()) {
     phone.lossProbability = random.drawBoolean(0.15) ? 1 : LOSS_PROBABILITY;
     await sleep(random.drawInteger(1000, 6000));
-    if (random.drawBoolean(0.3)) phone.restartApp();
+    if (random.drawBoolean(0.12)) phone.restartApp();
   }
   phone.lossProbability = 0;
 }

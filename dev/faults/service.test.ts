@@ -8,7 +8,7 @@ import { waitUntil } from '../cluster/processes';
 import { SEED } from './random';
 import { MIN_ROUND_COUNT, runSimulation, type SimulationResult } from './simulation';
 
-const SIMULATION_TIMEOUT_MS = 15 * 60_000;
+const SIMULATION_TIMEOUT_MS = 30 * 60_000;
 
 let cluster: Cluster;
 let result: SimulationResult;

@@ -62,13 +62,17 @@ export async function runSimulation(cluster: Cluster): Promise<SimulationResult>
   ]);
 
   await waitUntil(
-    'every outbox is empty and no ticket is pending',
+    'every outbox is empty and no ticket can print',
     async () => {
       waiters.forEach((waiter) => waiter.resolveRejections());
       if (phones.some((phone) => phone.services.ordersStore.getState().outbox.length > 0))
         return false;
       const { unprintedTickets } = await getData(manager.client.GET('/tables'));
-      return unprintedTickets.every((ticket) => ticket.status !== 'pending');
+      // A CANCELLED slip stays pending for as long as its round's ticket is failed.
+      const unprintedIds = new Set<string | null>(unprintedTickets.map(({ id }) => id));
+      return unprintedTickets.every(
+        (ticket) => ticket.status === 'failed' || unprintedIds.has(ticket.precedingTicketId),
+      );
     },
     SETTLE_TIMEOUT_MS,
   );

@@ -4,15 +4,7 @@ import {
   type ListRenderItemInfo,
   type ViewToken,
 } from '@shopify/flash-list';
-import {
-  useCallback,
-  useDeferredValue,
-  useEffect,
-  useMemo,
-  useRef,
-  useState,
-  type ReactElement,
-} from 'react';
+import { memo, useCallback, useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Menu } from '../../api/types';
 import { buildMenuRows, POPULAR_SECTION_ID, type MenuRow } from '../../domain/menuRows';
@@ -34,10 +26,10 @@ interface MenuListProps {
   onAddCustomItem(): void;
 }
 
-export function MenuList({
+export const MenuList = memo(function MenuList({
   tabId,
   menu,
-  query: typedQuery,
+  query,
   actions,
   onClearQuery,
   onAddCustomItem,
@@ -45,7 +37,6 @@ export function MenuList({
   const { t } = useTranslation();
   const popularTitle = t('orders.picker.popular');
   const columnCount = useTileColumnCount();
-  const query = useDeferredValue(typedQuery.trim());
   const allRows = useMemo(
     () => buildMenuRows(menu, { query: '', columnCount, popularTitle }),
     [columnCount, menu, popularTitle],
@@ -124,4 +115,4 @@ export function MenuList({
       />
     </>
   );
-}
+});

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useCallback, useState, type ReactElement } from 'react';
+import { useCallback, useDeferredValue, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { CustomItemSheet } from '../../components/orders/CustomItemSheet';
 import { ItemSheet } from '../../components/orders/ItemSheet';
@@ -34,6 +34,7 @@ function MenuPicker({ tab, menu }: TabScreenData): ReactElement {
   const navigation = useNavigation();
   const isOffline = useIsOfflineNoticeDue();
   const [query, setQuery] = useState('');
+  const deferredQuery = useDeferredValue(query.trim());
   const [seat, setSeat] = useState<number | null>(null);
   const [sheet, setSheet] = useState<Sheet | null>(null);
   const closeSheet = (): void => setSheet(null);
@@ -103,7 +104,7 @@ function MenuPicker({ tab, menu }: TabScreenData): ReactElement {
       <MenuList
         tabId={tab.id}
         menu={menu}
-        query={query}
+        query={deferredQuery}
         actions={tileActions}
         onClearQuery={clearQuery}
         onAddCustomItem={addCustomItem}
