@@ -1,4 +1,5 @@
-import { useMemo } from 'react';
+import { useIsFocused } from '@react-navigation/native';
+import { useMemo, useSyncExternalStore } from 'react';
 import { playHaptic } from '../adapters/haptics';
 import type { Line, Menu } from '../api/types';
 import { findLineProblem, repriceDraftLine } from '../domain/draftMenuRules';
@@ -32,8 +33,14 @@ export interface DraftActions {
 
 /** Returns the tab's draft lines at the menu's current prices. */
 export function useDraftLines(tabId: string, menu: Menu): DraftLine[] {
-  const lines = useOrders((state) => findDraft(state, tabId)?.lines ?? []);
-  return useMemo(() => lines.map((line) => repriceDraftLine(menu, line)), [lines, menu]);
+  const { ordersStore } = useMemberServices();
+  // Tab Detail must not render its whole draft for each tap in the Menu Picker that covers it.
+  const subscribe = useIsFocused() ? ordersStore.subscribe : skipSubscription;
+  const lines = useSyncExternalStore(
+    subscribe,
+    () => findDraft(ordersStore.getState(), tabId)?.lines,
+  );
+  return useMemo(() => lines?.map((line) => repriceDraftLine(menu, line)) ?? [], [lines, menu]);
 }
 
 export function useHasDraft(tabId: string | null): boolean {
@@ -108,4 +115,8 @@ function createDraftActions(
 
 function showUndoToast(message: string, onPress: () => void): void {
   showToast(message, 'info', { label: i18n.t('common.undo'), onPress });
+}
+
+function skipSubscription(): () => void {
+  return () => undefined;
 }

@@ -14,16 +14,15 @@ export function useColors(): Colors {
   return tokens.colors[useContext(ColorSchemeContext)];
 }
 
-/** Builds a style sheet once per color scheme and returns the hook that selects the current one. */
+/** Returns a hook for the current color scheme's style sheet, which it builds on first use. */
 export function createThemedStyles<Styles extends StyleSheet.NamedStyles<Styles>>(
   buildStyles: (colors: Colors) => Styles,
 ): () => Styles {
-  const stylesByScheme = {
-    light: StyleSheet.create(buildStyles(tokens.colors.light)),
-    dark: StyleSheet.create(buildStyles(tokens.colors.dark)),
-  };
+  const stylesByScheme: Partial<Record<ColorScheme, Styles>> = {};
+  const getStyles = (scheme: ColorScheme): Styles =>
+    (stylesByScheme[scheme] ??= StyleSheet.create(buildStyles(tokens.colors[scheme])));
   return function useStyles() {
-    return stylesByScheme[useContext(ColorSchemeContext)];
+    return getStyles(useContext(ColorSchemeContext));
   };
 }
 

@@ -3,7 +3,7 @@ import { Inter_400Regular } from '@expo-google-fonts/inter/400Regular';
 import { Inter_500Medium } from '@expo-google-fonts/inter/500Medium';
 import { Inter_600SemiBold } from '@expo-google-fonts/inter/600SemiBold';
 import { Inter_700Bold } from '@expo-google-fonts/inter/700Bold';
-import type { TextStyle } from 'react-native';
+import { StyleSheet, type TextStyle } from 'react-native';
 import tokens from './tokens.json';
 
 /** Keyed by family and weight: Android does not select a bundled font file by fontWeight. */
@@ -17,14 +17,18 @@ export const FONT_ASSETS = {
 
 export type TextPreset = keyof typeof tokens.typography;
 
-export function getTextStyle(preset: TextPreset): TextStyle {
-  const { family, weight, size, lineHeight } = tokens.typography[preset];
-  return { fontFamily: `${family}${weight}`, fontSize: size, lineHeight };
-}
+export const TEXT_STYLES_BY_PRESET = StyleSheet.create(
+  Object.fromEntries(
+    Object.entries(tokens.typography).map(([preset, { family, weight, size, lineHeight }]) => [
+      preset,
+      { fontFamily: `${family}${weight}`, fontSize: size, lineHeight },
+    ]),
+  ),
+);
 
 /** Has no lineHeight, which misaligns the text of a single-line input on iOS. */
 export const INPUT_TEXT_STYLE: TextStyle = {
-  ...getTextStyle('body'),
+  ...TEXT_STYLES_BY_PRESET.body,
   lineHeight: undefined,
   flex: 1,
   minWidth: 0,

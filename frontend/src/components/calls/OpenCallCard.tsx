@@ -6,7 +6,7 @@ import { hasLongLabel, type DisplayedCall } from '../../domain/calls';
 import { joinDetails } from '../../domain/formatters';
 import { useAttendAction, useWaitingTime } from '../../hooks/calls';
 import { spacing } from '../../styles/theme';
-import { getTextStyle } from '../../styles/typography';
+import { TEXT_STYLES_BY_PRESET } from '../../styles/typography';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { Icon } from '../ui/Icon';
@@ -77,5 +77,5 @@ export function OpenCallCard({ call }: { call: DisplayedCall }): ReactElement {
 const styles = StyleSheet.create({
   summary: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   // As tall as the time that it replaces, so that the cards below do not move.
-  confirmation: { lineHeight: getTextStyle('amount').lineHeight },
+  confirmation: { lineHeight: TEXT_STYLES_BY_PRESET.amount?.lineHeight },
 });

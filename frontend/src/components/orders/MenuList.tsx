@@ -104,6 +104,7 @@ export const MenuList = memo(function MenuList({
       <FlashList
         ref={list}
         data={rows}
+        drawDistance={query ? 0 : undefined}
         renderItem={renderRow}
         keyExtractor={(row) => row.key}
         getItemType={(row) => row.kind}

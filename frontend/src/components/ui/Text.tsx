@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
-import { useColors, type ColorName } from '../../styles/theme';
-import { getTextStyle, type TextPreset } from '../../styles/typography';
+import { createThemedStyles, type ColorName } from '../../styles/theme';
+import { TEXT_STYLES_BY_PRESET, type TextPreset } from '../../styles/typography';
 
 export interface TextProps extends NativeTextProps {
   preset?: TextPreset;
@@ -19,13 +19,13 @@ export function Text({
   style,
   ...nativeProps
 }: TextProps): ReactElement {
-  const colors = useColors();
+  const colorStyles = useColorStyles();
   return (
     <NativeText
       {...nativeProps}
       style={[
-        getTextStyle(preset),
-        { color: colors[color] },
+        TEXT_STYLES_BY_PRESET[preset],
+        colorStyles[color],
         isTabular && styles.tabular,
         isCentered && styles.centered,
         style,
@@ -33,6 +33,10 @@ export function Text({
     />
   );
 }
+
+const useColorStyles = createThemedStyles((colors) =>
+  Object.fromEntries(Object.entries(colors).map(([name, color]) => [name, { color }])),
+);
 
 const styles = StyleSheet.create({
   tabular: { fontVariant: ['tabular-nums'] },
