@@ -62,5 +62,5 @@ const useStyles = createThemedStyles((colors) => ({
     borderBottomColor: colors.accent,
     backgroundColor: colors.header,
   },
-  titleRow: { minHeight: size.headerHeight + spacing.xs, paddingVertical: 2 },
+  titleRow: { minHeight: size.headerHeight + spacing.xs, paddingVertical: spacing.xs },
 }));
