@@ -1,6 +1,6 @@
 import { fireEvent, render, screen } from '@testing-library/react-native';
 import { Dimensions } from 'react-native';
-import { getTextStyle } from '../../styles/typography';
+import tokens from '../../styles/tokens.json';
 import { Header } from './Header';
 
 it.each([
@@ -17,6 +17,8 @@ it.each([
       nativeEvent: { layout: { width: 130, height: 28 } },
     });
 
-    expect(screen.getByText(title)).toHaveStyle(getTextStyle(expectedPreset));
+    expect(screen.getByText(title)).toHaveStyle({
+      fontSize: tokens.typography[expectedPreset].size,
+    });
   },
 );
