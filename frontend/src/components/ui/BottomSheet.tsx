@@ -1,6 +1,6 @@
 import { useContext, useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Gesture, GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardAvoidingView, KeyboardController } from 'react-native-keyboard-controller';
 import Modal from 'react-native-modal';
@@ -40,6 +40,7 @@ export function BottomSheet({ onClose, children }: BottomSheetProps): ReactEleme
   const colors = useColors();
   const insets = useSafeAreaInsets();
   const frame = useSafeAreaFrame();
+  const windowSize = useWindowDimensions();
   const animationMs = useReducedMotion() ? 1 : ANIMATION_DURATION_MS;
   // Keeps the last content on screen while the sheet slides out.
   const [lastContent, setLastContent] = useState(children);
@@ -95,8 +96,9 @@ export function BottomSheet({ onClose, children }: BottomSheetProps): ReactEleme
       useNativeDriver
       useNativeDriverForBackdrop
       statusBarTranslucent
-      deviceWidth={frame.width}
-      deviceHeight={frame.height}
+      deviceWidth={windowSize.width}
+      // On Android, the window's height can exclude the system bars that the backdrop covers.
+      deviceHeight={Math.max(frame.height, windowSize.height)}
       onModalShow={() => setIsShown(true)}
       onModalHide={() => setIsShown(false)}
       style={styles.modal}
