@@ -1,10 +1,14 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
+import { LogBox } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { BottomSheet } from '../../frontend/src/components/ui/BottomSheet';
 import { Icon } from '../../frontend/src/components/ui/Icon';
 import { SheetContent } from '../../frontend/src/components/ui/SheetContent';
 import { Touchable } from '../../frontend/src/components/ui/Touchable';
 import { createThemedStyles, radius, spacing } from '../../frontend/src/styles/theme';
+
+// The panel is outside App's KeyboardProvider, and has no text field that needs one.
+LogBox.ignoreLogs(["Couldn't find real values for `KeyboardContext`"]);
 
 interface DevPanelProps {
   app: ReactElement;

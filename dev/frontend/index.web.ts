@@ -1,9 +1,13 @@
 // The dev entry for the browser preview. Query parameters: apiPort=PORT, devPanel=off.
+import { LogBox } from 'react-native';
 import { playBrowserAlert } from './browser/alertSound';
 import { browserDocumentExporter } from './browser/documents';
 import { browserFileTransfer } from './browser/files';
 import { browserTokenStorage } from './browser/storage';
 import { startDevApp } from './startDevApp';
+
+// react-native-modal causes both messages, and only in a browser.
+LogBox.ignoreLogs(['BackHandler is not supported on web', 'Accessing element.ref was removed']);
 
 const parameters = new URLSearchParams(location.search);
 
