@@ -6,6 +6,7 @@ from werkzeug.middleware.proxy_fix import ProxyFix
 from cloche.adapters.mail import MailSender
 from cloche.adapters.message_queue import RedisMessageQueue
 from cloche.adapters.push import PushSender
+from cloche.adapters.sockets import disable_websocket_compression
 from cloche.database import close_session, create_database_engine
 from cloche.dependencies import Dependencies
 from cloche.json_provider import PydanticJsonProvider
@@ -34,6 +35,7 @@ def create_app(settings: Settings, mail_sender: MailSender, push_sender: PushSen
     create_login_manager().init_app(app, add_context_processor=False)
     register_error_handlers(app)
     register_socket_handlers(_create_socket_server(app, settings))
+    app.wsgi_app = disable_websocket_compression(app.wsgi_app)  # type: ignore[assignment]
     return app
 
 

@@ -1,7 +1,9 @@
 """Socket.IO rooms and event delivery."""
 
+from collections.abc import Iterable
 from typing import cast
 from uuid import UUID
+from wsgiref.types import StartResponse, WSGIApplication, WSGIEnvironment
 
 from flask import current_app
 from flask_socketio import SocketIO
@@ -22,3 +24,13 @@ def get_member_room(member_id: UUID) -> str:
 
 def emit_event(event_name: str, payload: BaseModel, room: str) -> None:
     get_socket_server().emit(event_name, payload.model_dump(mode="json", by_alias=True), to=room)
+
+
+def disable_websocket_compression(wsgi_app: WSGIApplication) -> WSGIApplication:
+    """Hide the client's offer: simple-websocket would keep a zlib context for every socket."""
+
+    def call_app(environ: WSGIEnvironment, start_response: StartResponse) -> Iterable[bytes]:
+        environ.pop("HTTP_SEC_WEBSOCKET_EXTENSIONS", None)
+        return wsgi_app(environ, start_response)
+
+    return call_app
