@@ -39,6 +39,19 @@ it('repairs a missed event at the next poll', async () => {
   expect(getTables()).toEqual([RENAMED_TABLE]);
 });
 
+it.each([
+  ['postpones the poll after the next revision', 2, 1],
+  ['polls on time after a gap in the revisions', 3, 2],
+])('%s', async (_behavior, revision, expectedRequestCount) => {
+  const { server } = await startPhone();
+  await jest.advanceTimersByTimeAsync(SNAPSHOT_POLL_INTERVAL_MS / 2);
+
+  server.emitEvent('revision.completed', { revision, tableIds: [], ticketIds: [] });
+  await jest.advanceTimersByTimeAsync(SNAPSHOT_POLL_INTERVAL_MS / 2);
+
+  expect(server.listRequestBodies('GET /tables')).toHaveLength(expectedRequestCount);
+});
+
 it('refetches when the socket reconnects', async () => {
   const { server, getTables } = await startPhone();
   server.snapshot = buildSnapshot([RENAMED_TABLE], { revision: 3 });

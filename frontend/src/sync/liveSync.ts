@@ -1,7 +1,7 @@
 import { QueryObserver, type QueryKey } from '@tanstack/react-query';
 import type { Snapshot, SocketEvents } from '../api/types';
 import { advanceRevision } from '../domain/snapshot';
-import { recordOffline } from '../stores/connectionStore';
+import { isOnline, recordOffline } from '../stores/connectionStore';
 import type { MemberServices } from './memberServices';
 import {
   ACCOUNT_QUERY_KEY,
@@ -24,6 +24,7 @@ export function startLiveSync(
 ): () => void {
   const { adapters, connectionStore, queryClient, sessionStore } = services;
   const socket = adapters.network.createSocket(() => sessionStore.getState().token);
+  let snapshotTimer: ReturnType<typeof setInterval> | undefined;
 
   function refetchAllQueries(): void {
     void queryClient.invalidateQueries();
@@ -33,18 +34,32 @@ export function startLiveSync(
     void queryClient.refetchQueries({ queryKey }, { cancelRefetch: false });
   }
 
+  function restartSnapshotTimer(): void {
+    clearInterval(snapshotTimer);
+    snapshotTimer = setInterval(() => {
+      pollQuery(SNAPSHOT_QUERY_KEY);
+      // Socket.IO does not reconnect after a server-side disconnect or a refused handshake.
+      if (!socket.active) socket.connect();
+    }, SNAPSHOT_POLL_INTERVAL_MS);
+  }
+
+  function completeRevision(event: SocketEvents['revision.completed']): void {
+    const snapshot = queryClient.setQueryData<Snapshot>(
+      SNAPSHOT_QUERY_KEY,
+      (cachedSnapshot) => cachedSnapshot && advanceRevision(cachedSnapshot, event),
+    );
+    // Having the newest revision proves as much as a 304. Only a response ends being offline.
+    if (snapshot?.revision === event.revision && isOnline(connectionStore.getState()))
+      restartSnapshotTimer();
+  }
+
   socket.on('table.changed', (table) =>
     storeChangeSet(queryClient, { tables: [table], tickets: [] }),
   );
   socket.on('ticket.changed', (ticket) =>
     storeChangeSet(queryClient, { tables: [], tickets: [ticket] }),
   );
-  socket.on('revision.completed', (event) =>
-    queryClient.setQueryData<Snapshot>(
-      SNAPSHOT_QUERY_KEY,
-      (snapshot) => snapshot && advanceRevision(snapshot, event),
-    ),
-  );
+  socket.on('revision.completed', completeRevision);
   socket.on('menu.changed', () => void queryClient.invalidateQueries({ queryKey: MENU_QUERY_KEY }));
   socket.on('restaurant.changed', refetchAllQueries);
   socket.on('push', onPush);
@@ -67,11 +82,7 @@ export function startLiveSync(
     new QueryObserver(queryClient, { ...createMenuQuery(services), refetchOnMount: true }),
   ].map((observer) => observer.subscribe(() => undefined));
 
-  const snapshotTimer = setInterval(() => {
-    pollQuery(SNAPSHOT_QUERY_KEY);
-    // Socket.IO does not reconnect after a server-side disconnect or a refused handshake.
-    if (!socket.active) socket.connect();
-  }, SNAPSHOT_POLL_INTERVAL_MS);
+  restartSnapshotTimer();
   const settingsTimer = setInterval(() => {
     pollQuery(ACCOUNT_QUERY_KEY);
     pollQuery(MENU_QUERY_KEY);
