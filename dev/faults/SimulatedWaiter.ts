@@ -12,6 +12,7 @@ import {
 } from '../../frontend/src/domain/unassignedOrders';
 import { getDraft, removeEntry, setDraft } from '../../frontend/src/stores/ordersStore';
 import { cancelLine, openTab, printCheck, sendDraft } from '../../frontend/src/sync/orderActions';
+import { dismissTickets } from '../../frontend/src/sync/printActions';
 import { MENU_QUERY_KEY, storeChangeSet } from '../../frontend/src/sync/queries';
 import { assignOrder } from '../../frontend/src/sync/unassignedOrderActions';
 import type { SimulatedPhone } from './SimulatedPhone';
@@ -36,6 +37,7 @@ export class SimulatedWaiter {
 
   async performAction(): Promise<void> {
     this.resolveRejections();
+    this.dismissOwnFailure();
     const table = this.drawTable();
     const { services } = this.phone;
     if (!table || services.ordersStore.getState().outbox.length >= MAX_OUTBOX_LENGTH) return;
@@ -71,6 +73,15 @@ export class SimulatedWaiter {
     for (const notice of listRejectionNotices(outbox)) {
       services.ordersStore.setState((state) => removeEntry(state, notice));
     }
+  }
+
+  /** Tells the kitchen about a ticket that the phone shows as failed. */
+  private dismissOwnFailure(): void {
+    const { services } = this.phone;
+    const failure = services.unprintedTicketsStore
+      .getState()
+      .find(({ problem, isOwn }) => isOwn && problem === 'unreachable');
+    if (failure && this.random.drawBoolean(0.3)) dismissTickets(services, [failure]);
   }
 
   private sendRound(tab: Tab): void {

@@ -61,9 +61,9 @@ test('each round has exactly one ticket', async () => {
   assert.equal(await countRows("kitchen_tickets WHERE kind = 'round'"), result.ledger.roundCount);
 });
 
-test('every ticket is printed or visibly failed', async () => {
+test('every ticket is printed, visibly failed or dismissed by a waiter', async () => {
   const tickets = await cluster.queryRows<{ id: string }>(
-    "SELECT id FROM kitchen_tickets WHERE content -> 'lines' <> '[]'",
+    "SELECT id FROM kitchen_tickets WHERE content -> 'lines' <> '[]' AND dismissed_by IS NULL",
   );
   const { unprintedTickets } = await getData(result.manager.client.GET('/tables'));
 

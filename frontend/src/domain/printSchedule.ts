@@ -12,6 +12,7 @@ export interface ScheduledJob {
 
 /** Returns the job that can start first. The jobs of one tab print in the order of the queue. */
 export function findNextJob(state: PrintState): ScheduledJob | undefined {
+  if (!state.printJobs.some((job) => job.status === 'pending')) return undefined;
   const unblockedIds = listUnprintedTickets(state)
     .filter(({ isBlocked }) => !isBlocked)
     .map(({ id }) => id);

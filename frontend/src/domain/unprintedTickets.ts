@@ -60,16 +60,21 @@ export function listUnprintedTickets(state: PrintState): UnprintedTicket[] {
     ...activeJobs.map((job) => describeJob(job, state.isOnline)),
   ];
 
+  const ticketIds = new Set(tickets.map(({ id }) => id));
+  let unprintedRoundIds: Set<string> | undefined;
+
   function isUnprinted(ticketId: string | null): boolean {
     if (ticketId === null) return false;
-    if (tickets.some(({ id }) => id === ticketId)) return true;
+    if (ticketIds.has(ticketId)) return true;
     // The event of a round's table can arrive without the event of its ticket.
-    return !jobIds.has(ticketId) && hasUnprintedRound(state.tables, ticketId);
+    unprintedRoundIds ??= collectUnprintedRoundIds(state.tables);
+    return !jobIds.has(ticketId) && unprintedRoundIds.has(ticketId);
   }
 
   return tickets
-    .map((item) => ({ ...item, isBlocked: isUnprinted(item.ticket.precedingTicketId) }))
-    .sort((first, second) => getSendTime(first) - getSendTime(second));
+    .map((item) => ({ item, sendTime: Date.parse(item.ticket.content.occurredAt) }))
+    .sort((first, second) => first.sendTime - second.sendTime)
+    .map(({ item }) => ({ ...item, isBlocked: isUnprinted(item.ticket.precedingTicketId) }));
 }
 
 export function isPrintFailure(item: UnprintedTicket): item is PrintFailure {
@@ -84,9 +89,11 @@ export function isTicketOfTab(ticket: QueuedTicket, tab: Tab): boolean {
   );
 }
 
-function hasUnprintedRound(tables: Table[], roundId: string): boolean {
-  const round = tables.flatMap(({ tab }) => tab?.rounds ?? []).find(({ id }) => id === roundId);
-  return round !== undefined && round.ticketStatus !== 'printed' && !round.ticketDismissedByName;
+function collectUnprintedRoundIds(tables: Table[]): Set<string> {
+  const rounds = tables
+    .flatMap(({ tab }) => tab?.rounds ?? [])
+    .filter((round) => round.ticketStatus !== 'printed' && !round.ticketDismissedByName);
+  return new Set(rounds.map(({ id }) => id));
 }
 
 function describeServerTicket(ticket: Ticket, state: PrintState): TicketProgress {
@@ -128,8 +135,4 @@ function getJobProblem(job: PrintJob, isOnline: boolean, timeoutAt: number): Pri
   if (job.status === 'delegated' && !isOnline) return 'offline';
   if (job.status === 'failed' || job.failureCause === 'permissionDenied') return job.failureCause;
   return Date.now() < timeoutAt ? null : (job.failureCause ?? 'timedOut');
-}
-
-function getSendTime({ ticket }: TicketProgress): number {
-  return Date.parse(ticket.content.occurredAt);
 }
