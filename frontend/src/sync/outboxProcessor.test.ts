@@ -1,8 +1,16 @@
-import { buildRoundEntry, buildSnapshot, buildTab, buildTable } from '../../test/factories';
+import {
+  buildMember,
+  buildRoundEntry,
+  buildSnapshot,
+  buildTab,
+  buildTable,
+} from '../../test/factories';
 import { createErrorResponse } from '../../test/fakes/FakeServer';
 import { createFakeAdapters } from '../../test/fakes/adapters';
 import { startServices, stopServices } from '../../test/services';
+import { waitForDelay } from '../adapters/timers';
 import { REQUEST_TIMEOUT_MS } from '../api/client';
+import { createOrdersStore } from '../stores/ordersStore';
 import { enqueueEntry } from './orderActions';
 import { MAX_RETRY_DELAY_MS, MIN_RETRY_DELAY_MS } from './outboxProcessor';
 
@@ -93,4 +101,40 @@ it.each([
   const { services } = await enqueueRound(handleRound);
 
   expect(services.ordersStore.getState().outbox).toMatchObject([{ status: expectedStatus }]);
+});
+
+it('shows a round that the server accepted while the first snapshot was in flight', async () => {
+  const responseDelayMs = 1000;
+  const adapters = createFakeAdapters({
+    snapshot: buildSnapshot([buildTable({ tab: buildTab() })]),
+  });
+  const server = adapters.network;
+  server.setHandler('GET /tables', async () => {
+    const { snapshot } = server;
+    await waitForDelay(responseDelayMs);
+    return snapshot;
+  });
+  server.setHandler(ROUNDS_ROUTE, () => {
+    server.snapshot = buildSnapshot(CHANGE_SET.tables, { revision: 2 });
+    return CHANGE_SET;
+  });
+  createOrdersStore(adapters.storage, buildMember()).setState({ outbox: [buildRoundEntry()] });
+
+  const { floorStore } = await startServices(adapters);
+  await jest.advanceTimersByTimeAsync(responseDelayMs);
+
+  expect(floorStore.getState().tables).toEqual(CHANGE_SET.tables);
+});
+
+it('logs a storage failure after a delivery', async () => {
+  const logError = jest.spyOn(console, 'error').mockImplementationOnce(() => {});
+  const storageError = new Error('disk full');
+  const { adapters } = await enqueueRound(() => waitForDelay(100).then(() => CHANGE_SET));
+  jest.spyOn(adapters.storage, 'setItem').mockImplementationOnce(() => {
+    throw storageError;
+  });
+
+  await jest.advanceTimersByTimeAsync(100);
+
+  expect(logError).toHaveBeenCalledWith(expect.any(String), storageError);
 });

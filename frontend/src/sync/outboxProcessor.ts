@@ -1,4 +1,5 @@
-import { ApiError, getErrorMessage } from '../api/errors';
+import { ApiError, getErrorMessage, NetworkError } from '../api/errors';
+import type { ChangeSet } from '../api/types';
 import { findNextEntry, listPendingEntries, rejectEntry, type OutboxEntry } from '../domain/outbox';
 import { i18n } from '../i18n';
 import { isOnline } from '../stores/connectionStore';
@@ -46,14 +47,14 @@ export function startOutboxProcessor(services: MemberServices): () => void {
       const changeSet = await sendEntry(services, entry);
       // The caches now belong to another session. The entry's replay will return the same result.
       if (isStopped) return false;
-      storeChangeSet(services.queryClient, changeSet);
-      // The result must be on disk before the entry leaves it, or a crash could hide the write.
-      services.queryStorage.flushChanges();
+      storeWriteResult(services, changeSet);
       ordersStore.setState((state) =>
         applyAcceptedTicket(services, removeEntry(state, entry), entry, changeSet),
       );
       return true;
     } catch (error) {
+      if (!(error instanceof ApiError || error instanceof NetworkError))
+        console.error(`delivering the outbox entry ${entry.id} failed`, error);
       if (isStopped || !isRejection(error)) return false;
       recordRejection(services, entry, error);
       return true;
@@ -89,6 +90,20 @@ export function startOutboxProcessor(services: MemberServices): () => void {
     unsubscribeFromConnection();
     triggerRetries();
   };
+}
+
+function storeWriteResult(
+  { queryClient, queryStorage }: MemberServices,
+  changeSet: ChangeSet,
+): void {
+  if (queryClient.getQueryData(SNAPSHOT_QUERY_KEY) === undefined) {
+    // After a sign-in, the first snapshot is still in flight and may predate the write.
+    void queryClient.resetQueries({ queryKey: SNAPSHOT_QUERY_KEY });
+    return;
+  }
+  storeChangeSet(queryClient, changeSet);
+  // The result must be on disk before the entry leaves it, or a crash could hide the write.
+  queryStorage.flushChanges();
 }
 
 function isRejection(error: unknown): error is ApiError {
