@@ -51,7 +51,7 @@ export function Screen({
         ) : (
           content
         )}
-        {!isCovered && <ToastHost edge={hasTabBar ? 'top' : 'bottom'} />}
+        {!isCovered && <ToastHost edge={hasTabBar ? 'top' : 'bottom'} showsAction />}
       </Fill>
       {footer ? (
         <View style={[styles.footer, { paddingBottom: bottomInset }]}>

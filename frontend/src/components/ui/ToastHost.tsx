@@ -21,11 +21,17 @@ const ICONS_BY_TONE: Record<Toast['tone'], IconName> = {
   error: 'alert-circle',
 };
 
+interface ToastHostProps {
+  edge?: 'top' | 'bottom';
+  /** A sheet's host omits it: an action would navigate or edit the draft behind the sheet. */
+  showsAction?: boolean;
+}
+
 /**
  * Shows the current toast at an edge of its parent. A sheet is a separate native window, so
  * screens and sheets each have a host, and the one that mounted last shows the toast.
  */
-export function ToastHost({ edge = 'bottom' }: { edge?: 'top' | 'bottom' }): ReactElement | null {
+export function ToastHost({ edge = 'bottom', showsAction }: ToastHostProps): ReactElement | null {
   const styles = useStyles();
   const hostId = useId();
   const toast = useStore(toastStore, (state) =>
@@ -54,7 +60,7 @@ export function ToastHost({ edge = 'bottom' }: { edge?: 'top' | 'bottom' }): Rea
             {message}
           </Text>
         </Row>
-        {action && (
+        {showsAction && action && (
           <Button label={action.label} variant="accent" shape="small" onPress={runAction} />
         )}
       </Animated.View>

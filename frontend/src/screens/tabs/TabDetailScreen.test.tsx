@@ -75,3 +75,12 @@ it('pins the allergy note', async () => {
 
   expect(screen.getByText('Allergy: nuts')).toBeOnTheScreen();
 });
+
+it("hides a toast's action while a sheet is open", async () => {
+  await renderTab();
+  await pressControl('Repeat round 1');
+
+  await pressControl('Print check');
+
+  expect(screen.queryByRole('button', { name: 'Undo' })).not.toBeOnTheScreen();
+});
