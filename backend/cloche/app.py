@@ -6,7 +6,7 @@ from werkzeug.middleware.proxy_fix import ProxyFix
 from cloche.adapters.mail import MailSender
 from cloche.adapters.message_queue import RedisMessageQueue
 from cloche.adapters.push import PushSender
-from cloche.adapters.sockets import disable_websocket_compression
+from cloche.adapters.sockets import JsonOnlyPacket, disable_websocket_compression
 from cloche.database import close_session, create_database_engine
 from cloche.dependencies import Dependencies
 from cloche.json_provider import PydanticJsonProvider
@@ -60,6 +60,8 @@ def _configure_http(app: APIFlask, settings: Settings) -> None:
 def _create_socket_server(app: APIFlask, settings: Settings) -> SocketIO:
     return SocketIO(  # type: ignore[call-arg]  # The stubs omit `transports`.
         app,
+        json=app.json,
+        serializer=JsonOnlyPacket,
         async_mode=settings.socket_async_mode,
         client_manager=RedisMessageQueue(settings.redis_url) if settings.redis_url else None,
         # Without long polling, several workers need no sticky sessions.

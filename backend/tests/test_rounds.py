@@ -101,6 +101,18 @@ def test_line_price_includes_its_options(waiter_client, restaurant, tab, menu_it
     assert line["priceCentsSnapshot"] == 1250
 
 
+def test_note_with_json_syntax_is_stored_unchanged(waiter_client, tab, menu_item):
+    note = 'No "ice" \\ 100% {rare}\n🌶'
+
+    assert send_line(waiter_client, tab, menu_item, note=note)["note"] == note
+
+
+def test_stored_ticket_equals_the_one_in_the_response(waiter_client, tab, menu_item):
+    [ticket] = send_round(waiter_client, tab, build_line(menu_item)).json["tickets"]
+
+    assert waiter_client.get(f"/tickets/{ticket['id']}").json == ticket
+
+
 def test_custom_item_carries_its_own_name_and_price(waiter_client, tab):
     custom_line = {"id": uuid4(), "qty": 1, "customItem": {"name": "Corkage", "priceCents": 1500}}
 

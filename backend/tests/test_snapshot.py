@@ -1,6 +1,6 @@
 from cloche.services import changes
 from tests import factories
-from tests.api import build_line, list_event_payloads, open_tab, send_round
+from tests.api import build_line, fetch_table, list_event_payloads, open_tab, send_round
 
 
 def test_snapshot_lists_only_the_tables_of_the_restaurant(waiter_client, table):
@@ -48,6 +48,18 @@ def test_table_changed_event_equals_the_snapshot_record(
     payloads = list_event_payloads(waiter_socket, "table.changed")
 
     assert payloads == manager_client.get("/tables").json["tables"]
+
+
+def test_changed_records_get_the_revision_of_the_write(waiter_client, tab, menu_item):
+    change_set = send_round(waiter_client, tab, build_line(menu_item)).json
+
+    assert [record["revision"] for record in change_set["tables"] + change_set["tickets"]] == [1, 1]
+
+
+def test_write_leaves_the_revision_of_other_tables(waiter_client, table, target_table):
+    open_tab(waiter_client, table)
+
+    assert fetch_table(waiter_client, target_table)["revision"] == 0
 
 
 def test_revision_completed_event_lists_the_changed_records(manager_client, waiter_socket, table):

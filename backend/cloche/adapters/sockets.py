@@ -8,6 +8,13 @@ from wsgiref.types import StartResponse, WSGIApplication, WSGIEnvironment
 from flask import current_app
 from flask_socketio import SocketIO
 from pydantic import BaseModel
+from socketio.packet import Packet
+
+
+class JsonOnlyPacket(Packet):  # type: ignore[misc]  # python-socketio has no types.
+    """Skips the search of every payload for bytes, which takes longer than encoding it."""
+
+    uses_binary_events = False
 
 
 def get_socket_server() -> SocketIO:
@@ -23,7 +30,8 @@ def get_member_room(member_id: UUID) -> str:
 
 
 def emit_event(event_name: str, payload: BaseModel, room: str) -> None:
-    get_socket_server().emit(event_name, payload.model_dump(mode="json", by_alias=True), to=room)
+    """The socket server's `json` option, PydanticJsonProvider, serializes `payload`."""
+    get_socket_server().emit(event_name, payload, to=room)
 
 
 def disable_websocket_compression(wsgi_app: WSGIApplication) -> WSGIApplication:

@@ -33,6 +33,9 @@ class Base(DeclarativeBase):
 
     id: Mapped[UUID] = mapped_column(primary_key=True, default=uuid4, sort_order=-2)
 
+    def get_column_values(self) -> dict[str, object]:
+        return {column.name: getattr(self, column.name) for column in self.__table__.columns}
+
 
 class RestaurantRecord(Base):
     """A row that only members of its restaurant may access."""

@@ -1,8 +1,17 @@
 import secrets
 from enum import StrEnum
+from typing import Any
 from uuid import UUID
 
-from sqlalchemy import BigInteger, CheckConstraint, ForeignKey, Index, func, text
+from sqlalchemy import (
+    BigInteger,
+    CheckConstraint,
+    ForeignKey,
+    Index,
+    SQLColumnExpression,
+    func,
+    text,
+)
 from sqlalchemy.orm import Mapped, mapped_column
 
 from cloche.models.base import SoftDeletableRecord
@@ -54,5 +63,6 @@ class DiningTable(SoftDeletableRecord):
     revision: Mapped[int] = mapped_column(BigInteger, default=0)
 
 
-# The length sorts T2 before T10.
-LABEL_ORDER = (func.char_length(DiningTable.label), DiningTable.label)
+def build_label_order(label: SQLColumnExpression[str]) -> tuple[SQLColumnExpression[Any], ...]:
+    # The length sorts T2 before T10.
+    return func.char_length(label), label

@@ -3,6 +3,7 @@ from http import HTTPStatus
 
 from flask import Response, request
 from pydantic import BaseModel
+from pydantic_core import to_json
 
 
 def create_conditional_response(etag: str, read_body: Callable[[], BaseModel]) -> Response:
@@ -10,7 +11,7 @@ def create_conditional_response(etag: str, read_body: Callable[[], BaseModel]) -
     if request.if_none_match.contains_weak(etag):
         response = Response(status=HTTPStatus.NOT_MODIFIED)
     else:
-        response = Response(read_body().model_dump_json(by_alias=True), mimetype="application/json")
+        response = Response(to_json(read_body()), mimetype="application/json")
     # Weak, so that it is the same for every content encoding.
     response.set_etag(etag, weak=True)
     # The app has its own cache. The platform's HTTP cache would be shared between accounts.

@@ -141,4 +141,4 @@ def _commit_category(restaurant: Restaurant, category: MenuCategory) -> MenuCate
 
 def _commit_item(restaurant: Restaurant, item: MenuItem) -> MenuItemResponse:
     commit_and_publish_changes(ChangeSet(restaurant, is_menu_changed=True))
-    return MenuItemResponse.model_validate(item)
+    return MenuItemResponse.model_validate(item.get_column_values())

@@ -1,7 +1,8 @@
 from typing import Annotated
 from uuid import UUID
 
-from pydantic import Field
+from pydantic import Field, RootModel
+from pydantic.dataclasses import dataclass
 
 from cloche.limits import MAX_MENU_NAME_LENGTH
 from cloche.schemas.base import ApiModel, DistinctIds, PatchModel, PriceCents, constrain_name
@@ -57,7 +58,9 @@ class OptionGroupRequest(ApiModel):
     choices: list[OptionChoiceRequest] = Field(min_length=1, max_length=30)
 
 
-class MenuItemResponse(ApiModel):
+# A menu has thousands of items, and a model instance needs several times the memory.
+@dataclass(slots=True, config=ApiModel.model_config)
+class MenuItemFields:
     id: UUID
     category_id: UUID
     name: str
@@ -69,11 +72,15 @@ class MenuItemResponse(ApiModel):
     recent_notes: list[str]
 
 
+class MenuItemResponse(RootModel[MenuItemFields]):
+    pass
+
+
 class MenuCategoryResponse(ApiModel):
     id: UUID
     name: str
     sort: int
-    items: list[MenuItemResponse]
+    items: list[MenuItemFields]
 
 
 class OptionChoiceResponse(ApiModel):

@@ -13,7 +13,7 @@ from cloche.database import db_session
 from cloche.models import DiningTable, KitchenTicket, Restaurant
 from cloche.schemas.events import RevisionCompletedEvent, RevisionEvent
 from cloche.schemas.tables import ChangeSetResponse
-from cloche.services.snapshots import read_tables
+from cloche.services.snapshots import read_tables, update_and_read_tables
 
 logger = logging.getLogger(__name__)
 
@@ -50,12 +50,12 @@ def lock_restaurant(restaurant_id: UUID) -> Restaurant:
 
 def commit_and_publish_changes(change_set: ChangeSet) -> ChangeSetResponse:
     if change_set.is_replay:
-        response = _read_changed_records(change_set)
+        tables = read_tables({table.id for table in change_set.tables})
+        response = ChangeSetResponse(tables=tables, tickets=change_set.tickets)
         db_session.rollback()
         return response
 
-    _assign_revision(change_set)
-    response = _read_changed_records(change_set)
+    response = _assign_revision(change_set)
     db_session.commit()
     with log_failure("publishing events"):
         _publish_events(change_set, response)
@@ -71,19 +71,16 @@ def log_failure(operation_name: str) -> Iterator[None]:
         logger.exception("%s failed after the commit", operation_name)
 
 
-def _assign_revision(change_set: ChangeSet) -> None:
+def _assign_revision(change_set: ChangeSet) -> ChangeSetResponse:
+    """Give the changed records the restaurant's revision, and return them."""
     restaurant = change_set.restaurant
-    for table in change_set.tables:
-        table.revision = restaurant.revision
     for ticket in change_set.tickets:
         ticket.revision = restaurant.revision
     if change_set.is_menu_changed:
         restaurant.menu_revision = restaurant.revision
-
-
-def _read_changed_records(change_set: ChangeSet) -> ChangeSetResponse:
+    # Gives new tables their IDs.
     db_session.flush()
-    tables = read_tables({table.id for table in change_set.tables})
+    tables = update_and_read_tables({table.id for table in change_set.tables}, restaurant.revision)
     return ChangeSetResponse(tables=tables, tickets=change_set.tickets)
 
 

@@ -1,12 +1,13 @@
 from uuid import UUID
 
+from cloche.database import db_session
 from cloche.errors import FieldError
 from cloche.models import Member, TabStatus, TicketKind
 from cloche.schemas.checks import PrintCheckRequest
 from cloche.schemas.tickets import CheckDetails
 from cloche.services.changes import ChangeSet
 from cloche.services.expected_tabs import get_unchanged_tab
-from cloche.services.tickets import create_ticket, find_replay
+from cloche.services.tickets import build_ticket, find_replay
 
 
 def print_check(member: Member, tab_id: UUID, request: PrintCheckRequest) -> ChangeSet:
@@ -25,5 +26,6 @@ def print_check(member: Member, tab_id: UUID, request: PrintCheckRequest) -> Cha
         service_fee_pct=restaurant.service_fee_pct,
         is_by_seat=request.is_by_seat,
     )
-    ticket = create_ticket(member, tab, request, TicketKind.CHECK, lines, check=details)
+    ticket = build_ticket(member, tab, request, TicketKind.CHECK, lines, check=details)
+    db_session.add(ticket)
     return ChangeSet(restaurant, tables=[tab.table], tickets=[ticket])

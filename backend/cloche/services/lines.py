@@ -7,7 +7,7 @@ from cloche.schemas.rounds import CancelLineRequest
 from cloche.services.changes import ChangeSet
 from cloche.services.records import get_record
 from cloche.services.tabs import invalidate_check, resolve_open_tab
-from cloche.services.tickets import create_ticket, find_replay
+from cloche.services.tickets import build_ticket, find_replay
 
 
 def cancel_line(member: Member, line_id: UUID, request: CancelLineRequest) -> ChangeSet:
@@ -30,7 +30,7 @@ def cancel_line(member: Member, line_id: UUID, request: CancelLineRequest) -> Ch
     cancelled_line.cancelled_at = get_current_time()
     invalidate_check(tab)
 
-    ticket = create_ticket(
+    ticket = build_ticket(
         member,
         tab,
         request,
@@ -40,6 +40,7 @@ def cancel_line(member: Member, line_id: UUID, request: CancelLineRequest) -> Ch
         preceding_ticket_id=line.ticket_id,
         cancel_reason=request.reason,
     )
+    db_session.add(ticket)
     return ChangeSet(member.restaurant, tables=[tab.table], tickets=[ticket])
 
 
@@ -50,8 +51,7 @@ def split_line(line: TabLine, qty: int) -> TabLine:
     if qty == line.qty:
         return line
 
-    values = {column.name: getattr(line, column.name) for column in TabLine.__table__.columns}
-    new_line = TabLine(**values | {"id": uuid4(), "qty": qty})
+    new_line = TabLine(**line.get_column_values() | {"id": uuid4(), "qty": qty})
     line.qty -= qty
     db_session.add(new_line)
     return new_line

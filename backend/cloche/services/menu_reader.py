@@ -13,10 +13,18 @@ from cloche.models import (
     Restaurant,
     get_current_time,
 )
-from cloche.schemas.menu import MenuCategoryResponse, MenuResponse, OptionGroupResponse
+from cloche.schemas.menu import (
+    MenuCategoryResponse,
+    MenuItemFields,
+    MenuResponse,
+    OptionGroupResponse,
+)
 from cloche.services.business_days import get_business_day, get_business_day_start
 from cloche.services.popular_items import list_popular_item_ids
-from cloche.services.records import select_records
+from cloche.services.records import select_fields, select_records
+
+# Selects columns, because ORM instances would double the time and the memory of a large menu.
+_ITEM_FIELDS = select_fields(MenuItem, MenuItemFields)
 
 
 def get_menu_version(restaurant: Restaurant) -> str:
@@ -42,11 +50,15 @@ def read_menu(restaurant: Restaurant) -> MenuResponse:
 def read_categories(
     restaurant_id: UUID, categories: Sequence[MenuCategory]
 ) -> list[MenuCategoryResponse]:
-    is_in_categories = MenuItem.category_id.in_([category.id for category in categories])
-    query = select_records(MenuItem, restaurant_id).where(is_in_categories)
+    query = _ITEM_FIELDS.where(
+        MenuItem.restaurant_id == restaurant_id,
+        MenuItem.category_id.in_([category.id for category in categories]),
+        MenuItem.deleted_at.is_(None),
+    )
     items_by_category_id = defaultdict(list)
-    for item in db_session.scalars(query.order_by(MenuItem.sort)):
-        items_by_category_id[item.category_id].append(item)
+    # The connection yields one row at a time. The session would build all of them first.
+    for row in db_session.connection().execute(query.order_by(MenuItem.sort)):
+        items_by_category_id[row.category_id].append(MenuItemFields(**row._asdict()))
     return [
         MenuCategoryResponse(
             id=category.id,

@@ -3,7 +3,7 @@ from uuid import UUID
 from cloche.database import db_session
 from cloche.dependencies import get_dependencies
 from cloche.models import DiningTable, Zone
-from cloche.models.tables import LABEL_ORDER, generate_call_token
+from cloche.models.tables import build_label_order, generate_call_token
 from cloche.schemas.qr_codes import QrCodeResponse
 from cloche.services.records import get_record, select_records
 
@@ -12,7 +12,7 @@ def list_qr_codes(restaurant_id: UUID) -> list[QrCodeResponse]:
     query = (
         select_records(DiningTable, restaurant_id)
         .join(Zone, Zone.id == DiningTable.zone_id)
-        .order_by(Zone.sort, *LABEL_ORDER)
+        .order_by(Zone.sort, *build_label_order(DiningTable.label))
     )
     return [_build_qr_code(table) for table in db_session.scalars(query)]
 

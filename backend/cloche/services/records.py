@@ -1,8 +1,8 @@
-"""Queries that keep a request within its restaurant."""
+"""Queries for any model, scoped to one restaurant wherever they take its ID."""
 
 from collections.abc import Collection, Mapping
 from functools import cache
-from typing import Any, TypeVar
+from typing import Any, TypeVar, get_type_hints
 from uuid import UUID
 
 from sqlalchemy import ARRAY, Select, Uuid, any_, bindparam, func, select
@@ -12,6 +12,7 @@ from cloche.database import db_session
 from cloche.errors import NotFoundError
 from cloche.models import Base, MenuCategory, MenuItem, RestaurantRecord, SoftDeletableRecord, Zone
 
+AnySelect = Select[*tuple[Any, ...]]
 RecordT = TypeVar("RecordT", bound=RestaurantRecord)
 SoftDeletableT = TypeVar("SoftDeletableT", bound=SoftDeletableRecord)
 
@@ -51,6 +52,12 @@ def get_records_by_id(
 def select_records(model: type[SoftDeletableT], restaurant_id: UUID) -> Select[SoftDeletableT]:
     """Select the restaurant's records that are not soft-deleted."""
     return select(model).where(model.restaurant_id == restaurant_id, model.deleted_at.is_(None))
+
+
+def select_fields(model: type[Base], schema: type) -> AnySelect:
+    """Select the columns of `model` that are fields of `schema`."""
+    field_names = get_type_hints(schema)
+    return select(*(column for column in model.__table__.c if column.name in field_names))
 
 
 def count_records(model: type[SoftDeletableRecord], restaurant_id: UUID) -> int:

@@ -8,6 +8,7 @@ from cloche.database import db_session
 from cloche.errors import check_limit
 from cloche.limits import MAX_LINES_PER_TAB
 from cloche.models import (
+    LineStatus,
     Member,
     MenuCategory,
     MenuItem,
@@ -16,13 +17,15 @@ from cloche.models import (
     Round,
     TabLine,
     TicketKind,
+    get_current_time,
 )
 from cloche.schemas.rounds import CustomItem, RoundLineRequest, SendRoundRequest
 from cloche.schemas.tabs import LineOption
+from cloche.services.bulk_inserts import insert_records
 from cloche.services.changes import ChangeSet
 from cloche.services.records import get_records_by_id
 from cloche.services.tabs import invalidate_check, resolve_open_tab
-from cloche.services.tickets import create_ticket, find_replay
+from cloche.services.tickets import build_ticket, find_replay
 
 MAX_RECENT_NOTE_COUNT = 5
 
@@ -40,28 +43,26 @@ def send_round(member: Member, tab_id: UUID, request: SendRoundRequest) -> Chang
         return replay
 
     tab = resolve_open_tab(member.restaurant_id, tab_id)
-    round_number = get_next_round_number(tab.id, len(request.lines))
-    lines = _build_lines(member, request)
-    if tab.id != tab_id:
-        # The same seat numbers on the successor belong to other guests.
-        for line in lines:
-            line.seat = None
     new_round = Round(
         id=request.id,
         restaurant_id=member.restaurant_id,
         tab_id=tab.id,
-        number=round_number,
+        number=get_next_round_number(tab.id, len(request.lines)),
         sent_by=member.id,
         sent_at=request.occurred_at,
-        lines=lines,
     )
-    db_session.add(new_round)
-    invalidate_check(tab)
+    lines = _build_lines(member.restaurant, new_round, request.lines)
+    if tab.id != tab_id:
+        # The same seat numbers on the successor belong to other guests.
+        for line in lines:
+            line.seat = None
 
     kitchen_lines = [line for line in lines if line.print_to_kitchen]
-    ticket = create_ticket(
-        member, tab, request, TicketKind.ROUND, kitchen_lines, round_number=round_number
+    ticket = build_ticket(
+        member, tab, request, TicketKind.ROUND, kitchen_lines, round_number=new_round.number
     )
+    insert_records(new_round, *lines, ticket)
+    invalidate_check(tab)
     return ChangeSet(member.restaurant, tables=[tab.table], tickets=[ticket])
 
 
@@ -72,17 +73,19 @@ def get_next_round_number(tab_id: UUID, new_line_count: int) -> int:
     return int(round_count) + 1
 
 
-def _build_lines(member: Member, request: SendRoundRequest) -> list[TabLine]:
+def _build_lines(
+    restaurant: Restaurant, new_round: Round, line_requests: list[RoundLineRequest]
+) -> list[TabLine]:
     """Snapshot names and prices from the menu, and return the lines in menu category order."""
-    items_by_line_id = _get_ordered_items(member.restaurant_id, request.lines)
-    choice_ids = {choice_id for line in request.lines for choice_id in line.choice_ids}
-    choices_by_id = get_records_by_id(OptionChoice, member.restaurant_id, choice_ids)
-    line_requests = sorted(
-        request.lines, key=lambda line: _get_category_sort(items_by_line_id[line.id])
+    items_by_line_id = _get_ordered_items(restaurant.id, line_requests)
+    choice_ids = {choice_id for line in line_requests for choice_id in line.choice_ids}
+    choices_by_id = get_records_by_id(OptionChoice, restaurant.id, choice_ids)
+    sorted_requests = sorted(
+        line_requests, key=lambda line: _get_category_sort(items_by_line_id[line.id])
     )
 
     lines = []
-    for line_index, line_request in enumerate(line_requests):
+    for line_index, line_request in enumerate(sorted_requests):
         item = items_by_line_id[line_request.id]
         options = [
             LineOption.model_validate(choices_by_id[choice_id])
@@ -90,9 +93,11 @@ def _build_lines(member: Member, request: SendRoundRequest) -> list[TabLine]:
         ]
         line = TabLine(
             id=line_request.id,
-            restaurant_id=member.restaurant_id,
+            restaurant_id=restaurant.id,
+            tab_id=new_round.tab_id,
+            round=new_round.number,
             sort=line_index,
-            ticket_id=request.id,
+            ticket_id=new_round.id,
             menu_item_id=line_request.menu_item_id,
             name_snapshot=item.name,
             price_cents_snapshot=item.price_cents + sum(option.price_cents for option in options),
@@ -101,11 +106,13 @@ def _build_lines(member: Member, request: SendRoundRequest) -> list[TabLine]:
             qty=line_request.qty,
             note=line_request.note,
             seat=line_request.seat,
-            added_by=member.id,
+            status=LineStatus.SENT,
+            added_by=new_round.sent_by,
+            created_at=get_current_time(),
         )
         lines.append(line)
         if line.note and isinstance(item, MenuItem):
-            _add_recent_note(member.restaurant, item, line.note)
+            _add_recent_note(restaurant, item, line.note)
     return lines
 
 

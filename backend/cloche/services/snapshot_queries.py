@@ -6,12 +6,10 @@ number of tables, and each table is consistent without a lock or a stricter isol
 
 from typing import Any
 
-from pydantic import BaseModel
-from sqlalchemy import ARRAY, ColumnElement, Select, Uuid, any_, bindparam, func, or_, select, text
+from sqlalchemy import ARRAY, ColumnElement, Uuid, any_, bindparam, func, or_, select, text, update
 from sqlalchemy.orm import InstrumentedAttribute
 
 from cloche.models import (
-    Base,
     CallStatus,
     DiningTable,
     KitchenTicket,
@@ -23,17 +21,11 @@ from cloche.models import (
     TransferLog,
     WaiterCall,
 )
-from cloche.models.tables import LABEL_ORDER
+from cloche.models.tables import build_label_order
 from cloche.schemas.calls import CallResponse
 from cloche.schemas.tables import TableResponse
 from cloche.schemas.tabs import LineResponse, RoundResponse, TabResponse, TransferResponse
-
-AnySelect = Select[*tuple[Any, ...]]
-
-
-def _select_fields(model: type[Base], schema: type[BaseModel]) -> AnySelect:
-    """Select the columns of `model` that are fields of `schema`."""
-    return select(*(column for column in model.__table__.c if column.name in schema.model_fields))
+from cloche.services.records import AnySelect, select_fields
 
 
 def _select_member_name(member_id: InstrumentedAttribute[Any]) -> ColumnElement[str]:
@@ -51,7 +43,7 @@ def _nest_row(query: AnySelect) -> ColumnElement[Any]:
 
 
 _LINES_OF_TAB = (
-    _select_fields(TabLine, LineResponse)
+    select_fields(TabLine, LineResponse)
     .add_columns(_select_member_name(TabLine.cancelled_by).label("cancelled_by_name"))
     .where(TabLine.tab_id == Tab.id)
     .order_by(TabLine.round, TabLine.sort, TabLine.cancelled_at.nulls_first())
@@ -59,7 +51,7 @@ _LINES_OF_TAB = (
 )
 
 _ROUNDS_OF_TAB = (
-    _select_fields(Round, RoundResponse)
+    select_fields(Round, RoundResponse)
     .add_columns(
         _select_member_name(Round.sent_by).label("sent_by_name"),
         KitchenTicket.status.label("ticket_status"),
@@ -72,7 +64,7 @@ _ROUNDS_OF_TAB = (
 )
 
 _TRANSFERS_OF_TAB = (
-    _select_fields(TransferLog, TransferResponse)
+    select_fields(TransferLog, TransferResponse)
     .add_columns(_select_member_name(TransferLog.by).label("by_name"))
     .where(or_(TransferLog.from_tab_id == Tab.id, TransferLog.to_tab_id == Tab.id))
     .order_by(TransferLog.at)
@@ -80,7 +72,7 @@ _TRANSFERS_OF_TAB = (
 )
 
 _TABS = (
-    _select_fields(Tab, TabResponse)
+    select_fields(Tab, TabResponse)
     .add_columns(
         func.coalesce(Tab.table_label_snapshot, DiningTable.label).label("table_label"),
         func.coalesce(Tab.service_fee_pct_snapshot, Restaurant.service_fee_pct).label(
@@ -97,23 +89,36 @@ _TABS = (
 _OPEN_TAB_OF_TABLE = _TABS.where(Tab.closed_at.is_(None)).correlate(DiningTable)
 
 _OPEN_CALL_OF_TABLE = (
-    _select_fields(WaiterCall, CallResponse)
+    select_fields(WaiterCall, CallResponse)
     .where(WaiterCall.table_id == DiningTable.id, WaiterCall.status == CallStatus.OPEN)
     .correlate(DiningTable)
 )
 
 _TABLES = (
-    _select_fields(DiningTable, TableResponse)
+    select_fields(DiningTable, TableResponse)
     .add_columns(
         _nest_row(_OPEN_TAB_OF_TABLE).label("tab"),
         _nest_row(_OPEN_CALL_OF_TABLE).label("open_call"),
     )
     .where(DiningTable.deleted_at.is_(None))
-    .order_by(*LABEL_ORDER)
+    .order_by(*build_label_order(DiningTable.label))
+)
+
+_IS_REQUESTED_TABLE = DiningTable.id == any_(bindparam("table_ids", type_=ARRAY(Uuid)))
+
+_UPDATED_TABLES = (
+    update(DiningTable)
+    .where(_IS_REQUESTED_TABLE, DiningTable.deleted_at.is_(None))
+    .values(revision=bindparam("new_revision"))
+    .returning(*_TABLES.selected_columns)
+    .cte()
 )
 
 TAB_BY_ID = _TABS.where(
     Tab.id == bindparam("tab_id"), Tab.restaurant_id == bindparam("restaurant_id")
 )
 TABLES_BY_RESTAURANT = _TABLES.where(DiningTable.restaurant_id == bindparam("restaurant_id"))
-TABLES_BY_ID = _TABLES.where(DiningTable.id == any_(bindparam("table_ids", type_=ARRAY(Uuid))))
+TABLES_BY_ID = _TABLES.where(_IS_REQUESTED_TABLE)
+TABLES_AFTER_REVISION_UPDATE = select(_UPDATED_TABLES).order_by(
+    *build_label_order(_UPDATED_TABLES.c.label)
+)

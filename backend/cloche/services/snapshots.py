@@ -13,7 +13,12 @@ from cloche.models import KitchenTicket, Restaurant, TabStatus, TicketStatus, Zo
 from cloche.schemas.tables import SnapshotResponse, TableResponse, TableStatus
 from cloche.schemas.tabs import LineResponse, TabResponse
 from cloche.services.records import select_records
-from cloche.services.snapshot_queries import TAB_BY_ID, TABLES_BY_ID, TABLES_BY_RESTAURANT
+from cloche.services.snapshot_queries import (
+    TAB_BY_ID,
+    TABLES_AFTER_REVISION_UPDATE,
+    TABLES_BY_ID,
+    TABLES_BY_RESTAURANT,
+)
 from cloche.services.totals import calculate_totals
 
 _LINES_ADAPTER = TypeAdapter(list[LineResponse])
@@ -44,6 +49,15 @@ def read_tables(table_ids: Collection[UUID]) -> list[TableResponse]:
     if not table_ids:
         return []
     rows = db_session.execute(TABLES_BY_ID, {"table_ids": list(table_ids)})
+    return [_build_table(row) for row in rows.mappings()]
+
+
+def update_and_read_tables(table_ids: Collection[UUID], revision: int) -> list[TableResponse]:
+    """Set the tables' revision and return them, with one statement."""
+    if not table_ids:
+        return []
+    parameters = {"table_ids": list(table_ids), "new_revision": revision}
+    rows = db_session.execute(TABLES_AFTER_REVISION_UPDATE, parameters)
     return [_build_table(row) for row in rows.mappings()]
 
 

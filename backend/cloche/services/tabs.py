@@ -73,8 +73,9 @@ def resolve_open_tab(restaurant_id: UUID, tab_id: UUID) -> Tab:
 
 def invalidate_check(tab: Tab) -> None:
     """Return a tab to open, because its printed check no longer matches it."""
-    tab.status = TabStatus.OPEN
-    tab.check_printed_at = None
+    if tab.status == TabStatus.CHECK_PRINTED:
+        tab.status = TabStatus.OPEN
+        tab.check_printed_at = None
 
 
 def join_allergy_notes(*notes: str | None) -> str | None:

@@ -1,7 +1,6 @@
 from collections.abc import Iterable
 from uuid import UUID
 
-from cloche.database import db_session
 from cloche.errors import ConflictError, ErrorCode
 from cloche.models import (
     KitchenTicket,
@@ -30,7 +29,7 @@ def find_replay(member: Member, write_id: UUID) -> ChangeSet | None:
     return None if ticket is None else _build_change_set(member, ticket, is_replay=True)
 
 
-def create_ticket(
+def build_ticket(
     member: Member,
     tab: Tab,
     request: TicketWriteRequest,
@@ -67,10 +66,11 @@ def create_ticket(
         attempts=0,
         printing_device_id=request.printing_device_id,
         created_by=member.id,
+        created_at=get_current_time(),
+        revision=member.restaurant.revision,
     )
     if request.ticket_report is not None:
         _apply_report(member, ticket, request.ticket_report)
-    db_session.add(ticket)
     return ticket
 
 

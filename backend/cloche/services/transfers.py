@@ -28,7 +28,7 @@ from cloche.services.lines import split_line
 from cloche.services.records import get_record, get_records_by_id
 from cloche.services.rounds import get_next_round_number
 from cloche.services.tabs import find_open_tab, invalidate_check, join_allergy_notes
-from cloche.services.tickets import create_ticket, find_replay
+from cloche.services.tickets import build_ticket, find_replay
 
 
 def transfer_tab(member: Member, tab_id: UUID, request: TransferTabRequest) -> ChangeSet:
@@ -72,7 +72,7 @@ def transfer_tab(member: Member, tab_id: UUID, request: TransferTabRequest) -> C
         by=member.id,
     )
     db_session.add(log_entry)
-    slip = create_ticket(
+    slip = build_ticket(
         member,
         target,
         request,
@@ -80,6 +80,7 @@ def transfer_tab(member: Member, tab_id: UUID, request: TransferTabRequest) -> C
         [line for line in lines if line.print_to_kitchen],
         from_table_label=from_table.label,
     )
+    db_session.add(slip)
     return ChangeSet(member.restaurant, tables=[from_table, to_table], tickets=[slip, *tickets])
 
 
