@@ -20,6 +20,7 @@ export function StaffScreen(): ReactElement {
   const [isInviting, setIsInviting] = useState(false);
   const [selectedMemberId, setSelectedMemberId] = useState<string | null>(null);
   const staff = staffQuery.data ?? [];
+  const isLoaded = staffQuery.data !== undefined;
   // The sheet closes by itself when another manager removes its member.
   const selectedMember = staff.find(({ id }) => id === selectedMemberId);
 
@@ -61,15 +62,13 @@ export function StaffScreen(): ReactElement {
     />
   );
   return (
-    <>
-      <AppScreen
-        title={t('staff.title')}
-        subtitle={summary}
-        footer={inviteButton}
-        isScrollable={staff.length > 0}
-      >
-        <QueryContent query={staffQuery}>{renderStaff}</QueryContent>
-      </AppScreen>
+    <AppScreen
+      title={t('staff.title')}
+      subtitle={summary}
+      footer={isLoaded && inviteButton}
+      isScrollable={isLoaded}
+    >
+      <QueryContent query={staffQuery}>{renderStaff}</QueryContent>
       <BottomSheet onClose={closeSheet}>
         {isInviting ? (
           <InviteSheet onClose={closeSheet} />
@@ -84,6 +83,6 @@ export function StaffScreen(): ReactElement {
           )
         )}
       </BottomSheet>
-    </>
+    </AppScreen>
   );
 }
