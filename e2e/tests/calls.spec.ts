@@ -1,3 +1,4 @@
+import type { Phone } from '../support/Phone';
 import { callWaiter, listNotificationTitles } from '../support/alerts';
 import { expect, test } from '../support/fixtures';
 
@@ -12,6 +13,22 @@ const TAPS_BY_SCREEN = {
   'Call alerts': ['More', /^Call alerts/],
 };
 
+/** Counts the distinct opacities of the table's ring, its first child, over 30 frames. */
+function countRingOpacities(phone: Phone, tableLabel: string): Promise<number> {
+  return phone
+    .getTile(tableLabel)
+    .locator('> div')
+    .first()
+    .evaluate(async (ring) => {
+      const opacities = new Set<string>();
+      for (let frameIndex = 0; frameIndex < 30; frameIndex += 1) {
+        await new Promise(requestAnimationFrame);
+        opacities.add(getComputedStyle(ring).opacity);
+      }
+      return opacities.size;
+    });
+}
+
 for (const [screenName, controlNames] of Object.entries(TAPS_BY_SCREEN)) {
   test(`attending a call from ${screenName} takes 1 tap`, async ({ waiterPhone, waiterApi }) => {
     for (const controlName of controlNames) await waiterPhone.tapControl(controlName);
@@ -22,14 +39,24 @@ for (const [screenName, controlNames] of Object.entries(TAPS_BY_SCREEN)) {
   });
 }
 
-test('Attend clears the call on another phone', async ({ managerPhone, waiterPhone }) => {
-  await managerPhone.tapControl('Calls, 1 waiting');
+test.describe('when a colleague attends the call', () => {
+  test.beforeEach(async ({ managerPhone, waiterPhone }) => {
+    await managerPhone.tapControl('Calls, 1 waiting');
+    await expect.poll(() => listNotificationTitles(managerPhone)).toEqual(['T4 is calling']);
+    await waiterPhone.tapControl('Attend T4');
+  });
 
-  await waiterPhone.tapControl('Attend T4');
+  test('Calls is empty', async ({ managerPhone }) => {
+    await expect(managerPhone.getText('No one is waiting')).toBeVisible();
+  });
 
-  await expect(managerPhone.getText('No one is waiting')).toBeVisible();
-  await expect(managerPhone.getText('Leo')).toBeVisible();
-  expect(await listNotificationTitles(managerPhone)).toEqual([]);
+  test('Calls names the colleague', async ({ managerPhone }) => {
+    await expect(managerPhone.getText('Leo')).toBeVisible();
+  });
+
+  test('its notification is removed', async ({ managerPhone }) => {
+    await expect.poll(() => listNotificationTitles(managerPhone)).toEqual([]);
+  });
 });
 
 test('the second of two waiters is told who took the call', async ({ managerPhone, waiterApi }) => {
@@ -50,4 +77,19 @@ test('a double tap attends only the oldest call', async ({ managerApi, waiterPho
 
   await expect(waiterPhone.getControl('Attend T1')).toBeVisible();
   expect((await managerApi.fetchTable('T1')).openCall).not.toBeNull();
+});
+
+test('a calling table blinks', async ({ launchPhone, waiterApi }) => {
+  const phone = await launchPhone({ session: waiterApi, reducedMotion: 'no-preference' });
+
+  expect(await countRingOpacities(phone, 'T4')).toBeGreaterThan(1);
+});
+
+test('a calling table has a steady ring with reduced motion', async ({
+  launchPhone,
+  waiterApi,
+}) => {
+  const phone = await launchPhone({ session: waiterApi, reducedMotion: 'reduce' });
+
+  expect(await countRingOpacities(phone, 'T4')).toBe(1);
 });

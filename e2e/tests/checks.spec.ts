@@ -23,16 +23,23 @@ test('printing the check takes 3 taps', async ({ waiterPhone }) => {
   expect(waiterPhone.tapCount).toBe(3);
 });
 
-test('the check prints offline and turns the table amber', async ({ waiterPhone }) => {
-  await pairPrinter(waiterPhone);
-  await waiterPhone.waitForCache();
-  await waiterPhone.disconnectServer();
+test.describe('a check that is confirmed offline', () => {
+  test.beforeEach(async ({ waiterPhone }) => {
+    await pairPrinter(waiterPhone);
+    await waiterPhone.waitForCache();
+    await waiterPhone.disconnectServer();
+    await printCheck(waiterPhone, 'T1');
+  });
 
-  await printCheck(waiterPhone, 'T1');
-  await waiterPhone.tapControl('Back');
+  test('prints', async ({ waiterPhone }) => {
+    await expect.poll(() => readPrintedTickets(waiterPhone)).toHaveLength(1);
+  });
 
-  await expect.poll(() => readPrintedTickets(waiterPhone)).toHaveLength(1);
-  await expect(waiterPhone.getTile('T1')).toHaveCSS('background-color', CHECK_PRINTED_AMBER);
+  test('turns the table amber', async ({ waiterPhone }) => {
+    await waiterPhone.tapControl('Back');
+
+    await expect(waiterPhone.getTile('T1')).toHaveCSS('background-color', CHECK_PRINTED_AMBER);
+  });
 });
 
 test('a phone without a printer uses the print dialog', async ({ waiterPhone }) => {

@@ -50,15 +50,18 @@ test('a draft that is sent before closing counts in the stored total', async ({
   await expect.poll(() => fetchTabById(waiterApi, tab.id)).toMatchObject({ totalCents: 550 });
 });
 
-test('a waiter whose tab a colleague closes is told and keeps the draft', async ({
-  waiterPhone,
-  managerApi,
-}) => {
-  await waiterPhone.tapTile('T7');
-  await waiterPhone.tapTile('Lemonade');
+test.describe('when a colleague closes the tab on screen', () => {
+  test.beforeEach(async ({ waiterPhone, managerApi }) => {
+    await waiterPhone.tapTile('T7');
+    await waiterPhone.tapTile('Lemonade');
+    await closeTab(managerApi, 'T7');
+  });
 
-  await closeTab(managerApi, 'T7');
+  test('a toast says so', async ({ waiterPhone }) => {
+    await expect(waiterPhone.getText('T7 was closed')).toBeVisible();
+  });
 
-  await expect(waiterPhone.getText('T7 was closed')).toBeVisible();
-  await expect(waiterPhone.getText('1 item needs a table')).toBeVisible();
+  test('a banner keeps the draft', async ({ waiterPhone }) => {
+    await expect(waiterPhone.getText('1 item needs a table')).toBeVisible();
+  });
 });

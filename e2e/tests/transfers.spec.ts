@@ -93,16 +93,19 @@ test('a retry after a lost response moves the items once', async ({ waiterPhone,
   expect(await waiterApi.fetchSentLines('T7')).toEqual(['1× Soup']);
 });
 
-test('a waiter whose tab a colleague moves is told and sees the log entry', async ({
-  waiterPhone,
-  managerApi,
-}) => {
-  await waiterPhone.tapTile('T1');
+test.describe('when a colleague moves the tab on screen', () => {
+  test.beforeEach(async ({ waiterPhone, managerApi }) => {
+    await waiterPhone.tapTile('T1');
+    await transferTab(managerApi, 'T1', 'T2');
+  });
 
-  await transferTab(managerApi, 'T1', 'T2');
+  test('a toast names the new table', async ({ waiterPhone }) => {
+    await expect(waiterPhone.getText('This tab was moved to T2')).toBeVisible();
+  });
 
-  await expect(waiterPhone.getText('This tab was moved to T2')).toBeVisible();
-  await expect(waiterPhone.getText(/^Moved from T1 by Ana, /)).toBeVisible();
+  test('the tab shows the log entry', async ({ waiterPhone }) => {
+    await expect(waiterPhone.getText(/^Moved from T1 by Ana, /)).toBeVisible();
+  });
 });
 
 test('a draft follows a tab that a colleague moves and then merges', async ({

@@ -64,13 +64,20 @@ it('prints a provisional round number when the response is late', async () => {
   expect(phone.printer.printedTickets).toMatchObject([{ round: 1 }]);
 });
 
-it('prints nothing for a drinks-only round', async () => {
-  await setServerReachable(phone.server, false);
+describe('a round without kitchen items', () => {
+  beforeEach(async () => {
+    await setServerReachable(phone.server, false);
+    await sendRound(phone, { menuItemId: null, name: 'Lemonade', printToKitchen: false });
+    await jest.advanceTimersByTimeAsync(PENDING_TIMEOUT_MS);
+  });
 
-  await sendRound(phone, { menuItemId: null, name: 'Lemonade', printToKitchen: false });
-  await jest.advanceTimersByTimeAsync(PENDING_TIMEOUT_MS);
+  it('prints nothing', () => {
+    expect(phone.printer.attemptCount).toBe(0);
+  });
 
-  expect([phone.printer.attemptCount, listProblems(phone)]).toEqual([0, []]);
+  it('shows no failure', () => {
+    expect(listProblems(phone)).toEqual([]);
+  });
 });
 
 it('prints one job at a time', async () => {
@@ -106,17 +113,23 @@ it('prints three tickets when three phones send at once to a printer with one co
   ]);
 });
 
-it('does not print an offline round again after it syncs', async () => {
-  await setServerReachable(phone.server, false);
-  await sendRound(phone);
+describe('an offline round that syncs', () => {
+  beforeEach(async () => {
+    await setServerReachable(phone.server, false);
+    await sendRound(phone);
+    await setServerReachable(phone.server, true);
+    await jest.advanceTimersByTimeAsync(PENDING_TIMEOUT_MS);
+  });
 
-  await setServerReachable(phone.server, true);
-  await jest.advanceTimersByTimeAsync(PENDING_TIMEOUT_MS);
+  it('does not print again', () => {
+    expect(phone.printer.printedTickets).toHaveLength(1);
+  });
 
-  expect(phone.printer.printedTickets).toHaveLength(1);
-  expect(phone.server.listRequestBodies(ROUNDS_ROUTE)).toMatchObject([
-    { ticketReport: { status: 'printed' } },
-  ]);
+  it('reports its ticket as printed', () => {
+    expect(phone.server.listRequestBodies(ROUNDS_ROUTE)).toMatchObject([
+      { ticketReport: { status: 'printed' } },
+    ]);
+  });
 });
 
 it('marks the copy after a restart in mid-print as REPRINT', async () => {
@@ -160,14 +173,21 @@ it('shows the failure of an extra copy', async () => {
   expect(listProblems(phone)).toEqual(['paperOut']);
 });
 
-it("holds a CANCELLED slip while another phone's ticket for the round is pending", async () => {
-  const rounds = [buildRound({ ticketStatus: 'pending' })];
-  const otherPhone = await startPhone({ tab: buildTab({ lines: [buildLine()], rounds }) });
+describe('a CANCELLED slip whose round is pending on another phone', () => {
+  beforeEach(async () => {
+    const rounds = [buildRound({ ticketStatus: 'pending' })];
+    phone = await startPhone({ tab: buildTab({ lines: [buildLine()], rounds }) });
+    await cancelFirstLine(phone);
+    await jest.advanceTimersByTimeAsync(PENDING_TIMEOUT_MS);
+  });
 
-  await cancelFirstLine(otherPhone);
-  await jest.advanceTimersByTimeAsync(PENDING_TIMEOUT_MS);
+  it('does not print', () => {
+    expect(phone.printer.attemptCount).toBe(0);
+  });
 
-  expect([otherPhone.printer.attemptCount, listProblems(otherPhone)]).toEqual([0, ['timedOut']]);
+  it('shows as timed out', () => {
+    expect(listProblems(phone)).toEqual(['timedOut']);
+  });
 });
 
 describe('while the printer is off', () => {

@@ -55,14 +55,20 @@ describe('a round that printed offline', () => {
     rejectRequests(ROUNDS_ROUTE);
   });
 
-  it('does not print again when it is rejected and put on the same table', async () => {
-    await setServerReachable(phone.server, true);
+  describe('when it is rejected and put on the same table', () => {
+    beforeEach(async () => {
+      await setServerReachable(phone.server, true);
+      await assignOrderToTable('table-1');
+    });
 
-    await assignOrderToTable('table-1');
+    it('does not print again', () => {
+      expect(phone.printer.printedTickets).toHaveLength(1);
+    });
 
-    expect(phone.printer.printedTickets).toHaveLength(1);
-    expect(phone.server.listRequestBodies(ROUNDS_ROUTE)[1]).toMatchObject({
-      ticketReport: { status: 'printed' },
+    it('is resent with the status printed', () => {
+      expect(phone.server.listRequestBodies(ROUNDS_ROUTE)[1]).toMatchObject({
+        ticketReport: { status: 'printed' },
+      });
     });
   });
 

@@ -61,8 +61,10 @@ export class FakeServer implements Network {
 
     const handler =
       this.handlersByRoute.get(route) ?? (() => createErrorResponse(501, 'internal_error'));
-    const abortion = new Promise((_resolve, reject) => signal?.addEventListener('abort', reject));
-    const result = await Promise.race([handler(body as never, url), abortion]);
+    const rejectionOnAbort = new Promise((_resolve, reject) =>
+      signal?.addEventListener('abort', reject),
+    );
+    const result = await Promise.race([handler(body as never, url), rejectionOnAbort]);
     return result instanceof Response ? result : new Response(JSON.stringify(result));
   }
 

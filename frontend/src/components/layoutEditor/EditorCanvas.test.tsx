@@ -72,26 +72,38 @@ it('does not refit after a drop that enlarges the room', async () => {
   expect(getTableStyle()).toMatchObject({ ...INITIAL_STYLE, top: MAP_PADDING + 900 });
 });
 
-it('sends a second drag only after the first one is saved', async () => {
-  network.setHandler(UPDATE_ROUTE, () => new Promise(() => undefined));
+describe('a second drag while the first save is pending', () => {
+  beforeEach(async () => {
+    network.setHandler(UPDATE_ROUTE, () => new Promise(() => undefined));
+    await firePan('move-table-1', 0, 200);
+    await firePan('move-table-1', 0, 200);
+  });
 
-  await firePan('move-table-1', 0, 200);
-  await firePan('move-table-1', 0, 200);
+  it('sends no request yet', () => {
+    expect(network.listRequestBodies(UPDATE_ROUTE)).toHaveLength(1);
+  });
 
-  expect(network.listRequestBodies(UPDATE_ROUTE)).toHaveLength(1);
-  expect(getTableStyle()).toMatchObject({ top: MAP_PADDING + 400 });
+  it('starts from the first drop position', () => {
+    expect(getTableStyle()).toMatchObject({ top: MAP_PADDING + 400 });
+  });
 });
 
-it('puts the table back and says why when the save fails', async () => {
-  network.setHandler(UPDATE_ROUTE, () => createErrorResponse(403, 'forbidden'));
+describe('a failed save', () => {
+  beforeEach(async () => {
+    network.setHandler(UPDATE_ROUTE, () => createErrorResponse(403, 'forbidden'));
+    await firePan('move-table-1', 0, 200);
+  });
 
-  await firePan('move-table-1', 0, 200);
+  it("restores the table's position", () => {
+    expect(getTableStyle()).toMatchObject(INITIAL_STYLE);
+  });
 
-  expect(getTableStyle()).toMatchObject(INITIAL_STYLE);
-  expect(screen.getByText('T1 was put back. Only a manager can do this.')).toBeOnTheScreen();
+  it('shows its cause', () => {
+    expect(screen.getByText('T1 was put back. Only a manager can do this.')).toBeOnTheScreen();
+  });
 });
 
-it('puts the table back when it would hide another one', async () => {
+it('reverts a drag that would hide another table', async () => {
   await firePan('move-table-1', 220, 0);
 
   expect(getTableStyle()).toMatchObject(INITIAL_STYLE);

@@ -12,9 +12,16 @@ it('submits a pasted code by itself and stores the token', async () => {
   expect(tokenStorage.getToken()).toBe('token-123456');
 });
 
+it('sends no new code during the countdown', async () => {
+  const { network } = await submitEmail();
+
+  await pressControl(/^New code in/);
+
+  expect(network.listRequestBodies('POST /auth/codes')).toHaveLength(1);
+});
+
 it('sends a new code after the countdown', async () => {
   const { network } = await submitEmail();
-  await pressControl(/^New code in/);
   await advanceTime(30_000);
 
   await pressControl('Send a new code');

@@ -123,15 +123,23 @@ describe('for a manager', () => {
   });
 });
 
-it('shows a waiter the tabs without requesting the summary', async () => {
-  const network = await renderHome({
-    account: buildAccount({ member: buildMember({ role: 'waiter' }) }),
+describe('for a waiter', () => {
+  let network: FakeServer;
+
+  beforeEach(async () => {
+    network = await renderHome({
+      account: buildAccount({ member: buildMember({ role: 'waiter' }) }),
+    });
+    await pressControl('History');
   });
 
-  await pressControl('History');
+  it('lists the tabs', () => {
+    expect(screen.getByLabelText(/^T8 · /)).toBeOnTheScreen();
+  });
 
-  expect(screen.getByLabelText(/^T8 · /)).toBeOnTheScreen();
-  expect(network.listRequestBodies(SUMMARY_ROUTE)).toHaveLength(0);
+  it('requests no summary', () => {
+    expect(network.listRequestBodies(SUMMARY_ROUTE)).toHaveLength(0);
+  });
 });
 
 it('requests the previous business day', async () => {

@@ -57,14 +57,20 @@ it('moves the switch before the server answers', async () => {
   expect(screen.getByRole('switch')).not.toBeChecked();
 });
 
-it('puts the switch back when the update fails', async () => {
-  const { network } = await renderScreen('MenuEditor', undefined);
-  network.setHandler('PATCH /menu/items/soup', () => createErrorResponse(503, 'unavailable'));
+describe('a failed update', () => {
+  beforeEach(async () => {
+    const { network } = await renderScreen('MenuEditor', undefined);
+    network.setHandler('PATCH /menu/items/soup', () => createErrorResponse(503, 'unavailable'));
+    await pressControl('Show Soup to waiters');
+  });
 
-  await pressControl('Show Soup to waiters');
+  it('reverts the switch', () => {
+    expect(screen.getByRole('switch')).toBeChecked();
+  });
 
-  expect(screen.getByRole('switch')).toBeChecked();
-  expect(screen.getByText(/^The server is unavailable/)).toBeOnTheScreen();
+  it('shows its cause', () => {
+    expect(screen.getByText(/^The server is unavailable/)).toBeOnTheScreen();
+  });
 });
 
 it('renames a category', async () => {

@@ -108,11 +108,16 @@ it('explains that the last manager cannot become a waiter', async () => {
   expect(screen.getByText(/^The restaurant needs a manager/)).toBeOnTheScreen();
 });
 
-it('closes with a message when the manager is demoted', async () => {
-  const server = await renderStaff();
+describe('when the manager is demoted', () => {
+  beforeEach(async () => {
+    await publishAccountChange(await renderStaff(), { member: buildMember({ role: 'waiter' }) });
+  });
 
-  await publishAccountChange(server, { member: buildMember({ role: 'waiter' }) });
+  it('closes', () => {
+    expect(screen.queryByText('Invite someone')).not.toBeOnTheScreen();
+  });
 
-  expect(screen.queryByText('Invite someone')).not.toBeOnTheScreen();
-  expect(screen.getByText('You are now a waiter')).toBeOnTheScreen();
+  it('names the new role', () => {
+    expect(screen.getByText('You are now a waiter')).toBeOnTheScreen();
+  });
 });

@@ -14,14 +14,21 @@ const BATCH_ROUTE = 'POST /tables/batch';
 const UPDATE_ROUTE = 'PATCH /tables/table-1';
 
 describe('adding tables', () => {
-  it('adds and selects the table with the next label in one tap', async () => {
+  it('adds the table with the next label in one tap', async () => {
+    const network = await renderEditor([buildTable({ label: 'P1' })]);
+
+    await pressControl('Add table');
+
+    expect(network.listRequestBodies(BATCH_ROUTE)).toEqual([{ labels: ['P2'], zoneId: 'zone-1' }]);
+  });
+
+  it('selects the new table', async () => {
     const network = await renderEditor([buildTable({ label: 'P1' })]);
     const newTable = buildTable({ id: 'table-2', label: 'P2', x: 120, revision: 2 });
     network.setHandler(BATCH_ROUTE, () => ({ tables: [newTable], tickets: [] }));
 
     await pressControl('Add table');
 
-    expect(network.listRequestBodies(BATCH_ROUTE)).toEqual([{ labels: ['P2'], zoneId: 'zone-1' }]);
     expect(screen.getByRole('radio', { name: 'P2, free' })).toBeChecked();
   });
 
