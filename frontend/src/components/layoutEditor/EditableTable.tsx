@@ -12,15 +12,15 @@ import { TableLabel, useTableShapeStyles } from '../tables/TableShape';
 import { TEXT_COLORS_BY_STATUS } from '../tables/statusColors';
 import { Touchable } from '../ui/Touchable';
 
-const STEP = 2 * GRID_SIZE;
+const STEP_UNITS = 2 * GRID_SIZE;
 // A screen reader offers these actions instead of the two gestures.
 const FRAME_ACTIONS = [
-  { name: 'moveLeft', transformFrame: moveFrame, delta: { x: -STEP, y: 0 } },
-  { name: 'moveRight', transformFrame: moveFrame, delta: { x: STEP, y: 0 } },
-  { name: 'moveUp', transformFrame: moveFrame, delta: { x: 0, y: -STEP } },
-  { name: 'moveDown', transformFrame: moveFrame, delta: { x: 0, y: STEP } },
-  { name: 'enlarge', transformFrame: resizeFrame, delta: { x: STEP, y: STEP } },
-  { name: 'shrink', transformFrame: resizeFrame, delta: { x: -STEP, y: -STEP } },
+  { name: 'moveLeft', transformFrame: moveFrame, delta: { x: -STEP_UNITS, y: 0 } },
+  { name: 'moveRight', transformFrame: moveFrame, delta: { x: STEP_UNITS, y: 0 } },
+  { name: 'moveUp', transformFrame: moveFrame, delta: { x: 0, y: -STEP_UNITS } },
+  { name: 'moveDown', transformFrame: moveFrame, delta: { x: 0, y: STEP_UNITS } },
+  { name: 'enlarge', transformFrame: resizeFrame, delta: { x: STEP_UNITS, y: STEP_UNITS } },
+  { name: 'shrink', transformFrame: resizeFrame, delta: { x: -STEP_UNITS, y: -STEP_UNITS } },
 ] as const;
 
 interface EditableTableProps {

@@ -7,10 +7,10 @@ import { MAX_TABLE_LABEL_LENGTH } from '../../domain/limits';
 import { useFloor } from '../../hooks/floor';
 import { useValidatedForm } from '../../hooks/forms';
 import { useDeleteTable, useUpdateTable } from '../../hooks/tables';
-import { Button } from '../ui/Button';
 import { ListCard } from '../ui/Card';
 import { ConfirmationSheet } from '../ui/ConfirmationSheet';
-import { ErrorText, RequestErrorText } from '../ui/ErrorText';
+import { RequestErrorText } from '../ui/ErrorText';
+import { FormSheet } from '../ui/FormSheet';
 import { ListRow } from '../ui/ListRow';
 import { SheetContent } from '../ui/SheetContent';
 import { Spinner } from '../ui/Spinner';
@@ -32,12 +32,7 @@ export function RenameTableSheet({ table, onClose }: TableSheetProps): ReactElem
     onSubmit: (values) => update.mutateAsync(values, { onSuccess: onClose }),
   });
   return (
-    <SheetContent
-      title={t('tables.renameTable.title', { table: table.label })}
-      footer={
-        <Button label={t('common.save')} isLoading={form.isSubmitting} onPress={form.submitForm} />
-      }
-    >
+    <FormSheet form={form} title={t('tables.renameTable.title', { table: table.label })}>
       <FormTextField
         control={form.control}
         name="label"
@@ -46,11 +41,10 @@ export function RenameTableSheet({ table, onClose }: TableSheetProps): ReactElem
         autoCorrect={false}
         selectTextOnFocus
         maxLength={MAX_TABLE_LABEL_LENGTH}
-        returnKeyType="done"
+        enterKeyHint="done"
         onSubmitEditing={form.submitForm}
       />
-      <ErrorText message={form.errorMessage} />
-    </SheetContent>
+    </FormSheet>
   );
 }
 

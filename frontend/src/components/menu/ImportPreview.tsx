@@ -9,9 +9,9 @@ import {
 } from '../../domain/menuImport';
 import { CardSegment } from '../ui/Card';
 import { NoticeBar } from '../ui/NoticeBar';
+import { LIST_CONTENT_STYLE } from '../ui/listStyle';
 import { ImportFilters } from './ImportFilters';
 import { ImportPreviewRow } from './ImportPreviewRow';
-import { LIST_CONTENT_STYLE } from './listStyle';
 
 export function ImportPreview({ rows }: { rows: ImportRow[] }): ReactElement {
   const { t } = useTranslation();

@@ -13,8 +13,8 @@ import { ListRow } from '../ui/ListRow';
 import { Fill, Row } from '../ui/Row';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
+import { LIST_CONTENT_STYLE } from '../ui/listStyle';
 import { EditableItemRow } from './EditableItemRow';
-import { LIST_CONTENT_STYLE } from './listStyle';
 
 interface MenuEditorListProps {
   menu: Menu;

@@ -3,19 +3,18 @@ import { FlashList } from '@shopify/flash-list';
 import type { UseQueryResult } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { canFormatWith } from '../../domain/formatters';
 import { searchSettingOptions, type SettingOption } from '../../domain/settingOptions';
 import { useUpdateRestaurant } from '../../hooks/restaurants';
 import { useMembership } from '../../hooks/services';
 import { showErrorToast, showToast } from '../../stores/toastStore';
-import { spacing } from '../../styles/theme';
 import { AppScreen } from '../shell/AppScreen';
 import { CardSegment } from '../ui/Card';
 import { EmptyState } from '../ui/EmptyState';
 import { QueryContent } from '../ui/QueryContent';
 import { RadioRow } from '../ui/RadioRow';
 import { SearchField } from '../ui/SearchField';
+import { LIST_CONTENT_STYLE } from '../ui/listStyle';
 
 interface SettingPickerProps<Item> {
   settingName: 'currency' | 'timeZone';
@@ -72,7 +71,7 @@ export function SettingPicker<Item>({
         keyExtractor={(option) => option.value}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
-        contentContainerStyle={styles.list}
+        contentContainerStyle={LIST_CONTENT_STYLE}
         renderItem={({ item: { value, title, subtitle }, index }) => (
           <CardSegment isFirst={index === 0} isLast={index === options.length - 1}>
             <RadioRow
@@ -104,7 +103,3 @@ export function SettingPicker<Item>({
     </AppScreen>
   );
 }
-
-const styles = StyleSheet.create({
-  list: { paddingHorizontal: spacing.lg, paddingTop: spacing.md },
-});

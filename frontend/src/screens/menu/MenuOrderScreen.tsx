@@ -8,10 +8,10 @@ import ReorderableList, {
 import type { Menu } from '../../api/types';
 import { MenuScreenLoader } from '../../components/menu/MenuScreenLoader';
 import { ReorderableRow } from '../../components/menu/ReorderableRow';
-import { LIST_CONTENT_STYLE } from '../../components/menu/listStyle';
 import { AppScreen } from '../../components/shell/AppScreen';
 import { Button } from '../../components/ui/Button';
 import { NoticeBar } from '../../components/ui/NoticeBar';
+import { LIST_CONTENT_STYLE } from '../../components/ui/listStyle';
 import { useSaveMenuOrder } from '../../hooks/menuEditing';
 import type { MemberScreenProps } from '../../navigation/routes';
 import { showErrorToast } from '../../stores/toastStore';

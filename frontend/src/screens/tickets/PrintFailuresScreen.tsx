@@ -1,7 +1,6 @@
 import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { AppScreen } from '../../components/shell/AppScreen';
 import { formatTicketTitle } from '../../components/tickets/ticketTitle';
 import { BottomSheet } from '../../components/ui/BottomSheet';
@@ -12,6 +11,7 @@ import { EmptyState } from '../../components/ui/EmptyState';
 import { ListRow } from '../../components/ui/ListRow';
 import { NoticeBar } from '../../components/ui/NoticeBar';
 import { Row } from '../../components/ui/Row';
+import { LIST_CONTENT_STYLE } from '../../components/ui/listStyle';
 import { findOpenTab } from '../../domain/floor';
 import { joinDetails } from '../../domain/formatters';
 import { isTicketOfTab, type PrintFailure } from '../../domain/unprintedTickets';
@@ -20,7 +20,6 @@ import { useFormatters } from '../../hooks/formatters';
 import { useTicketActions } from '../../hooks/ticketActions';
 import { usePrintFailures } from '../../hooks/tickets';
 import type { MemberScreenProps } from '../../navigation/routes';
-import { spacing } from '../../styles/theme';
 
 const PREVIEW_LINE_COUNT = 3;
 
@@ -110,7 +109,7 @@ export function PrintFailuresScreen({
             renderItem={({ item, index }) => renderFailure(item, index)}
             keyExtractor={({ id }) => id}
             maintainVisibleContentPosition={{ disabled: true }}
-            contentContainerStyle={styles.list}
+            contentContainerStyle={LIST_CONTENT_STYLE}
           />
         </>
       ) : (
@@ -139,7 +138,3 @@ export function PrintFailuresScreen({
     </AppScreen>
   );
 }
-
-const styles = StyleSheet.create({
-  list: { paddingHorizontal: spacing.lg, paddingTop: spacing.md },
-});
