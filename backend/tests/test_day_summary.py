@@ -40,7 +40,23 @@ def test_waiters_are_ordered_by_total(manager_client, table, waiter, manager):
     assert [(row["name"], row["totalCents"]) for row in waiters] == [("Leo", 2000), ("Ana", 1500)]
 
 
-def test_merged_guests_count_once(manager_client, tab, target_tab):
+def test_guests_of_a_tab_without_an_order_do_not_count(manager_client, tab):
+    close_tab(manager_client, tab)
+
+    summary = fetch_summary(manager_client)
+
+    assert (summary["tabCount"], summary["guestCount"]) == (1, 0)
+
+
+def test_guests_who_ordered_only_free_items_count(manager_client, restaurant, tab):
+    send_line(manager_client, tab, factories.create_menu_item(restaurant, price_cents=0))
+    close_tab(manager_client, tab)
+
+    assert fetch_summary(manager_client)["guestCount"] == tab.guests
+
+
+def test_merged_guests_count_once(manager_client, tab, target_tab, menu_item):
+    send_line(manager_client, tab, menu_item)
     merge_tab(manager_client, tab, target_tab)
     close_tab(manager_client, target_tab)
 

@@ -1,7 +1,7 @@
 from datetime import date, timedelta
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, and_, select, tuple_
+from sqlalchemy import ColumnElement, and_, or_, select, tuple_
 
 from cloche.database import db_session
 from cloche.models import Member, Restaurant, Tab, TabLine
@@ -10,6 +10,11 @@ from cloche.services.business_days import get_business_day_start
 from cloche.services.records import get_record
 
 PAGE_SIZE = 50
+TAB_HAS_LINES = or_(
+    Tab.total_cents > 0,
+    # A scalar subquery always uses the index. EXISTS may instead hash every stored line.
+    select(TabLine.id).where(TabLine.tab_id == Tab.id).limit(1).scalar_subquery().is_not(None),
+)
 
 
 def read_closed_tabs(restaurant: Restaurant, day: date, cursor: UUID | None) -> ClosedTabsResponse:
@@ -24,13 +29,7 @@ def read_closed_tabs(restaurant: Restaurant, day: date, cursor: UUID | None) -> 
             Tab.opened_at,
             Tab.closed_at,
             Tab.total_cents,
-            # A scalar subquery always uses the index. EXISTS may instead hash every stored line.
-            select(TabLine.id)
-            .where(TabLine.tab_id == Tab.id)
-            .limit(1)
-            .scalar_subquery()
-            .is_not(None)
-            .label("has_lines"),
+            TAB_HAS_LINES.label("has_lines"),
         )
         .join(Member, Member.id == Tab.opened_by)
         .where(build_day_filter(restaurant, day))

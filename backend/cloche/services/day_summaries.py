@@ -1,6 +1,6 @@
 from datetime import date, datetime, timedelta
 
-from sqlalchemy import func, select
+from sqlalchemy import case, func, select
 
 from cloche.database import db_session
 from cloche.models import LineStatus, Member, Restaurant, Tab, TabLine
@@ -11,7 +11,7 @@ from cloche.schemas.history import (
     WaiterTotalResponse,
 )
 from cloche.services.business_days import get_business_day_start
-from cloche.services.closed_tabs import build_day_filter
+from cloche.services.closed_tabs import TAB_HAS_LINES, build_day_filter
 
 ONE_HOUR = timedelta(hours=1)
 
@@ -33,14 +33,14 @@ def read_day_summary(restaurant: Restaurant, day: date) -> DaySummaryResponse:
 
 
 def _read_waiter_totals(restaurant: Restaurant, day: date) -> list[WaiterTotalResponse]:
-    """A tab counts for the member who opened it."""
+    """A tab counts for the member who opened it. The guests of a "No order" tab do not count."""
     total_cents = func.sum(Tab.total_cents).label("total_cents")
     rows = db_session.execute(
         select(
             Member.id.label("member_id"),
             Member.display_name.label("name"),
             func.count().label("tab_count"),
-            func.sum(Tab.guests).label("guest_count"),
+            func.sum(case((TAB_HAS_LINES, Tab.guests), else_=0)).label("guest_count"),
             func.sum(Tab.fee_cents).label("fee_cents"),
             total_cents,
         )
