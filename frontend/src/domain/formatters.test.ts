@@ -16,3 +16,11 @@ it("formats a time in the restaurant's time zone", () => {
 
   expect(formatTime(SERVICE_TIME)).toBe('21:00');
 });
+
+it("uses the phone's time zone if it lacks the restaurant's", () => {
+  const expectedTime = new Date(SERVICE_TIME).toLocaleTimeString('fr-FR', { timeStyle: 'short' });
+
+  const { formatTime } = getFormatters(buildRestaurant({ timeZone: 'Europe/Unknown' }), 'fr-FR');
+
+  expect(formatTime(SERVICE_TIME)).toBe(expectedTime);
+});

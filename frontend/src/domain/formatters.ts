@@ -25,9 +25,10 @@ export function getFormatters(settings: FormatSettings, locale: string): Formatt
 }
 
 /** Returns false if Intl rejects `settings`, as an old phone does for a recent time zone. */
-export function canFormatWith(settings: FormatSettings, locale: string): boolean {
+export function canFormatWith({ currency, timeZone }: FormatSettings, locale: string): boolean {
   try {
-    getFormatters(settings, locale);
+    new Intl.NumberFormat(locale, { style: 'currency', currency });
+    new Intl.DateTimeFormat(locale, { timeZone });
     return true;
   } catch {
     return false;
@@ -45,7 +46,9 @@ export function joinLabelParts(parts: OptionalText[]): string {
 }
 
 function createFormatters(settings: FormatSettings, locale: string): Formatters {
-  const { currency, currencyDecimals, timeZone } = settings;
+  const { currency, currencyDecimals } = settings;
+  // A phone that lacks the restaurant's zone is in the restaurant, so its own has the same time.
+  const timeZone = canFormatWith(settings, locale) ? settings.timeZone : undefined;
   const moneyFormat = new Intl.NumberFormat(locale, {
     style: 'currency',
     currency,
