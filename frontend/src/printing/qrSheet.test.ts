@@ -1,12 +1,23 @@
 import { buildQrCode, buildRestaurant } from '../../test/factories';
 import { buildQrSheet } from './qrSheet';
 
+const FIVE_QR_CODES = ['T1', 'T2', 'T3', 'T4', 'T5'].map((label) => buildQrCode(label));
+
+it('lets other tasks run between pages', async () => {
+  const events: string[] = [];
+  setTimeout(() => events.push('other task'));
+
+  void buildQrSheet(buildRestaurant(), FIVE_QR_CODES, 'a4').then(() => events.push('sheet'));
+  await jest.runAllTimersAsync();
+
+  expect(events).toEqual(['other task', 'sheet']);
+});
+
 it('starts a new page after four cards', async () => {
-  const qrCodes = ['T1', 'T2', 'T3', 'T4', 'T5'].map((label) => buildQrCode(label));
+  const sheet = buildQrSheet(buildRestaurant(), FIVE_QR_CODES, 'a4');
+  await jest.runAllTimersAsync();
 
-  const { html } = await buildQrSheet(buildRestaurant(), qrCodes, 'a4');
-
-  const pages = html.split('<section').slice(1);
+  const pages = (await sheet).html.split('<section').slice(1);
   expect(pages.map((page) => page.match(/<article>/g)?.length)).toEqual([4, 1]);
 });
 

@@ -1,6 +1,7 @@
 import { escape } from 'html-escaper';
 import { toString as renderQrCode } from 'qrcode';
 import { PAGE_SIZES, type HtmlDocument, type PageFormat } from '../adapters/documents';
+import { waitForDelay } from '../adapters/timers';
 import type { QrCode, Restaurant } from '../api/types';
 import { splitIntoChunks } from '../domain/chunks';
 import { QR_CODES_PER_PAGE, QR_ERROR_CORRECTION_LEVEL } from '../domain/qrCodes';
@@ -53,8 +54,13 @@ export async function buildQrSheet(
   pageFormat: PageFormat,
 ): Promise<HtmlDocument> {
   const title = `${i18n.t('qrCodes.title', { lng: restaurant.language })} · ${restaurant.name}`;
-  const cards = await Promise.all(qrCodes.map((qrCode) => renderCard(restaurant, qrCode)));
-  const pages = splitIntoChunks(cards, QR_CODES_PER_PAGE).map(renderPage);
+  const pages: string[] = [];
+  for (const pageCodes of splitIntoChunks(qrCodes, QR_CODES_PER_PAGE)) {
+    // Encoding is synchronous, and 500 codes would block touches and call alerts for seconds.
+    if (pages.length > 0) await waitForDelay(0);
+    const cards = await Promise.all(pageCodes.map((qrCode) => renderCard(restaurant, qrCode)));
+    pages.push(renderPage(cards));
+  }
   const { width, height } = PAGE_SIZES[pageFormat];
   const html = `<!doctype html>
     <html lang="${restaurant.language}">
