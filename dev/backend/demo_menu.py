@@ -1,7 +1,7 @@
 from uuid import UUID
 
 from cloche.database import db_session
-from cloche.schemas.menu import CreateItemRequest, OptionGroupRequest
+from cloche.schemas.menu import CreateCategoryRequest, CreateItemRequest, CreateOptionGroupRequest
 from cloche.services.menu import create_category, create_item
 from cloche.services.option_groups import create_option_group
 
@@ -86,7 +86,7 @@ INACTIVE_ITEMS = {"Gazpacho"}
 def seed_demo_menu(restaurant_id: UUID) -> None:
     group_ids_by_name = {name: _seed_group(restaurant_id, name) for name in CHOICES_BY_GROUP}
     for category_name, prices_by_item in ITEMS_BY_CATEGORY.items():
-        category = create_category(restaurant_id, category_name)
+        category = create_category(restaurant_id, CreateCategoryRequest(name=category_name))
         db_session.flush()
         for name, price_cents in prices_by_item.items():
             request = CreateItemRequest(
@@ -103,7 +103,7 @@ def seed_demo_menu(restaurant_id: UUID) -> None:
 
 
 def _seed_group(restaurant_id: UUID, group_name: str) -> UUID:
-    request = OptionGroupRequest(
+    request = CreateOptionGroupRequest(
         name=group_name,
         is_required=group_name not in OPTIONAL_GROUPS,
         allows_multiple=group_name in OPTIONAL_GROUPS,

@@ -15,6 +15,7 @@ from cloche.schemas.base import OkResponse
 from cloche.schemas.menu import (
     AvailabilityRequest,
     CategoryRequest,
+    CreateCategoryRequest,
     CreateItemRequest,
     MenuCategoryResponse,
     MenuItemResponse,
@@ -41,12 +42,12 @@ def get_menu() -> Response:
 
 @blueprint.post("/menu/categories")
 @require_manager
-@blueprint.input(CategoryRequest, arg_name="body")
+@blueprint.input(CreateCategoryRequest, arg_name="body")
 @blueprint.output(MenuCategoryResponse)
-def create_category(body: CategoryRequest) -> MenuCategoryResponse:
-    """Add a category at the end of the menu."""
+def create_category(body: CreateCategoryRequest) -> MenuCategoryResponse:
+    """Add a category at the end of the menu. A retry with the same `id` updates it."""
     restaurant = lock_current_manager().restaurant
-    return _commit_category(restaurant, menu_service.create_category(restaurant.id, body.name))
+    return _commit_category(restaurant, menu_service.create_category(restaurant.id, body))
 
 
 @blueprint.patch("/menu/categories/<uuid:category_id>")
@@ -98,7 +99,7 @@ def reorder_items(category_id: UUID, body: ReorderRequest) -> OkResponse:
 @blueprint.input(CreateItemRequest, arg_name="body")
 @blueprint.output(MenuItemResponse)
 def create_item(body: CreateItemRequest) -> MenuItemResponse:
-    """Add an item at the end of its category."""
+    """Add an item at the end of its category. A retry with the same `id` updates it."""
     restaurant = lock_current_manager().restaurant
     return _commit_item(restaurant, menu_service.create_item(restaurant.id, body))
 

@@ -4,7 +4,7 @@ from apiflask import APIBlueprint
 
 from cloche.models import OptionGroup, Restaurant
 from cloche.routes.access import lock_current_manager, require_manager
-from cloche.schemas.menu import OptionGroupRequest, OptionGroupResponse
+from cloche.schemas.menu import CreateOptionGroupRequest, OptionGroupRequest, OptionGroupResponse
 from cloche.services import option_groups as group_service
 from cloche.services.changes import ChangeSet, commit_and_publish_changes
 from cloche.services.menu_reader import read_option_groups
@@ -14,10 +14,10 @@ blueprint = APIBlueprint("option_groups", __name__)
 
 @blueprint.post("/menu/option-groups")
 @require_manager
-@blueprint.input(OptionGroupRequest, arg_name="body")
+@blueprint.input(CreateOptionGroupRequest, arg_name="body")
 @blueprint.output(OptionGroupResponse)
-def create_option_group(body: OptionGroupRequest) -> OptionGroupResponse:
-    """Create an option group that items can share."""
+def create_option_group(body: CreateOptionGroupRequest) -> OptionGroupResponse:
+    """Create an option group that items can share. A retry with the same `id` updates it."""
     restaurant = lock_current_manager().restaurant
     return _commit_group(restaurant, group_service.create_option_group(restaurant.id, body))
 

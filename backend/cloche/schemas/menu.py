@@ -1,5 +1,5 @@
 from typing import Annotated
-from uuid import UUID
+from uuid import UUID, uuid4
 
 from pydantic import Field, RootModel
 from pydantic.dataclasses import dataclass
@@ -15,7 +15,16 @@ class CategoryRequest(ApiModel):
     name: MenuName
 
 
-class CreateItemRequest(ApiModel):
+class CreateRecordRequest(ApiModel):
+    # The new record's ID. A retry with the same ID updates that record instead of adding one.
+    id: UUID = Field(default_factory=uuid4)
+
+
+class CreateCategoryRequest(CategoryRequest, CreateRecordRequest):
+    pass
+
+
+class CreateItemRequest(CreateRecordRequest):
     category_id: UUID
     name: MenuName
     price_cents: PriceCents
@@ -56,6 +65,10 @@ class OptionGroupRequest(ApiModel):
     is_required: bool = False
     allows_multiple: bool = False
     choices: list[OptionChoiceRequest] = Field(min_length=1, max_length=30)
+
+
+class CreateOptionGroupRequest(OptionGroupRequest, CreateRecordRequest):
+    pass
 
 
 # A menu has thousands of items, and a model instance needs several times the memory.

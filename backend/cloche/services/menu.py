@@ -7,9 +7,10 @@ from cloche.database import db_session
 from cloche.errors import check_limit
 from cloche.limits import MAX_MENU_ITEM_COUNT
 from cloche.models import MenuCategory, MenuItem, OptionGroup, get_current_time
-from cloche.schemas.menu import CreateItemRequest, UpdateItemRequest
+from cloche.schemas.menu import CreateCategoryRequest, CreateItemRequest, UpdateItemRequest
 from cloche.services.records import (
     count_records,
+    find_record,
     get_next_sort,
     get_record,
     get_records_by_id,
@@ -20,9 +21,12 @@ from cloche.services.records import (
 Sortable = MenuCategory | MenuItem
 
 
-def create_category(restaurant_id: UUID, name: str) -> MenuCategory:
+def create_category(restaurant_id: UUID, request: CreateCategoryRequest) -> MenuCategory:
+    if find_record(MenuCategory, restaurant_id, request.id):
+        return rename_category(restaurant_id, request.id, request.name)
+
     sort = get_next_sort(MenuCategory, restaurant_id)
-    category = MenuCategory(restaurant_id=restaurant_id, name=name, sort=sort)
+    category = MenuCategory(restaurant_id=restaurant_id, sort=sort, **request.model_dump())
     db_session.add(category)
     return category
 
@@ -61,6 +65,10 @@ def reorder_items(restaurant_id: UUID, category_id: UUID, item_ids: list[UUID]) 
 
 
 def create_item(restaurant_id: UUID, request: CreateItemRequest) -> MenuItem:
+    if find_record(MenuItem, restaurant_id, request.id):
+        # The manager may have edited the form between the two attempts.
+        return update_item(restaurant_id, request.id, UpdateItemRequest.model_validate(request))
+
     item_count = count_records(MenuItem, restaurant_id)
     check_limit("name", "menu item count", item_count + 1, MAX_MENU_ITEM_COUNT)
     _check_references(restaurant_id, request)

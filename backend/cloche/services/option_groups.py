@@ -5,11 +5,14 @@ from sqlalchemy import func, update
 from cloche.database import db_session
 from cloche.errors import NotFoundError
 from cloche.models import MenuItem, OptionChoice, OptionGroup, get_current_time
-from cloche.schemas.menu import OptionChoiceRequest, OptionGroupRequest
-from cloche.services.records import get_record, select_records, update_record
+from cloche.schemas.menu import CreateOptionGroupRequest, OptionChoiceRequest, OptionGroupRequest
+from cloche.services.records import find_record, get_record, select_records, update_record
 
 
-def create_option_group(restaurant_id: UUID, request: OptionGroupRequest) -> OptionGroup:
+def create_option_group(restaurant_id: UUID, request: CreateOptionGroupRequest) -> OptionGroup:
+    if find_record(OptionGroup, restaurant_id, request.id):
+        return replace_option_group(restaurant_id, request.id, request)
+
     group = OptionGroup(restaurant_id=restaurant_id, **request.model_dump(exclude={"choices"}))
     db_session.add(group)
     db_session.flush()

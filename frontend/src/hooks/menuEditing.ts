@@ -1,4 +1,5 @@
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
+import { useState } from 'react';
 import { unwrapResponse, type ApiClient } from '../api/client';
 import type { MenuCategory, OptionGroup, Schemas } from '../api/types';
 import { MENU_QUERY_KEY } from '../sync/queries';
@@ -18,12 +19,25 @@ export function useMenuMutation<Variables, Data>(
   });
 }
 
+/** Returns one ID for every attempt of a form, so that a retry does not add a second record. */
+function useNewRecordId(): string {
+  const [id] = useState(useAppServices().adapters.generateId);
+  return id;
+}
+
+export function useCreateCategory(): MenuMutation<Schemas['CreateCategoryRequest'], MenuCategory> {
+  return useMenuMutation((api, body) => unwrapResponse(api.POST('/menu/categories', { body })));
+}
+
 /** Creates a category if `categoryId` is undefined. */
 export function useSaveCategory(
   categoryId?: string,
 ): MenuMutation<Schemas['CategoryRequest'], MenuCategory> {
+  const id = useNewRecordId();
   return useMenuMutation((api, body) => {
-    if (categoryId === undefined) return unwrapResponse(api.POST('/menu/categories', { body }));
+    if (categoryId === undefined) {
+      return unwrapResponse(api.POST('/menu/categories', { body: { ...body, id } }));
+    }
     const params = { path: { category_id: categoryId } };
     return unwrapResponse(api.PATCH('/menu/categories/{category_id}', { params, body }));
   });
@@ -64,8 +78,11 @@ export function useDeleteItem(itemId: string): MenuMutation<void> {
 export function useSaveOptionGroup(
   groupId?: string,
 ): MenuMutation<Schemas['OptionGroupRequest'], OptionGroup> {
+  const id = useNewRecordId();
   return useMenuMutation((api, body) => {
-    if (groupId === undefined) return unwrapResponse(api.POST('/menu/option-groups', { body }));
+    if (groupId === undefined) {
+      return unwrapResponse(api.POST('/menu/option-groups', { body: { ...body, id } }));
+    }
     const params = { path: { group_id: groupId } };
     return unwrapResponse(api.PUT('/menu/option-groups/{group_id}', { params, body }));
   });

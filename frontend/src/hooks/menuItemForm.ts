@@ -10,8 +10,8 @@ import {
 } from '../domain/menuForms';
 import { showToast } from '../stores/toastStore';
 import { useValidatedForm, type ValidatedForm } from './forms';
-import { useCreateItem, useSaveCategory, useUpdateItem } from './menuEditing';
-import { useMembership } from './services';
+import { useCreateCategory, useCreateItem, useUpdateItem } from './menuEditing';
+import { useAppServices, useMembership } from './services';
 
 export type ItemForm = ValidatedForm<ItemInput, ItemValues>;
 
@@ -26,9 +26,13 @@ interface ItemFormOptions {
 export function useItemForm({ menu, item, initialCategoryId, onSave }: ItemFormOptions): ItemForm {
   const { t } = useTranslation();
   const { currencyDecimals } = useMembership().restaurant;
-  const createCategory = useSaveCategory();
+  const createCategory = useCreateCategory();
   const createItem = useCreateItem();
   const updateItem = useUpdateItem();
+  const { generateId } = useAppServices().adapters;
+  const generateNewIds = () => ({ categoryId: generateId(), itemId: generateId() });
+  // A retry sends the same IDs, so that a lost response does not double a record.
+  const [newIds, setNewIds] = useState(generateNewIds);
   const [defaultValues] = useState(() => {
     const category =
       menu.categories.find(({ id }) => id === initialCategoryId) ?? menu.categories[0];
@@ -42,7 +46,7 @@ export function useItemForm({ menu, item, initialCategoryId, onSave }: ItemFormO
   });
 
   async function saveNewCategory(name: string): Promise<string> {
-    const { id } = await createCategory.mutateAsync({ name });
+    const { id } = await createCategory.mutateAsync({ id: newIds.categoryId, name });
     // A retry or the next item must not create the category again.
     form.setValue('category', { id, name });
     return id;
@@ -58,7 +62,8 @@ export function useItemForm({ menu, item, initialCategoryId, onSave }: ItemFormO
       ),
     };
     if (item) await updateItem.mutateAsync({ id: item.id, ...getChangedFields(item, body) });
-    else await createItem.mutateAsync(body);
+    else await createItem.mutateAsync({ ...body, id: newIds.itemId });
+    setNewIds(generateNewIds());
     showToast(t('menu.saved', { name: values.name }));
     onSave();
   }

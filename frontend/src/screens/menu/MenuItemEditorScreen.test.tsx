@@ -43,8 +43,36 @@ it('creates a new category once when saving the item is retried', async () => {
   await pressControl('Save');
   await pressControl('Save');
 
-  expect(network.listRequestBodies('POST /menu/categories')).toEqual([{ name: 'Drinks' }]);
+  expect(network.listRequestBodies('POST /menu/categories')).toMatchObject([{ name: 'Drinks' }]);
   expect(network.listRequestBodies('POST /menu/items')).toHaveLength(2);
+});
+
+it('repeats the ID when saving is retried', async () => {
+  const { network } = await renderScreen('MenuItemEditor', {});
+  await enterItem('Lemonade', '5');
+
+  await pressControl('Save');
+  await pressControl('Save');
+
+  const [firstBody, secondBody] = network.listRequestBodies('POST /menu/items');
+  expect(firstBody).toHaveProperty('id');
+  expect(secondBody).toEqual(firstBody);
+});
+
+it('gives the next item another ID', async () => {
+  const { network } = await renderScreen('MenuItemEditor', {});
+  const ids = new Set<string>();
+  network.setHandler('POST /menu/items', ({ id }: { id: string }) => {
+    ids.add(id);
+    return buildMenuItem({ id });
+  });
+
+  for (const name of ['Lemonade', 'Cola']) {
+    await enterItem(name, '5');
+    await pressControl('Save and add another');
+  }
+
+  expect(ids.size).toBe(2);
 });
 
 it('sends only the changed fields of an existing item', async () => {

@@ -33,3 +33,16 @@ it('refuses to remove the only choice', async () => {
 
   expect(screen.getByText('A group needs at least one choice')).toBeOnTheScreen();
 });
+
+it('repeats the ID of a new group when saving is retried', async () => {
+  const { network } = await renderScreen('OptionGroupEditor', {});
+  await enterText('Group name', 'Cooking');
+  await enterText('Choice 1', 'Rare');
+
+  await pressControl('Save');
+  await pressControl('Save');
+
+  const [firstBody, secondBody] = network.listRequestBodies('POST /menu/option-groups');
+  expect(firstBody).toHaveProperty('id');
+  expect(secondBody).toEqual(firstBody);
+});
