@@ -1,4 +1,4 @@
-import type { Schemas, Tab, Table, Ticket } from '../api/types';
+import type { Round, Schemas, Tab, Table, Ticket } from '../api/types';
 import type { OutboxEntry } from './outbox';
 import { findJobWrite, isJobResolved, type PrintJob, type QueuedTicket } from './printJobs';
 import { isWithinClaimPeriod } from './tickets';
@@ -39,42 +39,44 @@ export interface UnprintedTicket {
   hasJob: boolean;
   /** A phone without a printer can have another one retry the ticket. */
   isDelegable: boolean;
-  /** The preceding ticket is unprinted, so this one must wait. */
-  isBlocked: boolean;
 }
 
 export type PrintFailure = UnprintedTicket & { problem: PrintProblem };
-type TicketProgress = Omit<UnprintedTicket, 'isBlocked'>;
 
 /** Merges the server's tickets with this phone's jobs, which are newer. The oldest comes first. */
 export function listUnprintedTickets(state: PrintState): UnprintedTicket[] {
   const jobIds = new Set(state.printJobs.map((job) => job.id));
-  // The job of a rejected round waits until the waiter puts the round on a table.
-  const activeJobs = state.printJobs.filter(
-    (job) => !isJobResolved(job) && findJobWrite(state.outbox, job)?.status !== 'rejected',
-  );
   const tickets = [
     ...state.serverTickets
       .filter((ticket) => !jobIds.has(ticket.id))
       .map((ticket) => describeServerTicket(ticket, state)),
-    ...activeJobs.map((job) => describeJob(job, state.isOnline)),
+    ...state.printJobs
+      .filter((job) => isJobActive(job, state.outbox))
+      .map((job) => describeJob(job, state.isOnline)),
   ];
-
-  const ticketIds = new Set(tickets.map(({ id }) => id));
-  let unprintedRoundIds: Set<string> | undefined;
-
-  function isUnprinted(ticketId: string | null): boolean {
-    if (ticketId === null) return false;
-    if (ticketIds.has(ticketId)) return true;
-    // The event of a round's table can arrive without the event of its ticket.
-    unprintedRoundIds ??= collectUnprintedRoundIds(state.tables);
-    return !jobIds.has(ticketId) && unprintedRoundIds.has(ticketId);
-  }
-
   return tickets
     .map((item) => ({ item, sendTime: Date.parse(item.ticket.content.occurredAt) }))
     .sort((first, second) => first.sendTime - second.sendTime)
-    .map(({ item }) => ({ ...item, isBlocked: isUnprinted(item.ticket.precedingTicketId) }));
+    .map(({ item }) => item);
+}
+
+/** The job of a rejected round waits until the waiter puts the round on a table. */
+export function isJobActive(job: PrintJob, outbox: OutboxEntry[]): boolean {
+  return !isJobResolved(job) && findJobWrite(outbox, job)?.status !== 'rejected';
+}
+
+/** Returns whether `ticket` must wait, because its preceding ticket is unprinted. */
+export function isTicketBlocked({ precedingTicketId }: QueuedTicket, state: PrintState): boolean {
+  if (precedingTicketId === null) return false;
+  const job = state.printJobs.find(({ id }) => id === precedingTicketId);
+  if (job) return isJobActive(job, state.outbox);
+  return (
+    state.serverTickets.some(({ id }) => id === precedingTicketId) ||
+    // The event of a round's table can arrive without the event of its ticket.
+    state.tables.some(({ tab }) =>
+      tab?.rounds.some((round) => round.id === precedingTicketId && isRoundUnprinted(round)),
+    )
+  );
 }
 
 export function isPrintFailure(item: UnprintedTicket): item is PrintFailure {
@@ -89,16 +91,12 @@ export function isTicketOfTab(ticket: QueuedTicket, tab: Tab): boolean {
   );
 }
 
-function collectUnprintedRoundIds(tables: Table[]): Set<string> {
-  const rounds = tables
-    .flatMap(({ tab }) => tab?.rounds ?? [])
-    .filter((round) => round.ticketStatus !== 'printed' && !round.ticketDismissedByName);
-  return new Set(rounds.map(({ id }) => id));
+function isRoundUnprinted(round: Round): boolean {
+  return round.ticketStatus !== 'printed' && !round.ticketDismissedByName;
 }
 
-function describeServerTicket(ticket: Ticket, state: PrintState): TicketProgress {
+function describeServerTicket(ticket: Ticket, state: PrintState): UnprintedTicket {
   const timeoutAt = Date.parse(ticket.createdAt) - state.clockOffsetMs + PENDING_TIMEOUT_MS;
-  const isRecent = isWithinClaimPeriod(ticket.content, Date.now() + state.clockOffsetMs);
   return {
     id: ticket.id,
     ticket,
@@ -106,7 +104,10 @@ function describeServerTicket(ticket: Ticket, state: PrintState): TicketProgress
     timeoutAt,
     isOwn: ticket.createdBy === state.memberId,
     hasJob: false,
-    isDelegable: ticket.status === 'failed' && isRecent && state.isOnline,
+    isDelegable:
+      ticket.status === 'failed' &&
+      state.isOnline &&
+      isWithinClaimPeriod(ticket.content, Date.now() + state.clockOffsetMs),
   };
 }
 
@@ -117,7 +118,7 @@ function getTicketProblem(ticket: Ticket, timeoutAt: number): PrintProblem | nul
   return ticket.printingDeviceId === null ? 'unclaimed' : 'timedOut';
 }
 
-function describeJob(job: PrintJob, isOnline: boolean): TicketProgress {
+function describeJob(job: PrintJob, isOnline: boolean): UnprintedTicket {
   const timeoutAt = job.queuedAt + PENDING_TIMEOUT_MS;
   const problem = getJobProblem(job, isOnline, timeoutAt);
   return {

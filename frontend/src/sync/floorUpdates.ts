@@ -1,6 +1,7 @@
 import { replaceEqualDeep } from '@tanstack/react-query';
-import type { Snapshot } from '../api/types';
+import type { Snapshot, Table } from '../api/types';
 import { buildFloor, type Floor } from '../domain/floor';
+import { hasEqualProperties, replaceEqualList } from '../domain/structuralSharing';
 import type { MemberServices } from './memberServices';
 import { SNAPSHOT_QUERY_KEY } from './queries';
 
@@ -18,10 +19,25 @@ export function readFloor({ queryClient, ordersStore, getMembership }: FloorSour
 /** Keeps the floor store equal to the snapshot with the outbox applied. */
 export function startFloorUpdates(services: MemberServices): () => void {
   const { floorStore, ordersStore, queryClient } = services;
+  let previousTables: Table[] = [];
 
+  // An unchanged table keeps its identity, so its component does not render again.
   function updateFloor(): void {
-    // An unchanged table keeps its identity, so its component does not render again.
-    floorStore.setState((floor) => replaceEqualDeep(floor, readFloor(services)), true);
+    const storedFloor = floorStore.getState();
+    const { zones, tables, unprintedTickets } = readFloor(services);
+    // A stored table can be a copy. Comparing it with its source would visit each of its lines.
+    const sharedTables = tables.map((table, index) => {
+      const storedTable = storedFloor.tables[index];
+      const isUnchanged = storedTable && table === previousTables[index];
+      return isUnchanged ? storedTable : replaceEqualDeep(storedTable, table);
+    });
+    previousTables = tables;
+    const floor = {
+      zones,
+      tables: replaceEqualList(storedFloor.tables, sharedTables),
+      unprintedTickets: replaceEqualList(storedFloor.unprintedTickets, unprintedTickets),
+    };
+    if (!hasEqualProperties(floor, storedFloor)) floorStore.setState(floor);
   }
 
   updateFloor();

@@ -1,5 +1,9 @@
-import { replaceEqualDeep } from '@tanstack/react-query';
-import { listUnprintedTickets, type PrintState } from '../domain/unprintedTickets';
+import { hasEqualProperties, replaceEqualList } from '../domain/structuralSharing';
+import {
+  listUnprintedTickets,
+  type PrintState,
+  type UnprintedTicket,
+} from '../domain/unprintedTickets';
 import { isOnline } from '../stores/connectionStore';
 import type { MemberServices } from './memberServices';
 
@@ -25,10 +29,20 @@ export function readPrintState(services: MemberServices): PrintState {
 /** Calls `listener` now and after each change, and returns the function that unsubscribes it. */
 export function watchPrintState(services: MemberServices, listener: () => void): () => void {
   const { connectionStore, floorStore, ordersStore, printerSettingsStore } = services;
+  let previousInputs: object | undefined;
+
+  // The stores also change for each response and for each tap on a draft.
+  function handleStoreChange(): void {
+    const inputs = { ...readPrintState(services), hasPrinter: hasPrinter(services) };
+    if (previousInputs && hasEqualProperties(inputs, previousInputs)) return;
+    previousInputs = inputs;
+    listener();
+  }
+
   const unsubscribeFunctions = [connectionStore, floorStore, ordersStore, printerSettingsStore].map(
-    (store) => store.subscribe(listener),
+    (store) => store.subscribe(handleStoreChange),
   );
-  listener();
+  handleStoreChange();
   return () => unsubscribeFunctions.forEach((unsubscribe) => unsubscribe());
 }
 
@@ -41,7 +55,7 @@ export function startUnprintedTicketUpdates(services: MemberServices): () => voi
     const timeouts = tickets.filter(({ problem }) => !problem).map(({ timeoutAt }) => timeoutAt);
     clearTimeout(timer);
     if (timeouts.length > 0) timer = setTimeout(updateTickets, Math.min(...timeouts) - Date.now());
-    services.unprintedTicketsStore.setState((state) => replaceEqualDeep(state, tickets), true);
+    services.unprintedTicketsStore.setState((state) => shareUnchangedTickets(state, tickets), true);
   }
 
   const unsubscribe = watchPrintState(services, updateTickets);
@@ -49,4 +63,16 @@ export function startUnprintedTicketUpdates(services: MemberServices): () => voi
     unsubscribe();
     clearTimeout(timer);
   };
+}
+
+function shareUnchangedTickets(
+  previous: UnprintedTicket[],
+  next: UnprintedTicket[],
+): UnprintedTicket[] {
+  const previousById = new Map(previous.map((item) => [item.id, item]));
+  const items = next.map((item) => {
+    const previousItem = previousById.get(item.id);
+    return previousItem && hasEqualProperties(item, previousItem) ? previousItem : item;
+  });
+  return replaceEqualList(previous, items);
 }

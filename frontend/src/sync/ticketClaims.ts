@@ -3,7 +3,7 @@ import { ApiError, NetworkError } from '../api/errors';
 import type { Ticket } from '../api/types';
 import { createPrintJob } from '../domain/printJobs';
 import { isTicketResolved, isWithinClaimPeriod } from '../domain/tickets';
-import { listUnprintedTickets } from '../domain/unprintedTickets';
+import { isTicketBlocked } from '../domain/unprintedTickets';
 import { getServerTime } from '../stores/connectionStore';
 import { findPrintJob, setPrintJob } from '../stores/ordersStore';
 import type { MemberServices } from './memberServices';
@@ -93,13 +93,13 @@ function listClaimableTickets(services: MemberServices): Ticket[] {
   const state = readPrintState(services);
   if (!state.isOnline || !hasPrinter(services)) return [];
 
-  const blockedTickets = listUnprintedTickets(state).filter(({ isBlocked }) => isBlocked);
-  const excludedIds = new Set([...state.printJobs, ...blockedTickets].map(({ id }) => id));
+  const jobIds = new Set(state.printJobs.map(({ id }) => id));
   return state.serverTickets
-    .filter((ticket) => ticket.status === 'pending' && !excludedIds.has(ticket.id))
+    .filter((ticket) => ticket.status === 'pending' && !jobIds.has(ticket.id))
     .filter((ticket) =>
       ticket.printingDeviceId === null
         ? isWithinClaimPeriod(ticket.content, getServerTime(services.connectionStore))
         : ticket.printingDeviceId === services.deviceId,
-    );
+    )
+    .filter((ticket) => !isTicketBlocked(ticket, state));
 }
