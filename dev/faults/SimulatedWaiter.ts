@@ -10,9 +10,11 @@ import {
   listRejectionNotices,
   listUnassignedOrders,
 } from '../../frontend/src/domain/unassignedOrders';
+import { isOnline } from '../../frontend/src/stores/connectionStore';
 import { getDraft, removeEntry, setDraft } from '../../frontend/src/stores/ordersStore';
 import { cancelLine, openTab, printCheck, sendDraft } from '../../frontend/src/sync/orderActions';
-import { dismissTickets } from '../../frontend/src/sync/printActions';
+import { dismissTickets, reprintTickets } from '../../frontend/src/sync/printActions';
+import { hasPrinter } from '../../frontend/src/sync/printState';
 import { MENU_QUERY_KEY, storeChangeSet } from '../../frontend/src/sync/queries';
 import { assignOrder } from '../../frontend/src/sync/unassignedOrderActions';
 import type { SimulatedPhone } from './SimulatedPhone';
@@ -38,6 +40,7 @@ export class SimulatedWaiter {
   async performAction(): Promise<void> {
     this.resolveRejections();
     this.dismissOwnFailure();
+    this.reprintFailureWhileOffline();
     const table = this.drawTable();
     const { services } = this.phone;
     if (!table || services.ordersStore.getState().outbox.length >= MAX_OUTBOX_LENGTH) return;
@@ -82,6 +85,16 @@ export class SimulatedWaiter {
       .getState()
       .find(({ problem, isOwn }) => isOwn && problem === 'unreachable');
     if (failure && this.random.drawBoolean(0.3)) dismissTickets(services, [failure]);
+  }
+
+  /** The phone that has the ticket cannot learn of this copy, and may print its own afterwards. */
+  private reprintFailureWhileOffline(): void {
+    const { services } = this.phone;
+    if (isOnline(services.connectionStore.getState()) || !hasPrinter(services)) return;
+    const failure = services.unprintedTicketsStore
+      .getState()
+      .find(({ problem, hasJob }) => !hasJob && problem === 'timedOut');
+    if (failure && this.random.drawBoolean(0.3)) reprintTickets(services, [failure]);
   }
 
   private sendRound(tab: Tab): void {

@@ -25,6 +25,8 @@ export const printJobSchema = z.object({
   isLocal: z.boolean(),
   /** The next copy is marked REPRINT. */
   isReprint: z.boolean(),
+  /** The server was told of a failure while the job was pending, so other phones offer Reprint. */
+  hasReportedFailure: z.boolean().optional(),
   attempts: z.number(),
   failureCause: z.custom<Schemas['PrintFailureCause']>().nullable(),
   // Both are times of the phone's clock, in milliseconds.
@@ -73,6 +75,7 @@ export function applyAttempt(job: PrintJob, failure: AttemptFailure | null): Pri
     ...job,
     status: isFinal ? 'failed' : 'pending',
     isReprint: job.isReprint || mayHavePrinted,
+    hasReportedFailure: job.hasReportedFailure || failureCause === 'permissionDenied',
     attempts,
     failureCause,
     nextAttemptAt: Date.now() + RETRY_INTERVAL_MS,

@@ -10,9 +10,8 @@ import {
   type PrintJob,
   type QueuedTicket,
 } from '../domain/printJobs';
-import { findNextJob } from '../domain/printSchedule';
+import { findNextJob, isJobExclusive } from '../domain/printSchedule';
 import { isTicketResolved, type PrintableTicket } from '../domain/tickets';
-import { PENDING_TIMEOUT_MS } from '../domain/unprintedTickets';
 import { isOnline } from '../stores/connectionStore';
 import { findPrintJob, removePrintJob, setPrintJob } from '../stores/ordersStore';
 import type { MemberServices } from './memberServices';
@@ -39,10 +38,10 @@ export function startPrintQueue(services: MemberServices): () => void {
 
   async function processJob(job: PrintJob): Promise<void> {
     isPrinting = true;
-    const serverStatus = await checkServerStatus(services, job);
+    const otherCopy = await checkOtherCopy(services, job);
     if (isStopped) return;
-    if (serverStatus === 'resolved') ordersStore.setState((state) => removePrintJob(state, job));
-    else await attemptJob(job.id, serverStatus === 'unknown');
+    if (otherCopy === 'resolved') ordersStore.setState((state) => removePrintJob(state, job));
+    else await attemptJob(job.id, otherCopy === 'possible');
     isPrinting = false;
     if (!isStopped) processQueue();
   }
@@ -76,17 +75,20 @@ export function startPrintQueue(services: MemberServices): () => void {
   };
 }
 
-/** Every phone shows a ticket after PENDING_TIMEOUT_MS, so another member may have resolved it. */
-async function checkServerStatus(
+/**
+ * Finds out whether another phone has printed the job's ticket. The server can rule that out only
+ * for a ticket that it never had, since an offline phone reports its reprint later.
+ */
+async function checkOtherCopy(
   services: MemberServices,
   job: PrintJob,
-): Promise<'unresolved' | 'resolved' | 'unknown'> {
-  if (job.isLocal || Date.now() - job.queuedAt < PENDING_TIMEOUT_MS) return 'unresolved';
-  if (!isOnline(services.connectionStore.getState())) return 'unknown';
+): Promise<'impossible' | 'possible' | 'resolved'> {
+  if (isJobExclusive(job)) return 'impossible';
+  if (!isOnline(services.connectionStore.getState())) return 'possible';
   try {
-    return isTicketResolved(await fetchTicket(services, job.id)) ? 'resolved' : 'unresolved';
+    return isTicketResolved(await fetchTicket(services, job.id)) ? 'resolved' : 'possible';
   } catch (error) {
-    return hasErrorCode(error, 'not_found') ? 'unresolved' : 'unknown';
+    return hasErrorCode(error, 'not_found') ? 'impossible' : 'possible';
   }
 }
 
