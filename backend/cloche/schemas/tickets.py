@@ -52,6 +52,8 @@ class TicketReport(ApiModel):
     is_dismissed: bool = False
     # A phone without a printer asks for another attempt.
     is_retry: bool = False
+    # A check was reported as printed, but the member cancelled the system's print dialog.
+    is_undone: bool = False
 
 
 class ClaimTicketRequest(ApiModel):

@@ -7,6 +7,7 @@ from cloche.models import (
     Member,
     Tab,
     TabLine,
+    TabStatus,
     TicketKind,
     TicketStatus,
     get_current_time,
@@ -20,7 +21,7 @@ from cloche.schemas.tickets import (
 )
 from cloche.services.changes import ChangeSet
 from cloche.services.records import find_record, get_record
-from cloche.services.tabs import resolve_tab
+from cloche.services.tabs import invalidate_check, resolve_tab
 
 
 def find_replay(member: Member, write_id: UUID) -> ChangeSet | None:
@@ -93,8 +94,19 @@ def report_ticket(member: Member, ticket_id: UUID, report: TicketReport) -> Chan
     if report.is_retry:
         # The ticket's device may be off or out of range, so any device can claim the retry.
         ticket.printing_device_id = None
+    is_abandoned = report.is_dismissed and ticket.status != TicketStatus.PRINTED
+    if ticket.kind == TicketKind.CHECK and (is_abandoned or report.is_undone):
+        _withdraw_check(member, ticket)
     _apply_report(member, ticket, report)
     return _build_change_set(member, ticket)
+
+
+def _withdraw_check(member: Member, ticket: KitchenTicket) -> None:
+    """Return the tab to open, unless it is closed or has a later check."""
+    tab = get_record(Tab, member.restaurant_id, ticket.tab_id)
+    check_time = TicketContent.model_validate(ticket.content).occurred_at
+    if tab.status == TabStatus.CHECK_PRINTED and tab.check_printed_at == check_time:
+        invalidate_check(tab)
 
 
 def _check_claimable(member: Member, ticket: KitchenTicket) -> None:

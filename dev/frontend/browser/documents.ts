@@ -6,6 +6,9 @@ async function openDocument({ html }: HtmlDocument): Promise<void> {
 
 /** Opens the document in a new browser tab, from where it can be printed or saved as a PDF. */
 export const browserDocumentExporter: DocumentExporter = {
-  printDocument: openDocument,
+  async printDocument(htmlDocument) {
+    await openDocument(htmlDocument);
+    return 'unknown';
+  },
   sharePdf: openDocument,
 };

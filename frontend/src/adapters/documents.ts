@@ -13,8 +13,12 @@ export interface HtmlDocument {
   pageFormat: PageFormat;
 }
 
+/** Android does not tell an app whether the user printed or closed the dialog. */
+export type PrintDialogOutcome = 'printed' | 'cancelled' | 'unknown';
+
 /** The system's print dialog and share sheet. Cancelling either is not an error. */
 export interface DocumentExporter {
-  printDocument(htmlDocument: HtmlDocument): Promise<void>;
+  /** Resolves when the dialog has closed. */
+  printDocument(htmlDocument: HtmlDocument): Promise<PrintDialogOutcome>;
   sharePdf(htmlDocument: HtmlDocument): Promise<void>;
 }

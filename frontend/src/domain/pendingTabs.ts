@@ -39,8 +39,9 @@ export function applyEntryToTab(tab: Tab, entry: OutboxEntry, member: Member): T
       return cancelLine(tab, entry, member);
     case 'printCheck':
       return markCheckPrinted(tab, entry);
-    case 'openTab':
     case 'reportTicket':
+      return entry.report.isUndone ? invalidateCheck(tab) : tab;
+    case 'openTab':
       return tab;
   }
 }
@@ -127,5 +128,9 @@ function markCheckPrinted(tab: Tab, entry: EntryOfKind<'printCheck'>): Tab {
 /** Updates the totals, which also invalidates a printed check. */
 function recalculateTab(tab: Tab): Tab {
   const totals = calculateTotals(calculateSubtotal(tab.lines), tab.serviceFeePct, tab.guests);
-  return { ...tab, totals, status: 'open', checkPrintedAt: null };
+  return invalidateCheck({ ...tab, totals });
+}
+
+function invalidateCheck(tab: Tab): Tab {
+  return { ...tab, status: 'open', checkPrintedAt: null };
 }

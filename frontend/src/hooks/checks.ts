@@ -10,7 +10,7 @@ import { getDefaultPageFormat } from '../domain/pageFormats';
 import { buildCheckHtml } from '../printing/checkHtml';
 import { showErrorToast, showToast } from '../stores/toastStore';
 import { printCheck } from '../sync/orderActions';
-import { printTicketCopy } from '../sync/printActions';
+import { printTicketCopy, undoPrintedCheck } from '../sync/printActions';
 import { MINUTE_REFRESH_INTERVAL_MS, useServerTime } from './clock';
 import { useIsOnline } from './connection';
 import { useDeviceSetting } from './deviceSettings';
@@ -27,7 +27,8 @@ export interface CheckDestination {
 interface Check {
   summary: CheckSummary;
   destination: CheckDestination;
-  printMutation: UseMutationResult<void, Error, void>;
+  /** Its data is false if the waiter cancelled the print dialog. */
+  printMutation: UseMutationResult<boolean, Error, void>;
   shareMutation: UseMutationResult<void, Error, void>;
 }
 
@@ -52,12 +53,23 @@ export function useCheck(tab: Tab, isBySeat: boolean): Check {
     return { title: summary.title, html: buildCheckHtml(summary), pageFormat };
   }
 
-  async function printWithDialog(): Promise<void> {
-    await documentExporter.printDocument(buildDocument());
-    if (tab.status !== 'closed') printCheck(services, tab, isBySeat, { isAlreadyPrinted: true });
+  async function printWithDialog(): Promise<boolean> {
+    const outcome = await documentExporter.printDocument(buildDocument());
+    if (outcome === 'cancelled') return false;
+    if (tab.status === 'closed') return true;
+
+    const ticket = printCheck(services, tab, isBySeat, { isAlreadyPrinted: true });
+    // Undoing a second copy would also take back the first.
+    if (outcome === 'unknown' && tab.status === 'open') {
+      showToast(t('check.markedPrinted', { table: tab.tableLabel }), 'info', {
+        label: t('common.undo'),
+        onPress: () => undoPrintedCheck(services, ticket),
+      });
+    }
+    return true;
   }
 
-  async function enqueuePrintJob(): Promise<void> {
+  async function enqueuePrintJob(): Promise<boolean> {
     if (tab.status === 'closed') {
       printTicketCopy(services, tab.id, {
         id: tab.id,
@@ -71,6 +83,7 @@ export function useCheck(tab: Tab, isBySeat: boolean): Check {
     }
     playHaptic('success');
     showToast(t('check.sentToPrinter', { table: tab.tableLabel }));
+    return true;
   }
 
   const printMutation = useMutation({

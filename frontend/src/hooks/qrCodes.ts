@@ -5,7 +5,7 @@ import {
   type UseQueryResult,
 } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
-import type { DocumentExporter, PageFormat } from '../adapters/documents';
+import type { DocumentExporter, PageFormat, PrintDialogOutcome } from '../adapters/documents';
 import { unwrapResponse } from '../api/client';
 import type { QrCode } from '../api/types';
 import { buildQrSheet } from '../printing/qrSheet';
@@ -42,7 +42,7 @@ export function useReplaceQrCode(tableId: string): UseMutationResult<QrCode, Err
 
 export function useExportQrSheet(
   method: keyof DocumentExporter,
-): UseMutationResult<void, Error, QrSheetOptions> {
+): UseMutationResult<PrintDialogOutcome | void, Error, QrSheetOptions> {
   const { t } = useTranslation();
   const { documentExporter } = useAppServices().adapters;
   const { restaurant } = useMembership();
@@ -50,7 +50,9 @@ export function useExportQrSheet(
   return useMutation({
     mutationFn: async ({ qrCodes, pageFormat }) =>
       documentExporter[method](await buildQrSheet(restaurant, qrCodes, pageFormat)),
-    onSuccess: () => setHasExportedQrCodes(true),
+    onSuccess(outcome) {
+      if (outcome !== 'cancelled') setHasExportedQrCodes(true);
+    },
     onError: () => showToast(t('qrCodes.exportFailed'), 'error'),
   });
 }

@@ -12,14 +12,21 @@ interface TabPrintStatus {
 
 export function useTabPrintStatus(tab: Tab): TabPrintStatus {
   const { checkPrintedAt } = tab;
-  const tickets = useStore(useMemberServices().unprintedTicketsStore)
+  const { ordersStore, unprintedTicketsStore } = useMemberServices();
+  const tickets = useStore(unprintedTicketsStore)
     .map(({ ticket }) => ticket)
     .filter((ticket) => isTicketOfTab(ticket, tab));
   const checks = tickets.filter(({ kind }) => kind === 'check');
+  // The server returns the tab to open when it learns of the dismissal.
+  const dismissedChecks = useStore(ordersStore, (state) => state.printJobs)
+    .filter(({ status, ticket }) => status === 'dismissed' && ticket.kind === 'check')
+    .map(({ ticket }) => ticket);
   return {
     isCheckPrinted:
       checkPrintedAt !== null &&
-      checks.every(({ content }) => Date.parse(content.occurredAt) !== Date.parse(checkPrintedAt)),
+      [...checks, ...dismissedChecks].every(
+        ({ content }) => Date.parse(content.occurredAt) !== Date.parse(checkPrintedAt),
+      ),
     unprintedTicketCount: tickets.length - checks.length,
   };
 }

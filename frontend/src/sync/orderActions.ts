@@ -94,7 +94,7 @@ export function printCheck(
   tab: Tab,
   isBySeat: boolean,
   { isAlreadyPrinted = false } = {},
-): void {
+): QueuedTicket {
   const entry: OrderEntry = {
     ...createEntryFields(services, tab),
     kind: 'printCheck',
@@ -116,6 +116,7 @@ export function printCheck(
     ? setPrintJob(state, createPrintJob(ticket, { status: 'printed' }))
     : addTicketJob(services, state, ticket);
   enqueueEntry(services, entry, nextState);
+  return ticket;
 }
 
 function createEntryFields(services: MemberServices, tab: TabReference): EntryFields {

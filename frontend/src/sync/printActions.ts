@@ -6,6 +6,7 @@ import {
   createPrintJob,
   findJobWrite,
   type PrintJob,
+  type QueuedTicket,
 } from '../domain/printJobs';
 import type { PrintableTicket } from '../domain/tickets';
 import type { UnprintedTicket } from '../domain/unprintedTickets';
@@ -51,6 +52,14 @@ export function dismissTickets(services: MemberServices, tickets: UnprintedTicke
     state = setReportedJob(services, state, { ...job, status: 'dismissed' });
   }
   services.ordersStore.setState(state);
+}
+
+/** Takes back a check that was recorded as printed, which returns its tab to open. */
+export function undoPrintedCheck(services: MemberServices, ticket: QueuedTicket): void {
+  const job = createPrintJob(ticket, { status: 'printed' });
+  services.ordersStore.setState((state) =>
+    setReportedJob(services, state, job, { status: 'printed', isUndone: true }),
+  );
 }
 
 /** Returns `state` with `job` and with an outbox entry for `report`. */

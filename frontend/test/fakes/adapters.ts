@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { fn } from 'jest-mock';
 import type { Adapters } from '../../src/adapters/adapters';
+import type { PrintDialogOutcome } from '../../src/adapters/documents';
 import type { PickedFile } from '../../src/adapters/files';
 import { DEVICE_ID_KEY } from '../../src/sync/appServices';
 import { createFakeAlerts } from './FakeAlerts';
@@ -18,7 +19,10 @@ export type FakeAdapters = ReturnType<typeof createFakeAdapters>;
 export function createFakeAdapters(serverState: ServerState = {}) {
   return {
     alerts: createFakeAlerts(),
-    documentExporter: { printDocument: fn(async () => {}), sharePdf: fn(async () => {}) },
+    documentExporter: {
+      printDocument: fn(async (): Promise<PrintDialogOutcome> => 'printed'),
+      sharePdf: fn(async () => {}),
+    },
     fileTransfer: {
       pickFile: fn(async (): Promise<PickedFile | null> => null),
       shareCsv: fn(async () => {}),

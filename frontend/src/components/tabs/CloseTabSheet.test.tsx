@@ -51,6 +51,17 @@ it('warns if the check failed to print', async () => {
   expect(screen.getByText(CHECK_WARNING)).toBeOnTheScreen();
 });
 
+it('warns while the dismissal of a failed check has not reached the server', async () => {
+  await renderTab(PRINTED_CHECK, [
+    buildServerTicket({ kind: 'check', status: 'failed', createdAt: SERVICE_TIME }),
+  ]);
+  await pressControl('Not needed');
+
+  await pressControl('Close tab');
+
+  expect(screen.getByText(CHECK_WARNING)).toBeOnTheScreen();
+});
+
 it('does not warn after the check printed', async () => {
   await renderTab(PRINTED_CHECK);
 

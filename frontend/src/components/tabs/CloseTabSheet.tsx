@@ -22,7 +22,7 @@ export function CloseTabSheet({ currentTab, onClose }: CloseTabSheetProps): Reac
   const { formatMoney } = useFormatters();
   // The initial value only: a round that arrives now must cause a conflict, not close unpaid.
   const [tab] = useState(currentTab);
-  const { isCheckPrinted, unprintedTicketCount } = useTabPrintStatus(tab);
+  const { isCheckPrinted, unprintedTicketCount } = useTabPrintStatus(currentTab);
   const hasOrder = listSentLines(tab.lines).length > 0;
   const table = tab.tableLabel;
   const amount = hasOrder ? formatMoney(tab.totals.totalCents) : t('check.close.noOrder');

@@ -72,6 +72,38 @@ it('records no check if the print dialog fails', async () => {
   expect(network.listRequestBodies(CHECK_ROUTE)).toEqual([]);
 });
 
+it('records no check if the waiter cancels the print dialog', async () => {
+  const { documentExporter, network } = await renderCheck({ isPaired: false });
+  documentExporter.printDocument.mockResolvedValue('cancelled');
+
+  await pressControl('Print check');
+
+  expect(network.listRequestBodies(CHECK_ROUTE)).toEqual([]);
+});
+
+it('can print after a cancelled print dialog', async () => {
+  const { documentExporter, network } = await renderCheck({ isPaired: false });
+  documentExporter.printDocument.mockResolvedValueOnce('cancelled');
+  await pressControl('Print check');
+  await advanceTime();
+
+  await pressControl('Print check');
+
+  expect(network.listRequestBodies(CHECK_ROUTE)).not.toEqual([]);
+});
+
+it("returns the tab to open on Undo if the print dialog's outcome is unknown", async () => {
+  const { documentExporter } = await renderCheck({ isPaired: false });
+  documentExporter.printDocument.mockResolvedValue('unknown');
+  await pressControl('Print check');
+  await advanceTime();
+
+  await pressControl('Undo');
+  await navigateToScreen('TabDetail', { tabId: 'tab-1' });
+
+  expect(screen.queryByText(/^Check printed at/)).not.toBeOnTheScreen();
+});
+
 it('lets a phone with a printer use the print dialog', async () => {
   const { documentExporter } = await renderCheck();
 

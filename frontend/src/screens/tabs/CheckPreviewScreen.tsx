@@ -71,8 +71,12 @@ function CheckPreview({ tab }: { tab: Tab }): ReactElement {
         label={t(tab.status === 'open' ? 'check.print' : 'check.printAgain')}
         icon="print-outline"
         // Stays busy during the transition, so that a double tap prints one check.
-        isLoading={printMutation.isPending || printMutation.isSuccess}
-        onPress={() => printMutation.mutate(undefined, { onSuccess: () => navigation.goBack() })}
+        isLoading={printMutation.isPending || printMutation.data === true}
+        onPress={() =>
+          printMutation.mutate(undefined, {
+            onSuccess: (isPrinted) => isPrinted && navigation.goBack(),
+          })
+        }
       />
     </>
   );
