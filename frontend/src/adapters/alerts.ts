@@ -8,6 +8,15 @@ export interface LocalNotification extends NotificationText {
   id: string;
 }
 
+/** The start of the ID of each notification about a ticket. All others are about calls. */
+export const TICKET_NOTIFICATION_PREFIX = 'ticket:';
+
+export type NotificationTopic = 'call' | 'ticket';
+
+export function getNotificationTopic(notificationId: string | undefined): NotificationTopic {
+  return notificationId?.startsWith(TICKET_NOTIFICATION_PREFIX) ? 'ticket' : 'call';
+}
+
 export interface Notifier {
   hasPermission(): Promise<boolean>;
   /** Shows the system's prompt, unless the user has already answered it. */
@@ -15,10 +24,14 @@ export interface Notifier {
   openSettings(): Promise<void>;
   /** A silent notification has no sound or vibration, and does not cover the screen. */
   showNotification(notification: LocalNotification, options: { isSilent: boolean }): Promise<void>;
+  /** The system shows it at `timestamp`, even if the app is suspended by then. */
+  scheduleNotification(notification: LocalNotification, timestamp: number): Promise<void>;
+  /** Both functions also cancel scheduled notifications. */
   cancelNotification(notificationId: string): Promise<void>;
   cancelAllNotifications(): Promise<void>;
   /** Returns the function that removes `listener`. */
-  addPressListener(listener: () => void): () => void;
+  addPressListener(listener: (topic: NotificationTopic) => void): () => void;
+  /** Only a notification about a call counts. */
   wasAppLaunchedByPress(): Promise<boolean>;
 }
 
@@ -38,6 +51,8 @@ export interface AlertAdapters {
   isAppActive(): boolean;
   /** Calls `listener` whenever the app returns to the screen. Returns the function that removes it. */
   addActivationListener(listener: () => void): () => void;
+  /** Calls `listener` whenever the app leaves the screen. Returns the function that removes it. */
+  addDeactivationListener(listener: () => void): () => void;
   /** Plays the call sound and vibrates. It needs no permission. */
   playAlert(): Promise<void>;
   setKeepAwake(isEnabled: boolean): Promise<void>;

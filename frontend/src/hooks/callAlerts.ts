@@ -41,12 +41,12 @@ export function useTestAlert(): UseMutationResult<void, Error, void> {
   });
 }
 
-/** Calls `onPress`, which must be stable, for each press and for the one that launched the app. */
+/** Calls `onPress`, which must be stable, for each press on a call, also one that launched the app. */
 export function useNotificationPress(onPress: () => void): void {
   const { notifier } = useAppServices().adapters.alerts;
   useEffect(() => {
     void notifier.wasAppLaunchedByPress().then((wasPressed) => wasPressed && onPress());
-    return notifier.addPressListener(onPress);
+    return notifier.addPressListener((topic) => topic === 'call' && onPress());
   }, [notifier, onPress]);
 }
 

@@ -15,6 +15,7 @@ import { startPrintQueue } from './printQueue';
 import { startUnprintedTicketUpdates } from './printState';
 import { startPushRegistration } from './pushRegistration';
 import { ACCOUNT_QUERY_KEY } from './queries';
+import { startTicketAlerts } from './ticketAlerts';
 import { startTicketClaims } from './ticketClaims';
 
 /** The objects that live as long as one member is signed in. */
@@ -67,6 +68,7 @@ export function startMemberServices(services: MemberServices): () => void {
     startDraftForwarding(services),
     startPrintQueue(services),
     startTicketClaims(services),
+    startTicketAlerts(services),
     startUnprintedTicketUpdates(services),
   ];
   return () => stopFunctions.forEach((stopProcess) => stopProcess());

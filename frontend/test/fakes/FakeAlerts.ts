@@ -1,6 +1,13 @@
 import { z } from 'zod';
 import { createStore, type StoreApi } from 'zustand/vanilla';
-import type { AlertAdapters, ForegroundService, Notifier } from '../../src/adapters/alerts';
+import {
+  getNotificationTopic,
+  type AlertAdapters,
+  type ForegroundService,
+  type LocalNotification,
+  type NotificationTopic,
+  type Notifier,
+} from '../../src/adapters/alerts';
 
 export const fakeAlertsStateSchema = z.object({
   /** Read once, at construction. */
@@ -28,7 +35,9 @@ export class FakeAlerts implements AlertAdapters {
   readonly foregroundService: ForegroundService | null;
   readonly notifier: Notifier;
   private readonly activationListeners = new Set<() => void>();
-  private readonly pressListeners = new Set<() => void>();
+  private readonly deactivationListeners = new Set<() => void>();
+  private readonly pressListeners = new Set<(topic: NotificationTopic) => void>();
+  private readonly timersByNotificationId = new Map<string, ReturnType<typeof setTimeout>>();
 
   constructor(readonly store: StoreApi<FakeAlertsState>) {
     this.notifier = this.createNotifier();
@@ -42,12 +51,17 @@ export class FakeAlerts implements AlertAdapters {
 
   pressNotification(notificationId: string): void {
     this.removeNotification(notificationId);
-    this.pressListeners.forEach((listener) => listener());
+    this.pressListeners.forEach((listener) => listener(getNotificationTopic(notificationId)));
   }
 
   activateApp(): void {
     this.store.setState({ isAppActive: true });
     this.activationListeners.forEach((listener) => listener());
+  }
+
+  deactivateApp(): void {
+    this.store.setState({ isAppActive: false });
+    this.deactivationListeners.forEach((listener) => listener());
   }
 
   isAppActive(): boolean {
@@ -59,12 +73,26 @@ export class FakeAlerts implements AlertAdapters {
     return () => this.activationListeners.delete(listener);
   }
 
+  addDeactivationListener(listener: () => void): () => void {
+    this.deactivationListeners.add(listener);
+    return () => this.deactivationListeners.delete(listener);
+  }
+
   async playAlert(): Promise<void> {
     this.store.setState({ soundSources: [...this.state.soundSources, 'app'] });
   }
 
   async setKeepAwake(isKeepAwakeActive: boolean): Promise<void> {
     this.store.setState({ isKeepAwakeActive });
+  }
+
+  private displayNotification(notification: LocalNotification, isSilent: boolean): void {
+    if (!this.state.hasPermission) return;
+    this.removeNotification(notification.id);
+    this.store.setState(({ notifications, soundSources }) => ({
+      notifications: [...notifications, notification],
+      soundSources: isSilent ? soundSources : [...soundSources, 'notification'],
+    }));
   }
 
   private removeNotification(notificationId: string): void {
@@ -77,16 +105,23 @@ export class FakeAlerts implements AlertAdapters {
       hasPermission: async () => this.state.hasPermission,
       requestPermission: async () => undefined,
       openSettings: async () => this.store.setState({ openedSettings: 'notifications' }),
-      showNotification: async (notification, { isSilent }) => {
-        if (!this.state.hasPermission) return;
-        this.removeNotification(notification.id);
-        this.store.setState(({ notifications, soundSources }) => ({
-          notifications: [...notifications, notification],
-          soundSources: isSilent ? soundSources : [...soundSources, 'notification'],
-        }));
+      showNotification: async (notification, { isSilent }) =>
+        this.displayNotification(notification, isSilent),
+      scheduleNotification: async (notification, timestamp) => {
+        const display = (): void => this.displayNotification(notification, false);
+        this.timersByNotificationId.set(
+          notification.id,
+          setTimeout(display, timestamp - Date.now()),
+        );
       },
-      cancelNotification: async (notificationId) => this.removeNotification(notificationId),
-      cancelAllNotifications: async () => this.store.setState({ notifications: [] }),
+      cancelNotification: async (notificationId) => {
+        clearTimeout(this.timersByNotificationId.get(notificationId));
+        this.removeNotification(notificationId);
+      },
+      cancelAllNotifications: async () => {
+        this.timersByNotificationId.forEach((timer) => clearTimeout(timer));
+        this.store.setState({ notifications: [] });
+      },
       addPressListener: (listener) => {
         this.pressListeners.add(listener);
         return () => this.pressListeners.delete(listener);

@@ -2,6 +2,7 @@ import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { AppState, Platform } from 'react-native';
 import type { AlertAdapters } from '../alerts';
 import { playSystemAlert } from './alertSound';
+import { addAppStateListener } from './appState';
 import { createAndroidForegroundService } from './foregroundService';
 import { createSystemNotifier } from './notifier';
 
@@ -13,12 +14,8 @@ export function createSystemAlerts(): AlertAdapters {
     foregroundService: Platform.OS === 'android' ? createAndroidForegroundService() : null,
     notifier: createSystemNotifier(),
     isAppActive: () => AppState.currentState === 'active',
-    addActivationListener(listener) {
-      const subscription = AppState.addEventListener('change', (appState) => {
-        if (appState === 'active') listener();
-      });
-      return () => subscription.remove();
-    },
+    addActivationListener: (listener) => addAppStateListener('active', listener),
+    addDeactivationListener: (listener) => addAppStateListener('background', listener),
     playAlert: playSystemAlert,
     setKeepAwake: (isEnabled) =>
       isEnabled ? activateKeepAwakeAsync(KEEP_AWAKE_TAG) : deactivateKeepAwake(KEEP_AWAKE_TAG),

@@ -8,6 +8,7 @@ import { VIBRATION_PATTERN_MS } from './alertSound';
 // Android fixes a channel's sound and importance at creation, so a change needs a new ID.
 export const CALL_CHANNEL_ID = 'calls';
 export const SILENT_CALL_CHANNEL_ID = 'silent-calls';
+export const TICKET_CHANNEL_ID = 'tickets';
 export const SERVICE_CHANNEL_ID = 'foreground-service';
 
 export const SERVICE_NOTIFICATION_ID = 'foreground-service';
@@ -34,6 +35,13 @@ export function createChannels(): Promise<void> {
       name: i18n.t('calls.channels.silentCalls'),
       importance: AndroidImportance.DEFAULT,
       vibration: false,
+    },
+    {
+      id: TICKET_CHANNEL_ID,
+      name: i18n.t('tickets.notification.channel'),
+      importance: AndroidImportance.HIGH,
+      sound: 'default',
+      vibrationPattern: VIBRATION_PATTERN_MS,
     },
     {
       id: SERVICE_CHANNEL_ID,

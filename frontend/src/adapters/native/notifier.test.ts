@@ -4,6 +4,7 @@ import {
   CALL_CHANNEL_ID,
   SERVICE_NOTIFICATION_ID,
   SILENT_CALL_CHANNEL_ID,
+  TICKET_CHANNEL_ID,
 } from './androidNotifications';
 import { createSystemNotifier } from './notifier';
 
@@ -29,6 +30,15 @@ it.each([
   await createSystemNotifier().showNotification(notification, { isSilent });
 
   expect(getDisplayedNotification()).toMatchObject({ android: { channelId }, ios });
+});
+
+it("schedules a ticket's notification on its own channel, without an exact alarm", async () => {
+  await createSystemNotifier().scheduleNotification({ ...notification, id: 'ticket:1' }, 1000);
+
+  expect(jest.mocked(notifee.createTriggerNotification).mock.lastCall).toMatchObject([
+    { android: { channelId: TICKET_CHANNEL_ID } },
+    { timestamp: 1000, alarmManager: false },
+  ]);
 });
 
 it('escapes markup only on Android, which parses it', async () => {

@@ -1,6 +1,17 @@
 import { Linking, Platform } from 'react-native';
-import notifee, { AuthorizationStatus, EventType, type Event } from 'react-native-notify-kit';
-import type { Notifier } from '../alerts';
+import notifee, {
+  AuthorizationStatus,
+  EventType,
+  TriggerType,
+  type Event,
+  type Notification,
+} from 'react-native-notify-kit';
+import {
+  getNotificationTopic,
+  type LocalNotification,
+  type NotificationTopic,
+  type Notifier,
+} from '../alerts';
 import {
   ANDROID_APPEARANCE,
   CALL_CHANNEL_ID,
@@ -8,14 +19,17 @@ import {
   escapeText,
   SERVICE_NOTIFICATION_ID,
   SILENT_CALL_CHANNEL_ID,
+  TICKET_CHANNEL_ID,
 } from './androidNotifications';
 
+type PressListener = (topic: NotificationTopic) => void;
+
 export function createSystemNotifier(): Notifier {
-  const pressListeners = new Set<() => void>();
+  const pressListeners = new Set<PressListener>();
 
   // A press that brings the app to the screen arrives as a background event.
   notifee.onBackgroundEvent(async (event) => {
-    if (isCallPress(event)) pressListeners.forEach((listener) => listener());
+    pressListeners.forEach((listener) => reportPress(event, listener));
   });
 
   return {
@@ -35,27 +49,27 @@ export function createSystemNotifier(): Notifier {
 
     async showNotification(notification, { isSilent }) {
       await createChannels();
-      await notifee.displayNotification({
-        ...notification,
-        ...(Platform.OS === 'android' && escapeText(notification)),
-        android: {
-          ...ANDROID_APPEARANCE,
-          channelId: isSilent ? SILENT_CALL_CHANNEL_ID : CALL_CHANNEL_ID,
-        },
-        ios: isSilent
-          ? { foregroundPresentationOptions: { banner: false, sound: false, list: true } }
-          : { sound: 'default' },
+      await notifee.displayNotification(buildNotification(notification, isSilent));
+    },
+
+    async scheduleNotification(notification, timestamp) {
+      await createChannels();
+      await notifee.createTriggerNotification(buildNotification(notification, false), {
+        type: TriggerType.TIMESTAMP,
+        timestamp,
+        // Android's AlarmManager needs the exact alarm permission, which app.json blocks.
+        alarmManager: false,
       });
     },
 
-    cancelNotification: (notificationId) => notifee.cancelDisplayedNotification(notificationId),
-    cancelAllNotifications: () => notifee.cancelDisplayedNotifications(),
+    cancelNotification: (notificationId) => notifee.cancelNotification(notificationId),
+    cancelAllNotifications: () => notifee.cancelAllNotifications(),
 
     addPressListener(listener) {
       pressListeners.add(listener);
-      const unsubscribeFromForeground = notifee.onForegroundEvent((event) => {
-        if (isCallPress(event)) listener();
-      });
+      const unsubscribeFromForeground = notifee.onForegroundEvent((event) =>
+        reportPress(event, listener),
+      );
       return () => {
         pressListeners.delete(listener);
         unsubscribeFromForeground();
@@ -63,12 +77,30 @@ export function createSystemNotifier(): Notifier {
     },
 
     async wasAppLaunchedByPress() {
-      const launch = await notifee.getInitialNotification();
-      return Boolean(launch) && launch?.notification.id !== SERVICE_NOTIFICATION_ID;
+      const id = (await notifee.getInitialNotification())?.notification.id;
+      return Boolean(id) && id !== SERVICE_NOTIFICATION_ID && getNotificationTopic(id) === 'call';
     },
   };
 }
 
-function isCallPress({ type, detail }: Event): boolean {
-  return type === EventType.PRESS && detail.notification?.id !== SERVICE_NOTIFICATION_ID;
+function buildNotification(notification: LocalNotification, isSilent: boolean): Notification {
+  return {
+    ...notification,
+    ...(Platform.OS === 'android' && escapeText(notification)),
+    android: { ...ANDROID_APPEARANCE, channelId: getChannelId(notification, isSilent) },
+    ios: isSilent
+      ? { foregroundPresentationOptions: { banner: false, sound: false, list: true } }
+      : { sound: 'default' },
+  };
+}
+
+function getChannelId({ id }: LocalNotification, isSilent: boolean): string {
+  if (getNotificationTopic(id) === 'ticket') return TICKET_CHANNEL_ID;
+  return isSilent ? SILENT_CALL_CHANNEL_ID : CALL_CHANNEL_ID;
+}
+
+function reportPress({ type, detail }: Event, listener: PressListener): void {
+  const id = detail.notification?.id;
+  if (type === EventType.PRESS && id !== SERVICE_NOTIFICATION_ID)
+    listener(getNotificationTopic(id));
 }

@@ -1,16 +1,21 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { joinDetails } from '../../domain/formatters';
+import { describePrintFailure } from '../../domain/failureText';
+import { useAppServices } from '../../hooks/services';
 import { usePrintFailures } from '../../hooks/tickets';
 import { showToast } from '../../stores/toastStore';
 import { createShowAction } from './failureNavigation';
 
-/** Tells the sender about each new failure on any screen, with a toast that shifts no control. */
+/**
+ * Tells the sender about each new failure on any screen, with a toast that shifts no control, and
+ * opens the failures when the member presses a notification about one.
+ */
 export function PrintFailureAlert(): null {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const failures = usePrintFailures();
+  const { notifier } = useAppServices().adapters.alerts;
   const previousIds = useRef(new Set<string>());
 
   useEffect(() => {
@@ -18,16 +23,19 @@ export function PrintFailureAlert(): null {
     previousIds.current = new Set(failures.map(({ id }) => id));
     if (!newFailures[0]) return;
 
-    const { ticket, problem } = newFailures[0];
-    const isOrderOnlyOnPhone = problem === 'offline' && ticket.kind === 'round';
-    const description = isOrderOnlyOnPhone
-      ? t('tickets.failure.offlineRound')
-      : t(`tickets.failure.${ticket.kind}`, { round: ticket.round });
-    showToast(joinDetails([ticket.content.tableLabel, description]), 'error', {
+    showToast(describePrintFailure(newFailures[0]), 'error', {
       label: t('tickets.action.show'),
       onPress: () => navigation.dispatch(createShowAction(newFailures)),
     });
   }, [failures, navigation, t]);
+
+  useEffect(
+    () =>
+      notifier.addPressListener((topic) => {
+        if (topic === 'ticket') navigation.dispatch(createShowAction(failures));
+      }),
+    [failures, navigation, notifier],
+  );
 
   return null;
 }

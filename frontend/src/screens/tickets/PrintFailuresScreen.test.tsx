@@ -46,3 +46,12 @@ it('asks another phone to reprint', async () => {
     status: 'pending',
   });
 });
+
+it('opens when a notification about a ticket is pressed', async () => {
+  await pressControl('Back');
+
+  act(() => adapters.alerts.pressNotification('ticket:round-1'));
+  await advanceTime();
+
+  expect(screen.getByRole('button', { name: 'Told the kitchen' })).toBeOnTheScreen();
+});

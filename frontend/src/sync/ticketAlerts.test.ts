@@ -1,0 +1,106 @@
+import {
+  acceptRounds,
+  buildServerTicket,
+  sendRound,
+  startPhone,
+  type TestPhone,
+} from '../../test/printQueue';
+import { MAX_RETRY_COUNT, RETRY_INTERVAL_MS } from '../domain/printJobs';
+import { PENDING_TIMEOUT_MS } from '../domain/unprintedTickets';
+import { SCHEDULED_ALERT_DELAY_MS } from './ticketAlerts';
+
+const ALERT_TIMEOUT_MS = PENDING_TIMEOUT_MS + SCHEDULED_ALERT_DELAY_MS;
+
+let phone: TestPhone;
+
+beforeEach(async () => {
+  phone = await startPhone();
+  acceptRounds(phone.server);
+});
+
+describe('a ticket that is being retried', () => {
+  let ticketId: string;
+
+  beforeEach(async () => {
+    phone.printer.setFailure('paperOut');
+    ticketId = await sendRound(phone);
+  });
+
+  async function failWhileLocked(): Promise<void> {
+    phone.adapters.alerts.deactivateApp();
+    await jest.advanceTimersByTimeAsync(MAX_RETRY_COUNT * RETRY_INTERVAL_MS);
+  }
+
+  it('notifies a locked phone of its failure and the cause', async () => {
+    await failWhileLocked();
+
+    expect(phone.adapters.alerts.state.notifications).toMatchObject([
+      { title: 'T1 · Round 7 did not print', body: 'The printer is out of paper' },
+    ]);
+  });
+
+  it('rings once for its failure', async () => {
+    await failWhileLocked();
+
+    await jest.advanceTimersByTimeAsync(ALERT_TIMEOUT_MS);
+
+    expect(phone.adapters.alerts.state.soundSources).toEqual(['notification']);
+  });
+
+  it('raises no notification while the app is on screen', async () => {
+    await jest.advanceTimersByTimeAsync(ALERT_TIMEOUT_MS);
+
+    expect(phone.adapters.alerts.state.notifications).toEqual([]);
+  });
+
+  it('raises no notification if a retry prints it', async () => {
+    phone.adapters.alerts.deactivateApp();
+    phone.printer.setFailure(null);
+
+    await jest.advanceTimersByTimeAsync(ALERT_TIMEOUT_MS);
+
+    expect(phone.adapters.alerts.state.soundSources).toEqual([]);
+  });
+
+  it('loses its notification when another phone prints it', async () => {
+    await failWhileLocked();
+
+    const ticket = buildServerTicket({ id: ticketId, status: 'printed', revision: 9 });
+    phone.server.emitEvent('ticket.changed', ticket);
+    await jest.advanceTimersByTimeAsync(1);
+
+    expect(phone.adapters.alerts.state.notifications).toEqual([]);
+  });
+
+  it('loses its notification when the app returns to the screen', async () => {
+    await failWhileLocked();
+
+    phone.adapters.alerts.activateApp();
+    await jest.advanceTimersByTimeAsync(1);
+
+    expect(phone.adapters.alerts.state.notifications).toEqual([]);
+  });
+
+  it('notifies a phone that suspends the app', async () => {
+    // A suspended app runs no timer. Clearing them also resets Jest's clock.
+    const now = Date.now();
+    jest.clearAllTimers();
+    jest.setSystemTime(now);
+
+    phone.adapters.alerts.deactivateApp();
+    await jest.advanceTimersByTimeAsync(ALERT_TIMEOUT_MS);
+
+    expect(phone.adapters.alerts.state.notifications).toMatchObject([
+      { body: 'Open Cloche to finish printing' },
+    ]);
+  });
+});
+
+it("does not notify of a colleague's failure", async () => {
+  phone.adapters.alerts.deactivateApp();
+
+  phone.server.emitEvent('ticket.changed', buildServerTicket({ status: 'failed' }));
+  await jest.advanceTimersByTimeAsync(1);
+
+  expect(phone.adapters.alerts.state.notifications).toEqual([]);
+});
