@@ -8,9 +8,9 @@ import { buildRestaurant, buildTab, SERVICE_TIME } from './factories';
 
 export function summarizeLines(
   lines: Line[],
-  { isBySeat = false, restaurant = buildRestaurant(), tableLabel = 'T1' } = {},
+  { isBySeat = false, restaurant = buildRestaurant(), tableLabel = 'T1', serviceFeePct = 10 } = {},
 ): CheckSummary {
-  const content = buildCheckContent(buildTab({ lines, tableLabel }), {
+  const content = buildCheckContent(buildTab({ lines, tableLabel, serviceFeePct }), {
     restaurantName: restaurant.name,
     waiterName: 'Ana',
     occurredAt: SERVICE_TIME,

@@ -14,6 +14,12 @@ it('lists the lines, the totals and the total per guest', () => {
   ]);
 });
 
+it('omits the fee row of a tab without a service fee', () => {
+  const summary = summarizeLines([buildLine()], { serviceFeePct: 0 });
+
+  expect(formatSections(summary)[1]).toEqual(['Subtotal $20.00', 'Total $20.00']);
+});
+
 it('combines lines that differ only in note and seat', () => {
   const summary = summarizeLines([buildLine(), buildLine({ qty: 1, note: 'Hot', seat: 2 })]);
 

@@ -85,11 +85,12 @@ export function buildCheckSummary(content: TicketContent, restaurant: Restaurant
     return rows;
   }
 
-  const totalRows = [
-    createRow(t('common.subtotal'), totals.subtotalCents),
-    createRow(feeLabel, totals.feeCents),
-    createRow(t('common.total'), totals.totalCents, 'total'),
-  ];
+  const totalRow = createRow(t('common.total'), totals.totalCents, 'total');
+  const subtotalRow = createRow(t('common.subtotal'), totals.subtotalCents);
+  const totalRows =
+    check.serviceFeePct > 0
+      ? [subtotalRow, createRow(feeLabel, totals.feeCents), totalRow]
+      : [subtotalRow, totalRow];
   const perGuestRow = createRow(
     t('check.paper.perGuest', { guests }),
     totals.perGuestCents,
