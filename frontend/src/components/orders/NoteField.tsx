@@ -22,6 +22,7 @@ export function NoteField({ item, note, onChange }: NoteFieldProps): ReactElemen
       <TextField
         label={t('orders.note.label')}
         isLabelInside
+        isWrapping
         icon="create-outline"
         suffix={`${note.length}/${MAX_NOTE_LENGTH}`}
         maxLength={MAX_NOTE_LENGTH}

@@ -100,6 +100,7 @@ export function CancelLineSheet({
       <TextField
         label={t('orders.cancel.otherReason')}
         isLabelInside
+        isWrapping
         maxLength={MAX_NOTE_LENGTH}
         enterKeyHint="done"
         value={typedReason}

@@ -66,6 +66,8 @@ export function PartySheet({ tab, onClose }: { tab: Tab; onClose(): void }): Rea
         label={t('orders.party.allergies')}
         placeholder={t('orders.party.allergyPlaceholder')}
         icon="warning-outline"
+        isWrapping
+        enterKeyHint="done"
         maxLength={isJoinedNote ? MAX_ALLERGY_NOTE_LENGTH : MAX_NOTE_LENGTH}
         value={values.allergyNote ?? ''}
         onChangeText={changeAllergyNote}

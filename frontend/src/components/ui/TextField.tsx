@@ -30,6 +30,8 @@ export interface TextFieldProps extends Omit<TextInputProps, 'style'> {
   icon?: IconName;
   /** A unit or a character count at the end of the field. */
   suffix?: string;
+  /** Wraps a long value and grows with it. The value stays one paragraph. */
+  isWrapping?: boolean;
   errorMessage?: string;
   ref?: Ref<Pick<TextInput, 'focus'>>;
 }
@@ -46,6 +48,7 @@ export function TextField({
   isLabelInside,
   icon,
   suffix,
+  isWrapping,
   errorMessage,
   autoFocus,
   ref,
@@ -74,6 +77,13 @@ export function TextField({
     return () => setFocusedField(null);
   }, [isFocused, setFocusedField]);
 
+  const wrappingProps: TextInputProps = {
+    multiline: true,
+    submitBehavior: 'blurAndSubmit',
+    // Pasted text can contain line breaks.
+    onChangeText: (text) => inputProps.onChangeText?.(text.replace(/[\r\n]+/g, ' ')),
+  };
+
   return (
     <View ref={container} collapsable={false} style={styles.container}>
       {!isLabelInside && <Text preset="label">{label}</Text>}
@@ -91,9 +101,10 @@ export function TextField({
           placeholder={isLabelInside ? label : undefined}
           placeholderTextColor={colors.textMuted}
           {...inputProps}
+          {...(isWrapping && wrappingProps)}
           onFocus={() => setIsFocused(true)}
           onBlur={() => setIsFocused(false)}
-          style={styles.input}
+          style={[styles.input, isWrapping && styles.wrappingInput]}
         />
         {suffix ? (
           <Text preset="caption" color="textMuted" isTabular>
@@ -148,4 +159,6 @@ const useStyles = createThemedStyles((colors) => ({
   focusedFrame: { borderColor: colors.primary },
   invalidFrame: { borderColor: colors.danger },
   input: { ...INPUT_TEXT_STYLE, minHeight: 50, color: colors.text },
+  // iOS aligns the text of a multiline input to the top, so the padding centers a single line.
+  wrappingInput: { paddingTop: 15, paddingBottom: 15 },
 }));

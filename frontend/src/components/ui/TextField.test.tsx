@@ -1,0 +1,17 @@
+import { fireEvent, render, screen } from '@testing-library/react-native';
+import { TextField } from './TextField';
+
+it('lets the value of a wrapping field take several lines', () => {
+  render(<TextField label="Note" isWrapping />);
+
+  expect(screen.getByLabelText('Note')).toHaveProp('multiline', true);
+});
+
+it('replaces a line break in a wrapping field with a space', () => {
+  const onChangeText = jest.fn();
+  render(<TextField label="Note" isWrapping onChangeText={onChangeText} />);
+
+  fireEvent.changeText(screen.getByLabelText('Note'), 'No basil\r\nNo nuts');
+
+  expect(onChangeText).toHaveBeenCalledWith('No basil No nuts');
+});
