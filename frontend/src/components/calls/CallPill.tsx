@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { hasLongLabel, type DisplayedCall } from '../../domain/calls';
 import { useAttendAction, useDisplayedCalls } from '../../hooks/calls';
+import { FITTED_TEXT_PROPS } from '../../styles/fontScale';
 import { createThemedStyles, radius, size, spacing } from '../../styles/theme';
 import { Icon } from '../ui/Icon';
 import { Row } from '../ui/Row';
@@ -35,7 +36,7 @@ function AttendPill({ call, minHeight }: { call: DisplayedCall; minHeight: numbe
         accessibilityLabel={t('calls.attending', { table: call.tableLabel })}
         style={[styles.pill, styles.attendingPill, { minHeight }]}
       >
-        <Text preset="badge" color="success" numberOfLines={1}>
+        <Text preset="badge" color="success" {...FITTED_TEXT_PROPS}>
           {t('calls.attendingCaption')}
         </Text>
         <TableLabel call={call} />
@@ -50,7 +51,7 @@ function AttendPill({ call, minHeight }: { call: DisplayedCall; minHeight: numbe
         style={[styles.pill, { minHeight }]}
       >
         <TableLabel call={call} />
-        <Text preset="badge" color="onOpenCall" numberOfLines={1}>
+        <Text preset="badge" color="onOpenCall" {...FITTED_TEXT_PROPS}>
           {t('calls.attend')}
         </Text>
       </Touchable>
@@ -63,7 +64,7 @@ function TableLabel({ call }: { call: DisplayedCall }): ReactElement {
   const color = call.isAttending ? 'success' : 'onOpenCall';
   if (hasLongLabel(call)) {
     return (
-      <Text preset="badge" color={color} numberOfLines={1} ellipsizeMode="middle">
+      <Text preset="badge" color={color} {...FITTED_TEXT_PROPS}>
         {call.tableLabel}
       </Text>
     );
@@ -75,7 +76,7 @@ function TableLabel({ call }: { call: DisplayedCall }): ReactElement {
         size={14}
         color={color}
       />
-      <Text preset="label" color={color}>
+      <Text preset="label" color={color} {...FITTED_TEXT_PROPS}>
         {call.tableLabel}
       </Text>
     </Row>

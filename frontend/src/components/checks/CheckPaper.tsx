@@ -9,6 +9,7 @@ import { PaperFrame } from '../tickets/PaperFrame';
 import { Logo } from '../ui/Logo';
 import { Fill, Row } from '../ui/Row';
 import { Text } from '../ui/Text';
+import { keepDetailsUnbroken } from '../ui/lineBreaks';
 
 const PRESETS_BY_EMPHASIS: Record<CheckRow['emphasis'], TextPreset> = {
   none: 'body',
@@ -27,7 +28,7 @@ export function CheckPaper({ summary }: { summary: CheckSummary }): ReactElement
             {summary.restaurantName}
           </Text>
           <Text preset="caption" color="textMuted" isCentered>
-            {joinDetails([summary.party, summary.dateTime])}
+            {keepDetailsUnbroken(joinDetails([summary.party, summary.dateTime]))}
           </Text>
         </View>
         {summary.sections.map((rows, sectionIndex) => (

@@ -24,7 +24,7 @@ export function CheckStatusCard({ tab }: { tab: Tab }): ReactElement | null {
     <Row gap="md" accessible accessibilityLabel={`${title}, ${total}`} style={styles.card}>
       <Icon name="receipt-outline" size={22} color="onCheckPrinted" />
       <Fill>
-        <Text preset="bodyStrong" color="onCheckPrinted">
+        <Text preset="label" color="onCheckPrinted">
           {title}
         </Text>
       </Fill>

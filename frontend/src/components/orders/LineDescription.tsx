@@ -6,6 +6,8 @@ import { joinDetails } from '../../domain/formatters';
 import { Fill } from '../ui/Row';
 import { Text } from '../ui/Text';
 
+const MAX_SHORT_TEXT_LENGTH = 30;
+
 type LineDetails = Pick<Line, 'options' | 'seat' | 'note'>;
 
 interface LineDescriptionProps {
@@ -21,6 +23,11 @@ export function useLineDetails(line: LineDetails): string {
   const { t } = useTranslation();
   const seatLabel = line.seat !== null && t('orders.seat.number', { seat: line.seat });
   return joinDetails([...line.options.map((option) => option.name), seatLabel]);
+}
+
+/** A long line needs its row's full width, with the amount or the stepper below it. */
+export function isLineLong(name: string, { note }: LineDetails): boolean {
+  return Math.max(name.length, note?.length ?? 0) > MAX_SHORT_TEXT_LENGTH;
 }
 
 export function LineDescription({

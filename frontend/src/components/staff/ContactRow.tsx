@@ -1,18 +1,23 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Member } from '../../api/types';
-import { joinDetails } from '../../domain/formatters';
+import { joinDetails, joinLabelParts } from '../../domain/formatters';
 import { ListRow } from '../ui/ListRow';
 import { Avatar } from './Avatar';
 
 /** A member's name, role and e-mail address. */
 export function ContactRow({ member, onPress }: { member: Member; onPress(): void }): ReactElement {
   const { t } = useTranslation();
+  const roleName = t(`staff.roles.${member.role}.name`);
   return (
     <ListRow
       leading={<Avatar member={member} />}
       title={member.displayName}
-      subtitle={joinDetails([t(`staff.roles.${member.role}.name`), member.email])}
+      subtitle={`${roleName}\n${member.email}`}
+      accessibilityLabel={joinLabelParts([
+        member.displayName,
+        joinDetails([roleName, member.email]),
+      ])}
       onPress={onPress}
     />
   );

@@ -9,13 +9,14 @@ import type { DisplayStatus } from '../../domain/tables';
 import { usePulse } from '../../hooks/animation';
 import { useFormatters } from '../../hooks/formatters';
 import { useTableSummary } from '../../hooks/tableSummary';
+import { FITTED_TEXT_PROPS } from '../../styles/fontScale';
 import { createThemedStyles, radius, spacing } from '../../styles/theme';
 import { Badge } from '../ui/Badge';
 import { Icon, type IconName } from '../ui/Icon';
 import { Row } from '../ui/Row';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
-import { FITTED_TEXT_PROPS, TableLabel, useTableShapeStyles } from './TableShape';
+import { TableLabel, useTableShapeStyles } from './TableShape';
 import { TEXT_COLORS_BY_STATUS } from './statusColors';
 
 const ICONS_BY_STATUS: Partial<Record<DisplayStatus, IconName>> = {
@@ -84,7 +85,7 @@ export const MapTable = memo(function MapTable({
           >
             {total}
           </Text>
-          <Row style={styles.details}>
+          <Row style={[styles.details, isRound && styles.roundDetails]}>
             <Icon name="people" size={12} color={color} />
             <Text
               preset={isSpacious ? 'label' : 'badge'}
@@ -124,6 +125,8 @@ function CallRing({ borderRadius }: { borderRadius: number }): ReactElement {
 const useStyles = createThemedStyles((colors) => ({
   table: { position: 'absolute' },
   details: { gap: 3, maxWidth: '100%' },
+  // A circle is narrower below its center.
+  roundDetails: { maxWidth: '82%' },
   detailText: { flexShrink: 1, letterSpacing: -0.2 },
   ring: {
     position: 'absolute',

@@ -1,15 +1,9 @@
 import type { ReactElement } from 'react';
+import { FITTED_TEXT_PROPS } from '../../styles/fontScale';
 import { createThemedStyles, radius, type ColorName } from '../../styles/theme';
 import { Text } from '../ui/Text';
 
 const MAX_LARGE_LABEL_LENGTH = 6;
-
-/** The shape has a fixed size, so its text shrinks instead of growing with the font scale. */
-export const FITTED_TEXT_PROPS = {
-  numberOfLines: 1,
-  adjustsFontSizeToFit: true,
-  maxFontSizeMultiplier: 1.1,
-};
 
 interface TableLabelProps {
   label: string;

@@ -9,7 +9,7 @@ import { MAX_QTY } from '../../domain/limits';
 import { useDraftActions, useDraftLines } from '../../hooks/drafts';
 import { useFormatters } from '../../hooks/formatters';
 import { createThemedStyles, radius, size, spacing } from '../../styles/theme';
-import { LineDescription, useLineDetails } from '../orders/LineDescription';
+import { isLineLong, LineDescription, useLineDetails } from '../orders/LineDescription';
 import { Badge } from '../ui/Badge';
 import { Fill, Row } from '../ui/Row';
 import { Stepper } from '../ui/Stepper';
@@ -41,9 +41,9 @@ export function DraftCard(props: DraftCardProps): ReactElement | null {
         </Text>
       </Row>
       {lines.map((line, lineIndex) => (
-        <Row key={line.id} style={[styles.row, lineIndex > 0 && styles.dividedRow]}>
+        <View key={line.id} style={lineIndex > 0 && styles.dividedRow}>
           <DraftLineControls {...props} line={line} />
-        </Row>
+        </View>
       ))}
     </View>
   );
@@ -62,15 +62,16 @@ function DraftLineControls({
   const problem = findLineProblem(menu, line);
   const problemLabel = problem && t(`orders.problem.${problem}`);
   const details = joinDetails([useLineDetails(line), line.note, problemLabel]);
+  const isLong = isLineLong(line.name, line);
   return (
-    <>
+    <Row isWrapping={isLong} style={[styles.row, isLong && styles.longRow]}>
       <Touchable
         accessibilityLabel={joinDetails([
           t('orders.draft.edit', { qty: line.qty, name: line.name }),
           details,
         ])}
         onPress={() => onEditLine(line)}
-        style={styles.description}
+        style={[styles.description, isLong && styles.longDescription]}
       >
         <LineDescription
           name={line.name}
@@ -91,7 +92,7 @@ function DraftLineControls({
         max={MAX_QTY}
         onChange={(qty) => setLineQty(line, qty)}
       />
-    </>
+    </Row>
   );
 }
 
@@ -105,6 +106,8 @@ const useStyles = createThemedStyles((colors) => ({
   },
   header: { paddingHorizontal: 14, paddingTop: 10 },
   row: { paddingHorizontal: 14 },
+  longRow: { justifyContent: 'flex-end', rowGap: 0, paddingBottom: spacing.sm },
+  longDescription: { flexBasis: '100%' },
   dividedRow: { borderTopWidth: 1, borderTopColor: colors.accentBorder },
   description: {
     flex: 1,

@@ -6,6 +6,7 @@ import { joinDetails } from '../../domain/formatters';
 import { listSentLines } from '../../domain/totals';
 import { useFormatters } from '../../hooks/formatters';
 import { useIsSyncDelayed } from '../../hooks/outbox';
+import { useHasLargeText } from '../../styles/fontScale';
 import { spacing } from '../../styles/theme';
 import { RoundPrintBadge } from '../tickets/RoundPrintBadge';
 import { Badge } from '../ui/Badge';
@@ -24,14 +25,15 @@ export function RoundHeader({ tabId, round, lines, onRepeat }: RoundHeaderProps)
   const { t } = useTranslation();
   const { formatTime } = useFormatters();
   const isSyncDelayed = useIsSyncDelayed((entry) => entry.id === round.id);
+  const hasLargeText = useHasLargeText();
   const sentLines = listSentLines(lines);
   const source = round.originLabel
     ? t('orders.round.origin', { table: round.originLabel })
     : round.sentByName;
   return (
     <View style={styles.header}>
-      <Row>
-        <View style={styles.title}>
+      <Row gap={hasLargeText ? 'xs' : 'sm'} isWrapping={hasLargeText}>
+        <View style={[styles.title, hasLargeText && styles.fullWidthTitle]}>
           <Text preset="label" role="heading">
             {t('orders.round.title', { round: round.number })}
           </Text>
@@ -73,5 +75,6 @@ const styles = StyleSheet.create({
     columnGap: spacing.sm,
     minHeight: 38,
   },
+  fullWidthTitle: { flexBasis: '100%', minHeight: 0 },
   details: { flexShrink: 1 },
 });

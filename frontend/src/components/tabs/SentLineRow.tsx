@@ -6,16 +6,13 @@ import { joinDetails } from '../../domain/formatters';
 import { useFormatters } from '../../hooks/formatters';
 import { useIsSyncDelayed } from '../../hooks/outbox';
 import { size, spacing } from '../../styles/theme';
-import { LineDescription, useLineDetails } from '../orders/LineDescription';
+import { isLineLong, LineDescription, useLineDetails } from '../orders/LineDescription';
 import { Badge } from '../ui/Badge';
 import { Icon } from '../ui/Icon';
-import { Fill, Row } from '../ui/Row';
+import { Row } from '../ui/Row';
 import { Text } from '../ui/Text';
 import { Thumbnail } from '../ui/Thumbnail';
 import { Touchable } from '../ui/Touchable';
-
-// A longer note gets the row's full width, below the name and the amount.
-const MAX_INLINE_NOTE_LENGTH = 30;
 
 interface SentLineRowProps {
   line: Line;
@@ -25,22 +22,19 @@ interface SentLineRowProps {
 export function SentLineRow({ line, onPress }: SentLineRowProps): ReactElement {
   const amount = useFormatters().formatMoney(line.priceCentsSnapshot * line.qty);
   const details = useLineDetails(line);
-  const isNoteLong = (line.note?.length ?? 0) > MAX_INLINE_NOTE_LENGTH;
+  const isLong = isLineLong(line.nameSnapshot, line);
+  const amountText = <Text isTabular>{amount}</Text>;
   const content = (
-    <Fill style={styles.content}>
-      <Row gap="md">
-        <Thumbnail text={String(line.qty)} size={30} />
-        <LineDescription
-          name={line.nameSnapshot}
-          line={isNoteLong ? { ...line, note: '' } : line}
-        />
-        <Row gap="xs">
-          <Text isTabular>{amount}</Text>
-          {onPress && <Icon name="ellipsis-vertical" size={16} color="textMuted" />}
-        </Row>
+    <>
+      <Thumbnail text={String(line.qty)} size={30} />
+      <LineDescription name={line.nameSnapshot} line={line}>
+        {isLong && <View style={styles.amountBelow}>{amountText}</View>}
+      </LineDescription>
+      <Row gap="xs">
+        {!isLong && amountText}
+        {onPress && <Icon name="ellipsis-vertical" size={16} color="textMuted" />}
       </Row>
-      {isNoteLong && <Text preset="label">{line.note}</Text>}
-    </Fill>
+    </>
   );
   if (!onPress) return <View style={styles.row}>{content}</View>;
   return (
@@ -88,7 +82,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: 14,
     paddingVertical: spacing.sm,
   },
-  content: { gap: spacing.xs },
+  amountBelow: { alignItems: 'flex-end', marginTop: 2 },
   pressableRow: { paddingRight: spacing.sm },
   badges: { alignItems: 'flex-end', gap: spacing.xs },
 });

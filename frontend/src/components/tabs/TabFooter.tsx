@@ -1,19 +1,18 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 import type { Menu, Tab } from '../../api/types';
 import { calculateDraftSubtotal } from '../../domain/drafts';
 import { calculateTotals, listSentLines, sumQuantities } from '../../domain/totals';
 import { useIsOnline } from '../../hooks/connection';
 import { useDraftLines } from '../../hooks/drafts';
 import type { TabOperation } from '../../hooks/tabSheets';
+import { useHasLargeText } from '../../styles/fontScale';
 import { CountBadge } from '../ui/Badge';
 import { Button, type ButtonProps } from '../ui/Button';
 import { Row } from '../ui/Row';
 import { TapGuard } from '../ui/TapGuard';
 import { TabTotals } from './TabTotals';
-
-const MAX_FONT_SCALE_WITH_ICONS = 1.1;
 
 interface TabFooterProps {
   tab: Tab;
@@ -32,6 +31,7 @@ export function TabFooter({
 }: TabFooterProps): ReactElement {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
+  const hasLargeText = useHasLargeText();
   const draftLines = useDraftLines(tab.id, menu);
   const subtotalCents = tab.totals.subtotalCents + calculateDraftSubtotal(draftLines);
   const hasDraft = draftLines.length > 0;
@@ -73,9 +73,14 @@ export function TabFooter({
       </Row>
       {hasDraft ? (
         <Row>
-          <Button {...addItemsAction} variant="secondary" isExpanded />
+          <Button
+            {...addItemsAction}
+            icon={hasLargeText ? undefined : addItemsAction.icon}
+            variant="secondary"
+            isExpanded
+          />
           <Button label={t('orders.send.action')} isExpanded onPress={onSend}>
-            <CountBadge count={sumQuantities(draftLines)} />
+            {!hasLargeText && <CountBadge count={sumQuantities(draftLines)} />}
           </Button>
         </Row>
       ) : (
@@ -90,7 +95,7 @@ export function TabFooter({
 
 function ActionButton({ icon, ...buttonProps }: ButtonProps): ReactElement {
   // With enlarged text, the three labels need the width of their icons.
-  const hasIcon = useWindowDimensions().fontScale <= MAX_FONT_SCALE_WITH_ICONS;
+  const hasIcon = !useHasLargeText();
   return (
     <Button
       {...buttonProps}

@@ -66,5 +66,10 @@ function BannerLink({ label, onPress }: { label: string; onPress(): void }): Rea
 const useStyles = createThemedStyles((colors) => ({
   banner: { marginBottom: spacing.md },
   divider: { height: 1, marginHorizontal: 14, opacity: 0.3, backgroundColor: colors.onOpenCall },
-  link: { flex: 1, justifyContent: 'center', minHeight: size.minTouchTarget },
+  link: {
+    flex: 1,
+    justifyContent: 'center',
+    minHeight: size.minTouchTarget,
+    paddingHorizontal: spacing.sm,
+  },
 }));

@@ -5,7 +5,7 @@ import type { Line } from '../../api/types';
 import { joinDetails } from '../../domain/formatters';
 import { useFormatters } from '../../hooks/formatters';
 import { size, spacing } from '../../styles/theme';
-import { LineDescription, useLineDetails } from '../orders/LineDescription';
+import { isLineLong, LineDescription, useLineDetails } from '../orders/LineDescription';
 import { Checkmark } from '../ui/Checkmark';
 import { Row } from '../ui/Row';
 import { Stepper } from '../ui/Stepper';
@@ -34,14 +34,15 @@ export function LineSelectionRow({
     qty: selectedQty,
     totalQty: line.qty,
   });
+  const isStepperBelow = hasStepper && isLineLong(line.nameSnapshot, line);
   return (
-    <Row style={styles.row}>
+    <Row isWrapping={isStepperBelow} style={[styles.row, isStepperBelow && styles.longRow]}>
       <Touchable
         role="checkbox"
         aria-checked={isSelected}
         accessibilityLabel={joinDetails([title, details, line.note, amount])}
         onPress={() => onChange(isSelected ? 0 : line.qty)}
-        style={styles.checkbox}
+        style={[styles.checkbox, isStepperBelow && styles.longCheckbox]}
       >
         <Checkmark isChecked={isSelected} />
         <LineDescription name={hasStepper ? partTitle : title} line={line} />
@@ -62,6 +63,8 @@ export function LineSelectionRow({
 
 const styles = StyleSheet.create({
   row: { paddingRight: 14 },
+  longRow: { justifyContent: 'flex-end', rowGap: 0, paddingBottom: spacing.sm },
+  longCheckbox: { flexBasis: '100%' },
   checkbox: {
     flex: 1,
     flexDirection: 'row',

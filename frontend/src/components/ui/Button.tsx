@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import { MAX_HEADER_FONT_SCALE } from '../../styles/fontScale';
 import { radius, size, spacing, useColors, type ColorName } from '../../styles/theme';
 import { Icon, type IconName } from './Icon';
 import { Spinner } from './Spinner';
@@ -73,6 +74,7 @@ export function Button({
         preset={isLarge ? 'bodyStrong' : 'label'}
         color={content}
         numberOfLines={2}
+        maxFontSizeMultiplier={variant === 'onHeader' ? MAX_HEADER_FONT_SCALE : undefined}
         isCentered
         style={styles.label}
       >

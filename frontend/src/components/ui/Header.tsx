@@ -3,13 +3,17 @@ import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useMeasuredSize } from '../../hooks/layout';
+import { MAX_HEADER_FONT_SCALE } from '../../styles/fontScale';
 import { createThemedStyles, size, spacing } from '../../styles/theme';
 import { IconButton } from './IconButton';
 import { Fill, Row } from './Row';
 import { Text } from './Text';
+import { keepDetailsUnbroken } from './lineBreaks';
 
-// The average for the `title` preset, rounded up.
-const TITLE_CHARACTER_WIDTH = 12;
+// The average character width of each preset. That of compactTitle is after it has shrunk to fit.
+const CHARACTER_WIDTHS = { title: 12, compactTitle: 7.6, caption: 7 };
+// Fits two lines of compactTitle above a caption, or a title above two lines of compactCaption.
+const TEXT_HEIGHT = size.headerHeight - spacing.xs;
 
 export interface HeaderProps {
   title: string;
@@ -24,12 +28,18 @@ export function Header({ title, subtitle, onBack, actions, children }: HeaderPro
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const { fontScale } = useWindowDimensions();
-  const { size: titleSize, onLayout } = useMeasuredSize();
-  const isTitleLong = title.length * TITLE_CHARACTER_WIDTH * fontScale > titleSize.width;
+  const fontScale = Math.min(useWindowDimensions().fontScale, MAX_HEADER_FONT_SCALE);
+  const { size: textSize, onLayout } = useMeasuredSize();
+  const exceedsLine = (text: string, preset: keyof typeof CHARACTER_WIDTHS): boolean =>
+    text.length * CHARACTER_WIDTHS[preset] * fontScale > textSize.width;
+  const isTitleLong = exceedsLine(title, 'title');
+  const isSubtitleLong = exceedsLine(subtitle ?? '', 'caption');
+  // At most one of the texts wraps, so that the call pill never changes the header's height.
+  const isTitleWrapping = exceedsLine(title, 'compactTitle');
+  const minHeight = TEXT_HEIGHT * fontScale + 2 * spacing.xs;
   return (
     <View style={[styles.header, { paddingTop: insets.top }]}>
-      <Row gap="md" style={styles.titleRow}>
+      <Row gap="md" style={{ minHeight }}>
         {onBack && (
           <IconButton icon="chevron-back" accessibilityLabel={t('common.back')} onPress={onBack} />
         )}
@@ -38,13 +48,20 @@ export function Header({ title, subtitle, onBack, actions, children }: HeaderPro
             preset={isTitleLong ? 'compactTitle' : 'title'}
             color="onHeader"
             role="heading"
-            numberOfLines={isTitleLong ? 2 : 1}
+            numberOfLines={isTitleWrapping ? 2 : 1}
+            adjustsFontSizeToFit={!isTitleWrapping}
+            maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
           >
             {title}
           </Text>
           {subtitle ? (
-            <Text preset="caption" color="onHeaderMuted" numberOfLines={1}>
-              {subtitle}
+            <Text
+              preset={isSubtitleLong ? 'compactCaption' : 'caption'}
+              color="onHeaderMuted"
+              numberOfLines={isTitleWrapping ? 1 : 2}
+              maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
+            >
+              {keepDetailsUnbroken(subtitle)}
             </Text>
           ) : null}
         </Fill>
@@ -62,5 +79,4 @@ const useStyles = createThemedStyles((colors) => ({
     borderBottomColor: colors.accent,
     backgroundColor: colors.header,
   },
-  titleRow: { minHeight: size.headerHeight + spacing.xs, paddingVertical: spacing.xs },
 }));

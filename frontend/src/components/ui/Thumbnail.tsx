@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { radius, spacing, useColors } from '../../styles/theme';
+import type { TextPreset } from '../../styles/typography';
 import { COLORS_BY_TONE, type Tone } from './Badge';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
@@ -37,12 +38,17 @@ export function Thumbnail({
       {icon ? (
         <Icon name={icon} size={Math.round(size * 0.54)} color={content} />
       ) : (
-        <Text preset={size >= 44 ? 'heading' : 'label'} color={content} numberOfLines={1}>
+        <Text preset={getTextPreset(size)} color={content} numberOfLines={1}>
           {text}
         </Text>
       )}
     </View>
   );
+}
+
+function getTextPreset(size: number): TextPreset {
+  if (size >= 64) return 'display';
+  return size >= 44 ? 'heading' : 'label';
 }
 
 const styles = StyleSheet.create({

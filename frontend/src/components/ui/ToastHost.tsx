@@ -52,7 +52,11 @@ export function ToastHost({ edge = 'bottom', showsAction }: ToastHostProps): Rea
     <View style={[styles.host, { [edge]: spacing.sm }]}>
       <Animated.View
         entering={FadeIn.duration(ANIMATION_DURATION_MS)}
-        style={[styles.toast, tone === 'error' && styles.errorToast]}
+        style={[
+          styles.toast,
+          edge === 'top' && styles.topToast,
+          tone === 'error' && styles.errorToast,
+        ]}
       >
         <Row style={styles.message}>
           <Icon name={ICONS_BY_TONE[tone]} color={color} />
@@ -86,6 +90,8 @@ const useStyles = createThemedStyles((colors) => ({
     backgroundColor: colors.text,
     pointerEvents: 'box-none',
   },
+  // Covers a row of chips completely.
+  topToast: { width: size.maxContentWidth, justifyContent: 'space-between' },
   errorToast: { backgroundColor: colors.openCall },
   message: { flexShrink: 1, paddingLeft: 6, paddingRight: 10, pointerEvents: 'none' },
   text: { flexShrink: 1 },
