@@ -112,6 +112,7 @@ test.describe('while offline', () => {
     await managerApi.sendRound('T2', 'Burrata');
 
     await waiterPhone.reconnectServer();
+    await waiterPhone.tapControl('1 more alert');
     await waiterPhone.tapControl('Review');
     await waiterPhone.tapControl('Put on T2');
 

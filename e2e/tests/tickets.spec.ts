@@ -57,6 +57,7 @@ test.describe('with a paired printer', () => {
     await managerApi.openTable('T2');
     await waiterPhone.reconnectServer();
 
+    await waiterPhone.tapControl('1 more alert');
     await waiterPhone.tapControl('Review');
     await waiterPhone.tapTile('T7');
     await waiterPhone.tapControl(/^Put on T7 · /);

@@ -1,28 +1,27 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { describeCall, type OpenCall } from '../../domain/calls';
+import { describeCall, type DisplayedCall, type OpenCall } from '../../domain/calls';
 import { joinDetails } from '../../domain/formatters';
-import { useAttendAction, useDisplayedCalls, useWaitingTime } from '../../hooks/calls';
-import { MapBanner } from '../tables/MapBanners';
+import { useAttendAction, useWaitingTime } from '../../hooks/calls';
+import { Banner } from '../ui/Banner';
 import { TapGuard } from '../ui/TapGuard';
 
 /** The map's banner for the oldest call. */
-export function CallBanner(): ReactElement | null {
+export function CallBanner({ call }: { call: DisplayedCall }): ReactElement {
   const { t } = useTranslation();
-  const [call] = useDisplayedCalls();
-  if (!call) return null;
   if (call.isAttending) {
     const title = t('calls.attending', { table: call.tableLabel });
     return (
-      <MapBanner
+      <Banner
         tone="success"
         icon="checkmark-circle"
+        hasFixedHeight
         title={title}
         message={describeCall(call).body}
       />
     );
   }
-  return <OpenCallBanner key={call.id} call={call} />;
+  return <OpenCallBanner call={call} />;
 }
 
 function OpenCallBanner({ call }: { call: OpenCall }): ReactElement {
@@ -30,9 +29,10 @@ function OpenCallBanner({ call }: { call: OpenCall }): ReactElement {
   const attendAction = useAttendAction(call);
   const waitingTime = useWaitingTime(call);
   return (
-    <MapBanner
+    <Banner
       tone="alert"
       icon="notifications"
+      hasFixedHeight
       title={t('calls.calling', { table: call.tableLabel })}
       message={joinDetails([
         waitingTime,
@@ -41,6 +41,6 @@ function OpenCallBanner({ call }: { call: OpenCall }): ReactElement {
       action={{ ...attendAction, label: t('calls.attend') }}
     >
       <TapGuard />
-    </MapBanner>
+    </Banner>
   );
 }

@@ -1,25 +1,19 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useIsManager, useMembership } from '../../hooks/services';
 import { SETUP_STEPS, useSetupProgress } from '../../hooks/setup';
-import { MapBanner } from '../tables/MapBanners';
+import { Banner } from '../ui/Banner';
 
-/** Leads a manager from the Table Map to the checklist, until a manager dismisses it. */
-export function SetupBanner(): ReactElement | null {
-  const isManager = useIsManager();
-  const { isSetupDismissed } = useMembership().restaurant;
-  return isManager && !isSetupDismissed ? <ProgressBanner /> : null;
-}
-
-function ProgressBanner(): ReactElement {
+/** Leads a manager from the Table Map to the checklist. */
+export function SetupBanner(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { completedSteps } = useSetupProgress();
   return (
-    <MapBanner
+    <Banner
       tone="primary"
       icon="flag-outline"
+      hasFixedHeight
       title={t('settings.setup.title')}
       message={t('settings.setup.progress', {
         completedCount: completedSteps.length,

@@ -6,7 +6,7 @@ import { useFloor } from '../../hooks/floor';
 import { useMemberServices } from '../../hooks/services';
 import { removeEntry } from '../../stores/ordersStore';
 import { addAllergyNote } from '../../sync/unassignedOrderActions';
-import { MapBanner } from '../tables/MapBanners';
+import { Banner } from '../ui/Banner';
 
 /** Shows an allergy note whose tab is gone, and offers to add it to its table's current tab. */
 export function RejectedAllergyBanner({
@@ -25,7 +25,7 @@ export function RejectedAllergyBanner({
   }
 
   return (
-    <MapBanner
+    <Banner
       tone="danger"
       icon="warning"
       title={t('sync.rejected.allergy', { table: entry.tab.tableLabel })}

@@ -3,46 +3,45 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { EntryOfKind } from '../../domain/outbox';
 import { sumQuantities } from '../../domain/totals';
-import { listRejectionNotices, listRoundLines } from '../../domain/unassignedOrders';
+import { listRoundLines, type UnassignedOrder } from '../../domain/unassignedOrders';
 import { useOpenTab } from '../../hooks/floor';
 import { useFormatters } from '../../hooks/formatters';
-import { useOrders, useUnassignedOrders } from '../../hooks/outbox';
 import { useMemberServices } from '../../hooks/services';
 import { removeEntry } from '../../stores/ordersStore';
-import { MapBanner } from '../tables/MapBanners';
+import { Banner } from '../ui/Banner';
 import { RejectedAllergyBanner } from './RejectedAllergyBanner';
 
-/** One banner for each write that the server rejected and the waiter has not resolved. */
-export function RejectionBanners(): ReactElement {
+/** Leads to the items of a tab that was closed or taken before they reached the server. */
+export function UnassignedOrderBanner({ order }: { order: UnassignedOrder }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const orders = useUnassignedOrders();
-  const notices = useOrders(({ outbox }) => listRejectionNotices(outbox));
   return (
-    <>
-      {orders.map((order) => (
-        <MapBanner
-          key={order.tab.id}
-          tone="warning"
-          icon="alert-circle"
-          title={t('sync.unassigned.title', {
-            count: sumQuantities([...listRoundLines(order), ...order.draftLines]),
-          })}
-          message={t('sync.unassigned.message', { table: order.tab.tableLabel })}
-          action={{
-            label: t('sync.unassigned.review'),
-            onPress: () => navigation.navigate('AssignOrder', { tabId: order.tab.id }),
-          }}
-        />
-      ))}
-      {notices.map((entry) =>
-        entry.kind === 'updateTab' ? (
-          <RejectedAllergyBanner key={entry.id} entry={entry} />
-        ) : (
-          <RejectionNoticeBanner key={entry.id} entry={entry} />
-        ),
-      )}
-    </>
+    <Banner
+      tone="warning"
+      icon="alert-circle"
+      hasFixedHeight
+      title={t('sync.unassigned.title', {
+        count: sumQuantities([...listRoundLines(order), ...order.draftLines]),
+      })}
+      message={t('sync.unassigned.message', { table: order.tab.tableLabel })}
+      action={{
+        label: t('sync.unassigned.review'),
+        onPress: () => navigation.navigate('AssignOrder', { tabId: order.tab.id }),
+      }}
+    />
+  );
+}
+
+/** Shows a write that the server rejected and the waiter has not resolved. */
+export function RejectionBanner({
+  entry,
+}: {
+  entry: EntryOfKind<'cancelLine' | 'printCheck' | 'updateTab'>;
+}): ReactElement {
+  return entry.kind === 'updateTab' ? (
+    <RejectedAllergyBanner entry={entry} />
+  ) : (
+    <RejectionNoticeBanner entry={entry} />
   );
 }
 
@@ -68,7 +67,7 @@ function RejectionNoticeBanner({
   }
 
   return (
-    <MapBanner
+    <Banner
       tone="warning"
       icon="alert-circle"
       title={t(`sync.rejected.${entry.kind}`, { table: entry.tab.tableLabel })}

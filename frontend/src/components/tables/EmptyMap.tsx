@@ -9,7 +9,7 @@ import { Button } from '../ui/Button';
 import { EmptyState } from '../ui/EmptyState';
 import { Logo } from '../ui/Logo';
 import { Row } from '../ui/Row';
-import { MAP_BANNER_INSET } from './MapBanners';
+import { BANNER_STACK_HEIGHT } from './BannerStack';
 import { MapSurface } from './MapSurface';
 
 export function EmptyMap(): ReactElement {
@@ -51,7 +51,7 @@ export function EmptyMap(): ReactElement {
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  surface: { marginTop: spacing.md, paddingBottom: MAP_BANNER_INSET },
+  surface: { marginTop: spacing.md, marginBottom: BANNER_STACK_HEIGHT },
   tableOutline: {
     width: 60,
     height: 60,

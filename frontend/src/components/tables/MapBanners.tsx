@@ -1,42 +1,50 @@
-import { useRef, type ReactElement, type ReactNode } from 'react';
-import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
-import { size, spacing } from '../../styles/theme';
-import { Banner, BANNER_HEIGHT, type BannerProps } from '../ui/Banner';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { listRejectionNotices } from '../../domain/unassignedOrders';
+import { useDisplayedCalls } from '../../hooks/calls';
+import { useIsOfflineNoticeDue } from '../../hooks/connection';
+import { useOrders, useUnassignedOrders } from '../../hooks/outbox';
+import { useIsManager, useMembership } from '../../hooks/services';
+import { usePrintFailures } from '../../hooks/tickets';
+import { CallBanner } from '../calls/CallBanner';
+import { SetupBanner } from '../setup/SetupBanner';
+import { RejectionBanner, UnassignedOrderBanner } from '../sync/RejectionBanners';
+import { MapPrintFailureBanner } from '../tickets/MapPrintFailureBanner';
+import { Banner } from '../ui/Banner';
+import { BannerStack } from './BannerStack';
 
-/** The map keeps this height free of tables, so that a banner neither shifts nor covers one. */
-export const MAP_BANNER_INSET = BANNER_HEIGHT + spacing.sm;
+/** Covers the map's legend with whatever needs attention, most urgent first. */
+export function MapBanners(): ReactElement | null {
+  const { t } = useTranslation();
+  const isOffline = useIsOfflineNoticeDue();
+  const [call] = useDisplayedCalls();
+  const failures = usePrintFailures();
+  const orders = useUnassignedOrders();
+  const rejections = useOrders(({ outbox }) => listRejectionNotices(outbox));
+  const isManager = useIsManager();
+  const { isSetupDismissed } = useMembership().restaurant;
 
-// With several banners, this much of the next one shows that the row scrolls.
-const NEXT_BANNER_VISIBLE_WIDTH = 20;
-
-/** Overlays the bottom of the map with a row of MapBanner components, most urgent first. */
-export function MapBanners({ children }: { children: ReactNode }): ReactElement {
-  const row = useRef<ScrollView>(null);
-  return (
-    <ScrollView
-      ref={row}
-      // A new call must not arrive outside the visible part of a scrolled row.
-      onContentSizeChange={() => row.current?.scrollTo({ x: 0 })}
-      horizontal
-      showsHorizontalScrollIndicator={false}
-      alwaysBounceHorizontal={false}
-      style={styles.row}
-      contentContainerStyle={styles.rowContent}
-    >
-      {children}
-    </ScrollView>
+  const banners: ReactElement[] = [];
+  // Attending needs the server, so an offline phone shows a call only on its table and in Calls.
+  if (call && !isOffline) banners.push(<CallBanner key={call.id} call={call} />);
+  if (failures.length > 0) banners.push(<MapPrintFailureBanner key="print" failures={failures} />);
+  banners.push(
+    ...orders.map((order) => <UnassignedOrderBanner key={order.tab.id} order={order} />),
+    ...rejections.map((entry) => <RejectionBanner key={entry.id} entry={entry} />),
   );
-}
+  if (isOffline) {
+    banners.push(
+      <Banner
+        key="offline"
+        tone="warning"
+        icon="cloud-offline-outline"
+        hasFixedHeight
+        title={t('sync.offline')}
+      />,
+    );
+  }
+  if (banners.length === 0 && isManager && !isSetupDismissed)
+    banners.push(<SetupBanner key="setup" />);
 
-export function MapBanner(props: Omit<BannerProps, 'style'>): ReactElement {
-  const rowWidth = Math.min(useWindowDimensions().width, size.maxContentWidth) - 2 * spacing.xl;
-  return (
-    <Banner {...props} style={[styles.banner, { width: rowWidth - NEXT_BANNER_VISIBLE_WIDTH }]} />
-  );
+  return banners.length > 0 ? <BannerStack banners={banners} /> : null;
 }
-
-const styles = StyleSheet.create({
-  row: { position: 'absolute', left: spacing.lg, right: spacing.lg, bottom: spacing.sm },
-  rowContent: { flexGrow: 1, gap: spacing.sm, paddingHorizontal: spacing.sm },
-  banner: { flexGrow: 1 },
-});

@@ -1,15 +1,24 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { DISPLAY_STATUSES, getDisplayStatus, type DisplayStatus } from '../../domain/tables';
 import { useFloor } from '../../hooks/floor';
 import { spacing, useColors } from '../../styles/theme';
 import { Dot } from '../ui/Badge';
-import { NOTICE_BAR_HEIGHT } from '../ui/NoticeBar';
 import { Row } from '../ui/Row';
 import { Text } from '../ui/Text';
+import { BANNER_STACK_HEIGHT } from './BannerStack';
 
-export function MapLegend({ zoneId }: { zoneId: string | undefined }): ReactElement {
+// The legend has a fixed height.
+const MAX_FONT_SCALE = 1.3;
+
+interface MapLegendProps {
+  /** Omit it to count the tables of every zone. */
+  zoneId?: string;
+}
+
+/** Counts the tables by status. It reserves the banners' area, so that none shifts a table. */
+export function MapLegend({ zoneId }: MapLegendProps): ReactElement {
   return (
     <Row style={styles.legend}>
       {DISPLAY_STATUSES.map((status) => (
@@ -19,38 +28,38 @@ export function MapLegend({ zoneId }: { zoneId: string | undefined }): ReactElem
   );
 }
 
-function LegendEntry({
-  zoneId,
-  status,
-}: {
-  zoneId: string | undefined;
-  status: DisplayStatus;
-}): ReactElement {
+function LegendEntry({ zoneId, status }: MapLegendProps & { status: DisplayStatus }): ReactElement {
   const { t } = useTranslation();
   const colors = useColors();
   const count = useFloor(
     ({ tables }) =>
-      tables.filter((table) => table.zoneId === zoneId && getDisplayStatus(table) === status)
-        .length,
+      tables
+        .filter((table) => zoneId === undefined || table.zoneId === zoneId)
+        .filter((table) => getDisplayStatus(table) === status).length,
   );
+  const label = t(`tables.legend.${status}`, { count });
   return (
-    <Row gap="xs" style={styles.shrinking}>
-      <Dot color={colors[status === 'free' ? 'freeBorder' : status]} />
-      <Text
-        preset="caption"
-        color="textMuted"
-        numberOfLines={1}
-        maxFontSizeMultiplier={1}
-        style={styles.shrinking}
-      >
-        {t(`tables.legend.${status}`, { count })}
+    <View accessible accessibilityLabel={`${count} ${label}`} style={styles.entry}>
+      <Row style={styles.count}>
+        <Dot color={colors[status === 'free' ? 'freeBorder' : status]} />
+        <Text
+          preset="heading"
+          color={count > 0 ? 'text' : 'textMuted'}
+          isTabular
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
+        >
+          {count}
+        </Text>
+      </Row>
+      <Text preset="caption" color="textMuted" maxFontSizeMultiplier={MAX_FONT_SCALE}>
+        {label}
       </Text>
-    </Row>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  // As high as the offline notice that replaces it, so that the tables do not shift.
-  legend: { justifyContent: 'center', height: NOTICE_BAR_HEIGHT, paddingHorizontal: spacing.xs },
-  shrinking: { flexShrink: 1 },
+  legend: { justifyContent: 'space-evenly', gap: spacing.xs, height: BANNER_STACK_HEIGHT },
+  entry: { alignItems: 'center', minWidth: 64 },
+  count: { gap: 6 },
 });

@@ -18,7 +18,6 @@ import { Icon } from '../ui/Icon';
 import { ListRow } from '../ui/ListRow';
 import { Text } from '../ui/Text';
 import { MAX_THUMBNAIL_LABEL_LENGTH } from '../ui/Thumbnail';
-import { MAP_BANNER_INSET } from './MapBanners';
 import { TEXT_COLORS_BY_STATUS } from './statusColors';
 
 /** Every zone's tables as rows, the open ones first. */
@@ -120,7 +119,7 @@ const TableRow = memo(function TableRow({
 });
 
 const styles = StyleSheet.create({
-  list: { paddingHorizontal: spacing.lg, paddingBottom: MAP_BANNER_INSET },
+  list: { paddingHorizontal: spacing.lg },
   label: {
     minWidth: 44,
     height: 44,

@@ -14,8 +14,6 @@ interface TableMapProps {
   zoneId: string | undefined;
   /** Must keep its identity between renders, or every table renders again. */
   onPressTable(table: Table): void;
-  /** The height at the bottom that banners may cover. */
-  bottomInset?: number;
   /** A transfer's source is dimmed and cannot be picked, and its target has a ring. */
   sourceTableId?: string;
   targetTableId?: string;
@@ -24,14 +22,12 @@ interface TableMapProps {
 export function TableMap({
   zoneId,
   onPressTable,
-  bottomInset = 0,
   sourceTableId,
   targetTableId,
 }: TableMapProps): ReactElement {
   const { t } = useTranslation();
   const tables = useZoneTables(zoneId);
-  const { size, isMeasured, onLayout } = useMeasuredSize();
-  const viewport = { width: size.width, height: size.height - bottomInset };
+  const { size: viewport, isMeasured, onLayout } = useMeasuredSize();
   const { contentSize, ...placement } = calculateMapLayout(tables, viewport);
   const mapViewport = useMapViewport(viewport, contentSize);
 

@@ -1,15 +1,23 @@
 import { useRef, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, type LayoutRectangle, type ScrollView } from 'react-native';
+import {
+  StyleSheet,
+  useWindowDimensions,
+  View,
+  type LayoutRectangle,
+  type ScrollView,
+} from 'react-native';
 import type { Zone } from '../../api/types';
 import { joinLabelParts } from '../../domain/formatters';
 import { useFloor } from '../../hooks/floor';
-import { useColors } from '../../styles/theme';
+import { spacing, useColors } from '../../styles/theme';
 import { Dot } from '../ui/Badge';
 import { Chip, ChipBar } from '../ui/Chip';
 
 // This much of the bar stays visible after the selected chip.
 const TRAILING_WIDTH = 68;
+// In a short window, the bar leaves its padding to the map.
+const MAX_SHORT_WINDOW_HEIGHT = 700;
 
 interface ZoneChipsProps {
   selectedZoneId: string | undefined;
@@ -33,14 +41,16 @@ export function ZoneChips({
     tables.filter((table) => table.openCall).map((table) => table.zoneId),
   );
   const chipBar = useRef<ScrollView>(null);
-  const windowWidth = useWindowDimensions().width;
+  const { width: windowWidth, height: windowHeight } = useWindowDimensions();
 
   function scrollToChip({ x, width }: LayoutRectangle): void {
     chipBar.current?.scrollTo({ x: Math.max(0, x + width + TRAILING_WIDTH - windowWidth) });
   }
 
+  // A single zone offers no choice, so the map takes the bar's height.
+  if (zones.length === 1 && !onEditSelected) return <View style={styles.spacer} />;
   return (
-    <ChipBar ref={chipBar}>
+    <ChipBar ref={chipBar} isCompact={windowHeight <= MAX_SHORT_WINDOW_HEIGHT}>
       {zones.map(({ id, name }) => {
         const isCalling = callingZoneIds.includes(id);
         const isEditable = onEditSelected !== undefined && id === selectedZoneId;
@@ -67,3 +77,5 @@ export function ZoneChips({
     </ChipBar>
   );
 }
+
+const styles = StyleSheet.create({ spacer: { height: spacing.md } });

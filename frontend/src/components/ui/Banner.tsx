@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { FITTED_TEXT_PROPS } from '../../styles/fontScale';
 import { radius, spacing, useColors } from '../../styles/theme';
 import { COLORS_BY_TONE, type Tone } from './Badge';
 import { Button, type ButtonProps } from './Button';
@@ -7,7 +8,7 @@ import { Icon, type IconName } from './Icon';
 import { Fill, Row } from './Row';
 import { Text } from './Text';
 
-export const BANNER_HEIGHT = 64;
+export const BANNER_HEIGHT = 56;
 
 export interface BannerProps {
   tone: Tone;
@@ -18,6 +19,8 @@ export interface BannerProps {
     ButtonProps,
     'label' | 'accessibilityLabel' | 'isLoading' | 'onPress' | 'unavailableReason'
   >;
+  /** Shrinks the title and the message to one line each, so that the height is BANNER_HEIGHT. */
+  hasFixedHeight?: boolean;
   style?: StyleProp<ViewStyle>;
   /** Further actions, below the message. */
   children?: ReactNode;
@@ -30,20 +33,22 @@ export function Banner({
   title,
   message,
   action,
+  hasFixedHeight,
   style,
   children,
 }: BannerProps): ReactElement {
   const { background, content } = COLORS_BY_TONE[tone];
+  const textProps = hasFixedHeight ? FITTED_TEXT_PROPS : {};
   return (
     <View style={[styles.banner, { backgroundColor: useColors()[background] }, style]}>
-      <Row gap="md" style={styles.row}>
+      <Row style={styles.row}>
         <Icon name={icon} size={22} color={content} />
-        <Fill>
-          <Text preset="bodyStrong" color={content}>
+        <Fill style={!hasFixedHeight && styles.wrappingTexts}>
+          <Text preset="bodyStrong" color={content} {...textProps}>
             {title}
           </Text>
           {message ? (
-            <Text preset="caption" color={content}>
+            <Text preset="caption" color={content} {...textProps}>
               {message}
             </Text>
           ) : null}
@@ -59,5 +64,12 @@ export function Banner({
 
 const styles = StyleSheet.create({
   banner: { justifyContent: 'center', borderRadius: radius.card },
-  row: { minHeight: BANNER_HEIGHT, paddingLeft: 14, paddingRight: 10, paddingVertical: spacing.sm },
+  row: {
+    minHeight: BANNER_HEIGHT,
+    gap: 10,
+    paddingLeft: spacing.md,
+    paddingRight: spacing.sm,
+    paddingVertical: 5,
+  },
+  wrappingTexts: { paddingVertical: spacing.xs },
 });

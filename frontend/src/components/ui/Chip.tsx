@@ -51,9 +51,11 @@ export function Chip({
 
 /** One line of chips that scrolls sideways. */
 export function ChipBar({
+  isCompact,
   children,
   ref,
 }: {
+  isCompact?: boolean;
   children: ReactNode;
   ref?: Ref<ScrollView>;
 }): ReactElement {
@@ -65,7 +67,7 @@ export function ChipBar({
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
       style={styles.bar}
-      contentContainerStyle={styles.barContent}
+      contentContainerStyle={[styles.barContent, isCompact && styles.compactBarContent]}
     >
       {children}
     </ScrollView>
@@ -98,4 +100,5 @@ const useStyles = createThemedStyles((colors) => ({
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.md,
   },
+  compactBarContent: { paddingVertical: 6 },
 }));

@@ -6,8 +6,6 @@ import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
-export const NOTICE_BAR_HEIGHT = 34;
-
 interface NoticeBarProps {
   icon: IconName;
   message: string;
@@ -40,7 +38,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.sm,
-    minHeight: NOTICE_BAR_HEIGHT,
+    minHeight: 34,
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.xs,
   },

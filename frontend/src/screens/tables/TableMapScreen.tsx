@@ -3,32 +3,25 @@ import { useCallback, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { playHaptic } from '../../adapters/haptics';
 import type { Table } from '../../api/types';
-import { CallBanner } from '../../components/calls/CallBanner';
-import { SetupBanner } from '../../components/setup/SetupBanner';
 import { AppScreen } from '../../components/shell/AppScreen';
-import { OfflineNotice } from '../../components/sync/OfflineNotice';
-import { RejectionBanners } from '../../components/sync/RejectionBanners';
 import { EmptyMap } from '../../components/tables/EmptyMap';
-import { MAP_BANNER_INSET, MapBanners } from '../../components/tables/MapBanners';
+import { MapBanners } from '../../components/tables/MapBanners';
 import { MapLegend } from '../../components/tables/MapLegend';
 import { OpenTableSheet } from '../../components/tables/OpenTableSheet';
 import { TableList } from '../../components/tables/TableList';
 import { TableMap } from '../../components/tables/TableMap';
 import { ZoneChips } from '../../components/tables/ZoneChips';
-import { MapPrintFailureBanner } from '../../components/tickets/MapPrintFailureBanner';
 import { BottomSheet } from '../../components/ui/BottomSheet';
 import { IconButton } from '../../components/ui/IconButton';
 import { QueryContent } from '../../components/ui/QueryContent';
 import { Fill } from '../../components/ui/Row';
 import { findTable, summarizeFloor } from '../../domain/floor';
 import { joinDetails } from '../../domain/formatters';
-import { useIsOfflineNoticeDue } from '../../hooks/connection';
 import { useDeviceSetting } from '../../hooks/deviceSettings';
 import { useFloor, useFloorQuery } from '../../hooks/floor';
 import { useIsManager, useMemberServices, useMembership } from '../../hooks/services';
 import { useSelectedZone } from '../../hooks/zones';
 import { showToast } from '../../stores/toastStore';
-import { spacing } from '../../styles/theme';
 import { openTab, type Party } from '../../sync/orderActions';
 
 export function TableMapScreen(): ReactElement {
@@ -39,7 +32,6 @@ export function TableMapScreen(): ReactElement {
   const isManager = useIsManager();
   const floorQuery = useFloorQuery();
   const { tableCount, openTableCount, guestCount } = useFloor(summarizeFloor);
-  const isOffline = useIsOfflineNoticeDue();
   const [tableView, setTableView] = useDeviceSetting('tableView');
   const [zoneId, selectZone] = useSelectedZone();
   const [tableToOpen, setTableToOpen] = useState<Table | null>(null);
@@ -72,12 +64,7 @@ export function TableMapScreen(): ReactElement {
     return (
       <>
         <ZoneChips selectedZoneId={zoneId} onSelect={selectZone} />
-        <TableMap
-          key={zoneId}
-          zoneId={zoneId}
-          bottomInset={MAP_BANNER_INSET}
-          onPressTable={selectTable}
-        />
+        <TableMap key={zoneId} zoneId={zoneId} onPressTable={selectTable} />
       </>
     );
   }
@@ -112,19 +99,13 @@ export function TableMapScreen(): ReactElement {
       hasOwnCallControl
       hasOwnOfflineNotice
     >
-      <Fill style={!hasTables && { marginBottom: spacing.md }}>
+      <Fill>
         <QueryContent query={floorQuery} skeletonColumnCount={3}>
           {renderTables}
         </QueryContent>
-        <MapBanners>
-          <CallBanner />
-          <MapPrintFailureBanner />
-          <RejectionBanners />
-          <SetupBanner />
-        </MapBanners>
       </Fill>
-      {hasTables && isMap && !isOffline && <MapLegend zoneId={zoneId} />}
-      <OfflineNotice />
+      {hasTables && <MapLegend zoneId={isMap ? zoneId : undefined} />}
+      <MapBanners />
       <BottomSheet onClose={() => setTableToOpen(null)}>
         {tableToOpen && (
           <OpenTableSheet

@@ -1,0 +1,71 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, View } from 'react-native';
+import { createThemedStyles, radius, size, spacing } from '../../styles/theme';
+import { BANNER_HEIGHT } from '../ui/Banner';
+import { Icon } from '../ui/Icon';
+import { Fill, Row } from '../ui/Row';
+import { Text } from '../ui/Text';
+import { Touchable } from '../ui/Touchable';
+
+export const BANNER_GAP = 6;
+/** The height that a collapsed BannerStack covers at the bottom of its parent. */
+export const BANNER_STACK_HEIGHT = BANNER_HEIGHT + 2 * BANNER_GAP;
+
+/** Shows the first of `banners`, beside a button that counts and reveals the others. */
+export function BannerStack({ banners }: { banners: ReactElement[] }): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const [firstBanner, ...otherBanners] = banners;
+  const otherCount = otherBanners.length;
+  const [isExpanded, setIsExpanded] = useState(false);
+  if (isExpanded && otherCount === 0) setIsExpanded(false);
+
+  return (
+    <View style={styles.stack}>
+      {isExpanded && (
+        <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.otherBanners}>
+          {otherBanners}
+        </ScrollView>
+      )}
+      <Row style={styles.firstRow}>
+        {/* The button precedes the banner, so that the banner's action stays in position. */}
+        {otherCount > 0 && (
+          <Touchable
+            accessibilityLabel={t('tables.moreAlerts', { count: otherCount })}
+            aria-expanded={isExpanded}
+            onPress={() => setIsExpanded(!isExpanded)}
+            style={styles.expandButton}
+          >
+            <Icon name={isExpanded ? 'chevron-down' : 'warning'} color="onCheckPrinted" />
+            <Text preset="label" color="onCheckPrinted" isTabular>{`+${otherCount}`}</Text>
+          </Touchable>
+        )}
+        <Fill>{firstBanner}</Fill>
+      </Row>
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  stack: {
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    bottom: 0,
+    maxHeight: '100%',
+    gap: BANNER_GAP,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: BANNER_GAP,
+    backgroundColor: colors.background,
+  },
+  otherBanners: { gap: BANNER_GAP },
+  firstRow: { alignItems: 'stretch', gap: BANNER_GAP },
+  expandButton: {
+    width: size.minTouchTarget,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.card,
+    backgroundColor: colors.checkPrinted,
+  },
+}));
