@@ -4,10 +4,13 @@ import { playBrowserAlert } from './browser/alertSound';
 import { browserDocumentExporter } from './browser/documents';
 import { browserFileTransfer } from './browser/files';
 import { browserTokenStorage } from './browser/storage';
+import { emulateNativeText } from './browser/text';
 import { startDevApp } from './startDevApp';
 
 // react-native-modal causes both messages, and only in a browser.
 LogBox.ignoreLogs(['BackHandler is not supported on web', 'Accessing element.ref was removed']);
+
+emulateNativeText();
 
 const parameters = new URLSearchParams(location.search);
 

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { getData } from '../support/ApiSession';
 import { test } from '../support/fixtures';
 import { pairPrinter } from '../support/printer';
 import { captureScreen } from '../support/screenshots';
@@ -18,6 +19,19 @@ test('check', async ({ waiterPhone: phone }) => {
   await captureScreen(phone.page, 'tab-check-printed');
   await phone.tapControl('Close tab');
   await captureScreen(phone.page, 'close');
+  await phone.page.route('**/close', () => undefined);
+  await phone.tapControl(/^Close T1/);
+  await captureScreen(phone.page, 'close-submitting');
+});
+
+test('check without a service fee', async ({ waiterPhone: phone, managerApi }) => {
+  const { restaurant } = await getData(managerApi.client.GET('/me'));
+  const params = { path: { restaurant_id: restaurant?.id ?? '' } };
+  const body = { serviceFeePct: 0 };
+  await getData(managerApi.client.PATCH('/restaurants/{restaurant_id}', { params, body }));
+  await phone.tapTile('T1');
+  await phone.tapControl('Print check');
+  await captureScreen(phone.page, 'check-no-fee');
 });
 
 test('transfer', async ({ waiterPhone: phone }) => {

@@ -28,6 +28,9 @@ test('item editor', async ({ managerPhone: phone }) => {
   await openMenuEditor(phone);
   await phone.tapTile('Soup');
   await captureScreen(phone.page, 'menu-item');
+  await phone.tapControl('Delete');
+  await captureScreen(phone.page, 'menu-item-delete');
+  await phone.tapControl('Cancel');
   await phone.getField('Name').fill(LONGEST_NAME);
   await phone.getField('Price').fill('12345.67');
   await phone.tapControl('Back');
@@ -52,6 +55,8 @@ test('option groups', async ({ managerPhone: phone }) => {
   await captureScreen(phone.page, 'menu-groups');
   await phone.tapTile('Extras');
   await captureScreen(phone.page, 'menu-group');
+  await phone.tapControl('Delete');
+  await captureScreen(phone.page, 'menu-group-delete');
 });
 
 test('empty menu', async ({ launchPhone }) => {
@@ -117,5 +122,6 @@ test('demoted manager', async ({ managerPhone: phone, managerApi, waiterApi }) =
     const params = { path: { member_id: member?.id ?? '' } };
     await getData(managerApi.client.PATCH('/members/{member_id}', { params, body: { role } }));
   }
-  await captureScreen(phone.page, 'menu-forbidden');
+  await phone.getText('You are now a waiter').waitFor();
+  await captureScreen(phone.page, 'more-demoted');
 });

@@ -3,7 +3,7 @@ import { ApiSession, getData } from '../support/ApiSession';
 import { API_URL } from '../support/environment';
 import { test } from '../support/fixtures';
 import { createRestaurant, LONGEST_RESTAURANT_NAME } from '../support/restaurants';
-import { captureScreen } from '../support/screenshots';
+import { captureScreen, LONGEST_NOTE } from '../support/screenshots';
 import { createEmailAddress, signIn } from '../support/signIn';
 
 const LONGEST_LABEL = 'MEZZANINE8';
@@ -11,8 +11,6 @@ const LONGEST_ITEM_NAME = 'Slow-roasted lamb shoulder with rosemary and pommes D
 const LONGEST_CATEGORY_NAME = 'Sharing plates from the wood-fired oven and the robata grill';
 const LONGEST_CHOICE_NAME = 'Green peppercorn and cognac sauce, served in a jug alongside';
 const LONGEST_CUSTOMER_NAME = 'Alexandrine de Montmorency-Fotheringhame';
-const LONGEST_NOTE =
-  'No garlic, onion or shallot in anything, the sauce on the side, and please bring it with the starters for the two girls.';
 
 /** Gives T1 and a new menu item the longest texts, and T1's tab a total of 12,345.67. */
 async function createLongestTexts(api: ApiSession): Promise<void> {

@@ -20,6 +20,20 @@ test('opening a table', async ({ managerPhone: phone }) => {
   await captureScreen(phone.page, 'table-list');
 });
 
+test('a map without alerts', async ({ waiterPhone: phone, waiterApi }) => {
+  await waiterApi.attendCall('T4');
+  await phone.getControl('Calls').waitFor();
+  await captureScreen(phone.page, 'map-legend');
+  await phone.tapControl('Show as a list');
+  await phone.tapControl('My tables');
+  await captureScreen(phone.page, 'table-list-mine');
+  await phone.waitForCache();
+  await phone.disconnectServer();
+  await phone.tapControl('Show as a map');
+  await phone.getText(/^Offline/).waitFor();
+  await captureScreen(phone.page, 'map-offline');
+});
+
 test('menu picker', async ({ managerPhone: phone }) => {
   await phone.tapTile('T1');
   await phone.tapControl('Add items');
@@ -84,10 +98,13 @@ test('offline and rejected work', async ({ managerPhone: phone, waiterApi }) => 
     .waitFor();
   await captureScreen(phone.page, 'tab-offline');
   await phone.tapControl('Back');
-  await captureScreen(phone.page, 'map-offline');
+  await captureScreen(phone.page, 'map-offline-order');
   await waiterApi.openTable('T2');
   await phone.reconnectServer();
-  await phone.getControl('Review').waitFor();
+  await phone.getControl('Attend T4').waitFor();
+  await phone.getControl('1 more alert').waitFor();
+  await captureScreen(phone.page, 'map-alerts');
+  await phone.tapControl('1 more alert');
   await captureScreen(phone.page, 'map-rejected');
   await phone.tapControl('Review');
   await captureScreen(phone.page, 'assign-order');

@@ -52,6 +52,9 @@ test('staff without a response', async ({ managerPhone: phone }) => {
 test('restaurant settings', async ({ managerPhone: phone }) => {
   await openMoreRow(phone, 'Restaurant and service fee');
   await captureScreen(phone.page, 'restaurant');
+  await phone.tapTile('Restaurant name');
+  await captureScreen(phone.page, 'restaurant-name');
+  await phone.tapControl('Dismiss');
   await phone.tapTile('Service fee');
   await captureScreen(phone.page, 'restaurant-fee');
   await phone.tapControl('Dismiss');
@@ -80,9 +83,19 @@ test('profile', async ({ waiterPhone: phone }) => {
   await captureScreen(phone.page, 'profile-delete');
   await phone.tapControl('Cancel');
   await phone.tapTile('Leave the restaurant');
+  await captureScreen(phone.page, 'profile-leave');
   await phone.tapControl('Leave the restaurant');
   await phone.getControl('Continue').waitFor();
   await captureScreen(phone.page, 'membership-ended');
+});
+
+test('profile of the only manager', async ({ managerPhone: phone }) => {
+  await openMoreRow(phone, 'Ana');
+  await phone.tapControl('Edit name');
+  await captureScreen(phone.page, 'profile-name');
+  await phone.tapControl('Dismiss');
+  await phone.tapTile('Leave the restaurant');
+  await captureScreen(phone.page, 'profile-last-manager');
 });
 
 test('setup checklist', async ({ launchPhone }) => {

@@ -55,6 +55,7 @@ test('many failed tickets', async ({ managerPhone: phone, waiterApi }) => {
       body: { status: 'failed', failureCause: 'paperOut' },
     });
   }
+  await waiterApi.attendCall('T4');
   await captureScreen(phone.page, 'map-print-failures');
   await phone.tapControl('Show tickets');
   await captureScreen(phone.page, 'print-failures');

@@ -1,7 +1,8 @@
 import { i18n, type Language } from '../../frontend/src/i18n';
 import type { Phone } from '../support/Phone';
-import { test } from '../support/fixtures';
-import { captureScreen, scaleText, SMALL_PHONE, TABLET } from '../support/screenshots';
+import { expect, test } from '../support/fixtures';
+import { captureScreen, LARGE_TEXT_PHONE, SMALL_PHONE, TABLET } from '../support/screenshots';
+import { listTruncatedTexts } from '../support/textLayout';
 
 async function visitMainScreens(
   phone: Phone,
@@ -55,15 +56,9 @@ for (const [language, locale] of [
 ] as const) {
   test(`the locale ${locale}`, async ({ launchPhone, managerApi }) => {
     const phone = await launchPhone({ session: managerApi, locale });
-    await visitMainScreens(phone, language, (name) =>
-      captureScreen(phone.page, `${language}-${name}`, [SMALL_PHONE]),
-    );
+    await visitMainScreens(phone, language, async (name) => {
+      await captureScreen(phone.page, `${language}-${name}`, [LARGE_TEXT_PHONE, SMALL_PHONE]);
+      expect.soft(await listTruncatedTexts(phone.page), `truncated on ${name}`).toEqual([]);
+    });
   });
 }
-
-test('a font scale of 130%', async ({ managerPhone: phone }) => {
-  await visitMainScreens(phone, 'en', async (name) => {
-    await scaleText(phone.page, 1.3);
-    await captureScreen(phone.page, `large-text-${name}`, [SMALL_PHONE]);
-  });
-});
