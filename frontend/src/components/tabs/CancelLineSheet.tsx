@@ -2,6 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Line } from '../../api/types';
 import { MAX_NOTE_LENGTH } from '../../domain/limits';
+import { useMembership } from '../../hooks/services';
 import type { Cancellation } from '../../sync/orderActions';
 import { Button } from '../ui/Button';
 import { Chip } from '../ui/Chip';
@@ -27,6 +28,7 @@ export function CancelLineSheet({
   onClose,
 }: CancelLineSheetProps): ReactElement {
   const { t } = useTranslation();
+  const { language } = useMembership().restaurant;
   const [qty, setQty] = useState(1);
   const [presetReason, setPresetReason] = useState('');
   const [typedReason, setTypedReason] = useState('');
@@ -85,13 +87,14 @@ export function CancelLineSheet({
       <FormSection title={t('orders.cancel.reason')}>
         <Row isWrapping>
           {PRESET_REASON_KEYS.map((key) => {
-            const label = t(`orders.cancel.reasons.${key}`);
+            // The kitchen reads it on the CANCELLED slip.
+            const printedReason = t(`orders.cancel.reasons.${key}`, { lng: language });
             return (
               <Chip
                 key={key}
-                label={label}
-                isSelected={label === presetReason}
-                onPress={() => setPresetReason(label)}
+                label={t(`orders.cancel.reasons.${key}`)}
+                isSelected={printedReason === presetReason}
+                onPress={() => setPresetReason(printedReason)}
               />
             );
           })}

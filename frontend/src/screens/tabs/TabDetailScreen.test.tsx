@@ -1,8 +1,10 @@
 import { screen } from '@testing-library/react-native';
 import {
+  buildAccount,
   buildLine,
   buildMenu,
   buildMenuItem,
+  buildRestaurant,
   buildSnapshot,
   buildTab,
   buildTable,
@@ -74,6 +76,18 @@ it('pins the allergy note', async () => {
   await renderTab(buildTab({ allergyNote: 'nuts' }));
 
   expect(screen.getByText('Allergy: nuts')).toBeOnTheScreen();
+});
+
+it("sends a preset cancellation reason in the restaurant's language", async () => {
+  const account = buildAccount({ restaurant: buildRestaurant({ language: 'fr' }) });
+  const snapshot = buildSnapshot([buildTable({ tab: buildTab({ lines: [buildLine()] }) })]);
+  const { network } = await renderScreen('TabDetail', { tabId: 'tab-1' }, { account, snapshot });
+
+  for (const name of [/^2× Soup/, 'Sold out', 'Cancel 1× Soup']) await pressControl(name);
+
+  expect(network.listRequestBodies('POST /lines/line-1/cancel')[0]).toMatchObject({
+    reason: 'Épuisé',
+  });
 });
 
 it("hides a toast's action while a sheet is open", async () => {
