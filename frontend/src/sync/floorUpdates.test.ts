@@ -1,5 +1,6 @@
+import { setServerReachable } from '../../test/connection';
 import { buildTable } from '../../test/factories';
-import { sendRound, setServerReachable, startPhone } from '../../test/printQueue';
+import { sendRound, startPhone } from '../../test/testPhone';
 
 it("keeps a table with a pending round identical when another table's event arrives", async () => {
   const phone = await startPhone();

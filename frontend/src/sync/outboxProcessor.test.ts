@@ -8,13 +8,13 @@ import {
 import { createErrorResponse } from '../../test/fakes/FakeServer';
 import { createFakeAdapters } from '../../test/fakes/adapters';
 import { startServices, stopServices } from '../../test/services';
+import { ROUNDS_ROUTE } from '../../test/tickets';
 import { waitForDelay } from '../adapters/timers';
 import { REQUEST_TIMEOUT_MS } from '../api/client';
 import { createOrdersStore } from '../stores/ordersStore';
 import { enqueueEntry } from './orderActions';
 import { MAX_RETRY_DELAY_MS, MIN_RETRY_DELAY_MS } from './outboxProcessor';
 
-const ROUNDS_ROUTE = 'POST /tabs/tab-1/rounds';
 const CHANGE_SET = { tables: [buildTable({ tab: buildTab(), revision: 2 })], tickets: [] };
 
 async function enqueueRound(handleRound: () => unknown) {

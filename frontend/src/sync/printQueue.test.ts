@@ -1,19 +1,17 @@
+import { setServerReachable } from '../../test/connection';
 import { buildLine, buildRound, buildTab } from '../../test/factories';
 import { FakeKitchenPrinter } from '../../test/fakes/FakeKitchenPrinter';
 import { createErrorResponse } from '../../test/fakes/FakeServer';
+import { startServices, stopServices } from '../../test/services';
 import {
-  acceptRounds,
-  buildServerTicket,
   cancelFirstLine,
   getTab,
   listProblems,
-  ROUNDS_ROUTE,
   sendRound,
-  setServerReachable,
   startPhone,
   type TestPhone,
-} from '../../test/printQueue';
-import { startServices, stopServices } from '../../test/services';
+} from '../../test/testPhone';
+import { acceptRounds, buildServerTicket, ROUNDS_ROUTE } from '../../test/tickets';
 import { createPrintJob, MAX_RETRY_COUNT, RETRY_INTERVAL_MS } from '../domain/printJobs';
 import { ACCEPTANCE_TIMEOUT_MS, EXCLUSIVE_PERIOD_MS } from '../domain/printSchedule';
 import { PENDING_TIMEOUT_MS } from '../domain/unprintedTickets';

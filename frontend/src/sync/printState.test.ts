@@ -1,5 +1,5 @@
 import { buildDraft, buildDraftLine } from '../../test/factories';
-import { startPhone } from '../../test/printQueue';
+import { startPhone } from '../../test/testPhone';
 import { setDraft } from '../stores/ordersStore';
 import { watchPrintState } from './printState';
 

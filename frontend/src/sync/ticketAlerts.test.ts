@@ -1,10 +1,5 @@
-import {
-  acceptRounds,
-  buildServerTicket,
-  sendRound,
-  startPhone,
-  type TestPhone,
-} from '../../test/printQueue';
+import { sendRound, startPhone, type TestPhone } from '../../test/testPhone';
+import { acceptRounds, buildServerTicket } from '../../test/tickets';
 import { MAX_RETRY_COUNT, RETRY_INTERVAL_MS } from '../domain/printJobs';
 import { PENDING_TIMEOUT_MS } from '../domain/unprintedTickets';
 import { SCHEDULED_ALERT_DELAY_MS } from './ticketAlerts';

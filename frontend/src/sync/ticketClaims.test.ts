@@ -1,15 +1,12 @@
+import { setServerReachable } from '../../test/connection';
 import { createErrorResponse } from '../../test/fakes/FakeServer';
+import { listProblems, sendRound, startPhone, type TestPhone } from '../../test/testPhone';
 import {
   acceptRounds,
   buildServerTicket,
   buildTicketChangeSet,
-  listProblems,
   ROUNDS_ROUTE,
-  sendRound,
-  setServerReachable,
-  startPhone,
-  type TestPhone,
-} from '../../test/printQueue';
+} from '../../test/tickets';
 import type { Ticket } from '../api/types';
 import { CLAIM_PERIOD_MS } from '../domain/tickets';
 import { PENDING_TIMEOUT_MS } from '../domain/unprintedTickets';

@@ -1,16 +1,14 @@
+import { setServerReachable } from '../../test/connection';
 import { buildLine, buildTab, buildTable } from '../../test/factories';
 import { createErrorResponse } from '../../test/fakes/FakeServer';
 import {
-  acceptRounds,
-  buildServerTicket,
   cancelFirstLine,
   getTab,
-  ROUNDS_ROUTE,
   sendRound,
-  setServerReachable,
   startPhone,
   type TestPhone,
-} from '../../test/printQueue';
+} from '../../test/testPhone';
+import { acceptRounds, buildServerTicket, ROUNDS_ROUTE } from '../../test/tickets';
 import { findTable } from '../domain/floor';
 import { RETRY_INTERVAL_MS } from '../domain/printJobs';
 import { ACCEPTANCE_TIMEOUT_MS } from '../domain/printSchedule';

@@ -1,4 +1,5 @@
 import { act, screen } from '@testing-library/react-native';
+import { setServerReachable } from '../../../test/connection';
 import {
   buildLine,
   buildSnapshot,
@@ -7,13 +8,8 @@ import {
   SERVICE_TIME,
 } from '../../../test/factories';
 import type { FakeServer } from '../../../test/fakes/FakeServer';
-import {
-  acceptRounds,
-  buildServerTicket,
-  ROUNDS_ROUTE,
-  setServerReachable,
-} from '../../../test/printQueue';
 import { advanceTime, pressControl, renderScreen } from '../../../test/renderApp';
+import { acceptRounds, buildServerTicket, ROUNDS_ROUTE } from '../../../test/tickets';
 import { REQUEST_TIMEOUT_MS } from '../../api/client';
 import type { Tab, Ticket } from '../../api/types';
 import { toastStore } from '../../stores/toastStore';

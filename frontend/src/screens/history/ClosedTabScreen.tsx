@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { useQuery } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Tab } from '../../api/types';
@@ -14,15 +13,14 @@ import { ListRow } from '../../components/ui/ListRow';
 import { QueryContent } from '../../components/ui/QueryContent';
 import { joinDetails } from '../../domain/formatters';
 import { listSentLines } from '../../domain/totals';
+import { useClosedTabQuery } from '../../hooks/closedTab';
 import { useFormatters } from '../../hooks/formatters';
-import { useAppServices } from '../../hooks/services';
 import type { MemberScreenProps } from '../../navigation/routes';
-import { createTabQuery } from '../../sync/queries';
 
 export function ClosedTabScreen({ route }: MemberScreenProps<'ClosedTab'>): ReactElement {
   const { t } = useTranslation();
   const { formatDateTime } = useFormatters();
-  const tabQuery = useQuery(createTabQuery(useAppServices(), route.params.tabId));
+  const tabQuery = useClosedTabQuery(route.params.tabId);
   const tab = tabQuery.data;
   return (
     <AppScreen

@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { useQuery } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
@@ -17,12 +16,11 @@ import { QueryContent } from '../../components/ui/QueryContent';
 import { Fill } from '../../components/ui/Row';
 import { listSentLines } from '../../domain/totals';
 import { useCheck } from '../../hooks/checks';
+import { useClosedTabQuery } from '../../hooks/closedTab';
 import { useOpenTab } from '../../hooks/floor';
 import { useFormatters } from '../../hooks/formatters';
-import { useMemberServices } from '../../hooks/services';
 import type { MemberScreenProps } from '../../navigation/routes';
 import { createThemedStyles, spacing } from '../../styles/theme';
-import { createTabQuery } from '../../sync/queries';
 
 export function CheckPreviewScreen({ route }: MemberScreenProps<'CheckPreview'>): ReactElement {
   const { tabId } = route.params;
@@ -34,7 +32,7 @@ export function CheckPreviewScreen({ route }: MemberScreenProps<'CheckPreview'>)
 
 function ClosedTabCheck({ tabId }: { tabId: string }): ReactElement {
   const { t } = useTranslation();
-  const tabQuery = useQuery(createTabQuery(useMemberServices(), tabId));
+  const tabQuery = useClosedTabQuery(tabId);
   if (tabQuery.data) return <CheckPreview tab={tabQuery.data} />;
   return (
     <AppScreen title={t('check.preview')}>

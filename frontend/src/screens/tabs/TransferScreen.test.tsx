@@ -1,7 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
+import { setServerReachable } from '../../../test/connection';
 import { buildLine, buildSnapshot, buildTab, buildTable } from '../../../test/factories';
 import { createErrorResponse, type FakeServer } from '../../../test/fakes/FakeServer';
-import { setServerReachable } from '../../../test/printQueue';
 import { pressControl, renderScreen } from '../../../test/renderApp';
 
 const TRANSFER_ROUTE = 'POST /tabs/tab-1/transfer';

@@ -1,8 +1,8 @@
 import { act, screen } from '@testing-library/react-native';
 import { buildSnapshot, buildTable } from '../../../test/factories';
 import type { FakeAdapters } from '../../../test/fakes/adapters';
-import { buildServerTicket } from '../../../test/printQueue';
 import { advanceTime, pressControl, renderScreen } from '../../../test/renderApp';
+import { buildServerTicket } from '../../../test/tickets';
 
 // The tickets' tab is closed, and this phone has no printer.
 let adapters: FakeAdapters;

@@ -8,8 +8,8 @@ import {
 } from '../../../test/factories';
 import { pairFakePrinter } from '../../../test/fakes/FakeKitchenPrinter';
 import { createFakeAdapters, type FakeAdapters } from '../../../test/fakes/adapters';
-import { buildServerTicket } from '../../../test/printQueue';
 import { advanceTime, pressControl, renderApp, renderScreen } from '../../../test/renderApp';
+import { buildServerTicket } from '../../../test/tickets';
 import type { Ticket } from '../../api/types';
 import { MAX_RETRY_COUNT, RETRY_INTERVAL_MS } from '../../domain/printJobs';
 

@@ -1,7 +1,6 @@
-import type { ChangeSet, Schemas, Tab, Ticket } from '../src/api/types';
+import type { Tab } from '../src/api/types';
 import type { DraftLine } from '../src/domain/drafts';
 import { findOpenTab } from '../src/domain/floor';
-import { buildTicketContent } from '../src/domain/tickets';
 import type { PrintProblem } from '../src/domain/unprintedTickets';
 import { setDraft } from '../src/stores/ordersStore';
 import type { MemberServices } from '../src/sync/memberServices';
@@ -9,7 +8,6 @@ import { cancelLine, sendDraft } from '../src/sync/orderActions';
 import {
   buildDraft,
   buildDraftLine,
-  buildLine,
   buildMenu,
   buildSnapshot,
   buildTab,
@@ -20,41 +18,11 @@ import type { FakeServer } from './fakes/FakeServer';
 import { createFakeAdapters, type FakeAdapters } from './fakes/adapters';
 import { startServices } from './services';
 
-export const ROUNDS_ROUTE = 'POST /tabs/tab-1/rounds';
-
 export interface TestPhone {
   adapters: FakeAdapters;
   printer: FakeKitchenPrinter;
   server: FakeServer;
   services: MemberServices;
-}
-
-/** By default, the pending and unassigned ticket of a round that Leo has just sent. */
-export function buildServerTicket(overrides: Partial<Ticket> = {}): Ticket {
-  const { createdAt = new Date().toISOString() } = overrides;
-  const details = { waiterName: 'Leo', occurredAt: createdAt };
-  return {
-    id: 'round-1',
-    tabId: 'tab-1',
-    kind: 'round',
-    round: 1,
-    content: buildTicketContent(buildTab(), [buildLine()], details),
-    precedingTicketId: null,
-    status: 'pending',
-    attempts: 0,
-    failureCause: null,
-    printingDeviceId: null,
-    printedAt: null,
-    dismissedBy: null,
-    createdBy: 'member-2',
-    createdAt,
-    revision: 2,
-    ...overrides,
-  };
-}
-
-export function buildTicketChangeSet(overrides: Partial<Ticket> = {}): ChangeSet {
-  return { tables: [], tickets: [buildServerTicket(overrides)] };
 }
 
 /** T1 has `tab`, and T2 is free. */
@@ -64,33 +32,6 @@ export async function startPhone({ isPaired = true, tab = buildTab() } = {}): Pr
   if (isPaired) pairFakePrinter(adapters.storage);
   const services = await startServices(adapters);
   return { adapters, printer: adapters.printerDriver, server: adapters.network, services };
-}
-
-/** Makes the server accept each round as round 7, and each report about its ticket. */
-export function acceptRounds(server: FakeServer, overrides: Partial<Ticket> = {}): void {
-  let revision = 1;
-  server.setHandler(ROUNDS_ROUTE, (body: Schemas['SendRoundRequest']) => {
-    const { id, printingDeviceId = null } = body;
-    const applyReport = (report?: Schemas['TicketReport'] | null): ChangeSet => {
-      revision += 1;
-      return buildTicketChangeSet({
-        id,
-        round: 7,
-        printingDeviceId,
-        revision,
-        ...overrides,
-        ...report,
-      });
-    };
-    server.setHandler(`PATCH /tickets/${id}`, applyReport);
-    return applyReport(body.ticketReport);
-  });
-}
-
-export async function setServerReachable(server: FakeServer, isReachable: boolean): Promise<void> {
-  server.isReachable = isReachable;
-  server.emitConnectionEvent(isReachable ? 'connect' : 'disconnect');
-  await jest.advanceTimersByTimeAsync(1);
 }
 
 export function getTab({ services }: TestPhone): Tab {
