@@ -6,6 +6,7 @@ from werkzeug.middleware.proxy_fix import ProxyFix
 from cloche.adapters.mail import MailSender
 from cloche.adapters.message_queue import RedisMessageQueue
 from cloche.adapters.push import PushSender
+from cloche.adapters.snapshot_cache import SnapshotCache
 from cloche.adapters.sockets import JsonOnlyPacket, disable_websocket_compression
 from cloche.database import close_session, create_database_engine
 from cloche.dependencies import Dependencies
@@ -29,7 +30,9 @@ def create_app(settings: Settings, mail_sender: MailSender, push_sender: PushSen
     app = create_api()
     _configure_http(app, settings)
     engine = create_database_engine(settings.database_url)
-    app.extensions["cloche"] = Dependencies(settings, engine, mail_sender, push_sender)
+    app.extensions["cloche"] = Dependencies(
+        settings, engine, mail_sender, push_sender, SnapshotCache(settings.snapshot_cache_size)
+    )
     app.extensions["celery"] = create_celery(app, settings)
     app.teardown_appcontext(close_session)
     create_login_manager().init_app(app, add_context_processor=False)

@@ -10,6 +10,7 @@ from sqlalchemy import Engine
 
 from cloche.adapters.mail import MailSender
 from cloche.adapters.push import PushSender
+from cloche.adapters.snapshot_cache import SnapshotCache
 from cloche.settings import Settings
 
 
@@ -19,6 +20,7 @@ class Dependencies:
     engine: Engine
     mail_sender: MailSender
     push_sender: PushSender
+    snapshot_cache: SnapshotCache
     rate_limiter: RateLimiter = field(
         default_factory=lambda: FixedWindowRateLimiter(MemoryStorage())
     )

@@ -16,6 +16,8 @@ class Settings(BaseSettings):
     redis_url: str | None = None
     # The number of proxies that append to X-Forwarded-For. With 0, the header is ignored.
     trusted_proxy_count: int = Field(default=0, ge=0)
+    # The number of restaurants whose latest snapshot each process keeps in memory.
+    snapshot_cache_size: int = Field(default=128, ge=0)
     socket_async_mode: Literal["gevent", "threading"] = "gevent"
 
 

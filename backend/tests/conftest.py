@@ -25,6 +25,8 @@ def app(database_url):
         secret_key="test-secret-key-test-secret-key-test",
         public_base_url="https://cloche.example",
         redis_url=None,
+        # The factories change records without incrementing the revision.
+        snapshot_cache_size=0,
         socket_async_mode="threading",
     )
     app = create_app(settings, RecordingMailSender(), RecordingPushSender())

@@ -2,6 +2,7 @@ from uuid import UUID
 
 from apiflask import APIBlueprint
 from flask import Response
+from pydantic_core import to_json
 
 from cloche.models import MenuCategory, MenuItem, Restaurant
 from cloche.routes.access import (
@@ -37,7 +38,8 @@ blueprint = APIBlueprint("menu", __name__)
 def get_menu() -> Response:
     """Return the whole menu, inactive items included. The ETag is its version."""
     restaurant = get_current_member().restaurant
-    return create_conditional_response(get_menu_version(restaurant), lambda: read_menu(restaurant))
+    version = get_menu_version(restaurant)
+    return create_conditional_response(version, lambda: to_json(read_menu(restaurant)))
 
 
 @blueprint.post("/menu/categories")

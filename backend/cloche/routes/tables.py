@@ -19,7 +19,7 @@ from cloche.schemas.tables import (
 )
 from cloche.services import tables as table_service
 from cloche.services.changes import commit_and_publish_changes
-from cloche.services.snapshots import read_snapshot
+from cloche.services.snapshots import read_snapshot_json
 
 blueprint = APIBlueprint("tables", __name__)
 
@@ -31,7 +31,9 @@ blueprint = APIBlueprint("tables", __name__)
 def get_snapshot() -> Response:
     """Return every table with its open tab and call. The ETag is the revision."""
     restaurant = get_current_member().restaurant
-    return create_conditional_response(str(restaurant.revision), lambda: read_snapshot(restaurant))
+    return create_conditional_response(
+        str(restaurant.revision), lambda: read_snapshot_json(restaurant)
+    )
 
 
 @blueprint.post("/tables")

@@ -5,9 +5,11 @@ from typing import Any
 from uuid import UUID
 
 from pydantic import TypeAdapter
+from pydantic_core import to_json
 from sqlalchemy import select
 
 from cloche.database import db_session
+from cloche.dependencies import get_dependencies
 from cloche.errors import NotFoundError
 from cloche.models import KitchenTicket, Restaurant, TabStatus, TicketStatus, Zone
 from cloche.schemas.tables import SnapshotResponse, TableResponse, TableStatus
@@ -24,7 +26,14 @@ from cloche.services.totals import calculate_totals
 _LINES_ADAPTER = TypeAdapter(list[LineResponse])
 
 
-def read_snapshot(restaurant: Restaurant) -> SnapshotResponse:
+def read_snapshot_json(restaurant: Restaurant) -> bytes:
+    """Every write increments the revision, so a snapshot is valid until the revision changes."""
+    return get_dependencies().snapshot_cache.get_or_read(
+        restaurant.id, restaurant.revision, lambda: to_json(_read_snapshot(restaurant))
+    )
+
+
+def _read_snapshot(restaurant: Restaurant) -> SnapshotResponse:
     """Return records that are at least as new as `restaurant.revision`."""
     table_rows = db_session.execute(TABLES_BY_RESTAURANT, {"restaurant_id": restaurant.id})
     zones = db_session.scalars(select_records(Zone, restaurant.id).order_by(Zone.sort))
