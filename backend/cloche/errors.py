@@ -64,7 +64,7 @@ class ConflictError(ApiError):
 
 
 class TableChangedError(ConflictError):
-    """The write lost to an earlier one in server order."""
+    """The write conflicts with an earlier one in server order."""
 
     def __init__(self, message: str) -> None:
         super().__init__(ErrorCode.TABLE_CHANGED, message)

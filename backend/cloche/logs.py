@@ -3,6 +3,8 @@
 import json
 import logging
 import time
+from collections.abc import Iterator
+from contextlib import contextmanager
 from datetime import UTC, datetime
 from uuid import uuid4
 
@@ -53,3 +55,12 @@ def _log_request(response: Response) -> Response:
     }
     logger.info("request", extra={"fields": fields})
     return response
+
+
+@contextmanager
+def log_failure(operation_name: str) -> Iterator[None]:
+    """Wrap a step that follows the commit, so that its failure does not fail the request."""
+    try:
+        yield
+    except Exception:
+        logger.exception("%s failed after the commit", operation_name)

@@ -64,13 +64,18 @@ def test_retry_leaves_a_newer_call_open(waiter_client, tab, call):
     assert response.json["tables"][0]["openCall"]["id"] == str(newer_call.id)
 
 
-def test_second_member_gets_a_conflict_that_names_the_first(waiter_client, manager_client, call):
+def test_second_member_gets_already_attended(waiter_client, manager_client, call):
     attend_call(waiter_client, call)
 
     response = attend_call(manager_client, call)
 
     assert (response.status_code, response.json["code"]) == (409, "already_attended")
-    assert response.json["message"].endswith("Leo")
+
+
+def test_conflict_names_the_attending_member(waiter_client, manager_client, call):
+    attend_call(waiter_client, call)
+
+    assert attend_call(manager_client, call).json["message"].endswith("Leo")
 
 
 def test_only_one_of_two_concurrent_members_attends(waiter_client, manager_client, call):

@@ -59,7 +59,7 @@ def test_round_after_the_check_reopens_the_tab(waiter_client, tab, menu_item, li
     assert fetch_tab(waiter_client, tab)["status"] == "open"
 
 
-def test_check_loses_to_an_earlier_round(waiter_client, tab, menu_item, line):
+def test_check_conflicts_with_an_earlier_round(waiter_client, tab, menu_item, line):
     expected_tab = fetch_expected_tab(waiter_client, tab)
     send_line(waiter_client, tab, menu_item)
 

@@ -46,7 +46,7 @@ def test_failed_ticket_outlives_its_tab(waiter_client, tab, menu_item):
     assert ticket["status"] == "failed"
 
 
-def test_closing_loses_to_an_earlier_round(waiter_client, manager_client, tab, menu_item):
+def test_closing_conflicts_with_an_earlier_round(waiter_client, manager_client, tab, menu_item):
     expected_tab = fetch_expected_tab(waiter_client, tab)
     send_line(manager_client, tab, menu_item)
 
@@ -55,14 +55,14 @@ def test_closing_loses_to_an_earlier_round(waiter_client, manager_client, tab, m
     assert (response.status_code, response.json["code"]) == (409, "table_changed")
 
 
-def test_closing_loses_to_an_earlier_round_without_a_price(waiter_client, restaurant, tab):
+def test_closing_conflicts_with_an_earlier_round_without_a_price(waiter_client, restaurant, tab):
     expected_tab = fetch_expected_tab(waiter_client, tab)
     send_line(waiter_client, tab, factories.create_menu_item(restaurant, price_cents=0))
 
     assert close_tab(waiter_client, tab, expectedTab=expected_tab).status_code == 409
 
 
-def test_closing_loses_to_an_earlier_move(waiter_client, tab, target_table):
+def test_closing_conflicts_with_an_earlier_move(waiter_client, tab, target_table):
     expected_tab = fetch_expected_tab(waiter_client, tab)
     move_tab(waiter_client, tab, target_table)
 

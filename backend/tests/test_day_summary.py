@@ -108,7 +108,7 @@ def test_cancellation_names_its_member_and_reason(manager_client, waiter_client,
     assert cancellation.items() >= expected.items()
 
 
-def test_merge_hides_no_cancellation(manager_client, tab, target_tab, menu_item):
+def test_merge_omits_no_cancellation(manager_client, tab, target_tab, menu_item):
     cancel_line(manager_client, send_line(manager_client, tab, menu_item))
 
     merge_tab(manager_client, tab, target_tab)

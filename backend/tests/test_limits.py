@@ -11,7 +11,7 @@ from tests.factories import open_session
 
 
 def insert_copies(model, record, overrides):
-    values = {column.name: getattr(record, column.name) for column in model.__table__.columns}
+    values = record.get_column_values()
     with open_session.begin() as session:
         session.execute(insert(model), [values | {"id": uuid4()} | item for item in overrides])
 

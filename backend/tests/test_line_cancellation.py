@@ -37,7 +37,7 @@ def test_replayed_cancellation_cancels_once(waiter_client, tab, line):
     assert [line["qty"] for line in fetch_tab(waiter_client, tab)["lines"]] == [2, 1]
 
 
-def test_one_of_two_concurrent_cancellations_wins(waiter_client, manager_client, line):
+def test_one_of_two_concurrent_cancellations_succeeds(waiter_client, manager_client, line):
     responses = run_concurrently(
         lambda: cancel_line(waiter_client, line, qty=1),
         lambda: cancel_line(manager_client, line, qty=1),

@@ -99,7 +99,9 @@ def test_leaving_ends_the_membership(waiter_client, waiter):
 
 
 @pytest.mark.parametrize("change_member", [demote_member, remove_member, leave_restaurant])
-def test_last_active_manager_must_stay(change_member, manager_client, manager, restaurant):
+def test_last_active_manager_cannot_be_removed_or_demoted(
+    change_member, manager_client, manager, restaurant
+):
     factories.create_invitation(restaurant, role=MemberRole.MANAGER)
 
     response = change_member(manager_client, manager)

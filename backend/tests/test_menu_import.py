@@ -55,7 +55,7 @@ def test_concurrent_imports_add_an_item_once(create_client, manager, manager_cli
     assert fetch_prices(manager_client) == [("Starters", "Soup", 1200)]
 
 
-def test_failed_import_leaves_no_category_behind(manager_client, monkeypatch):
+def test_failed_import_creates_no_category(manager_client, monkeypatch):
     def raise_error(*_arguments):
         raise RuntimeError("simulated failure after the categories were inserted")
 

@@ -27,10 +27,18 @@ def test_entry_refuses_to_start_without_a_required_variable(variable_name):
     assert process.stderr == f"Environment variable {variable_name}: Field required\n"
 
 
-def test_request_log_has_the_request_id_and_no_call_token(database_url):
-    statement = "print(app.test_client().get('/call/secret-token').headers['X-Request-ID'])"
+def test_request_log_has_the_request_id(database_url):
+    statement = "print(app.test_client().get('/health').headers['X-Request-ID'])"
 
     process = run_entry(ENVIRONMENT | {"DATABASE_URL": database_url}, statement)
 
     assert json.loads(process.stderr)["requestId"] == process.stdout.strip()
+
+
+def test_request_log_has_no_call_token(database_url):
+    statement = "app.test_client().get('/call/secret-token')"
+
+    process = run_entry(ENVIRONMENT | {"DATABASE_URL": database_url}, statement)
+
+    assert "/call/<token>" in process.stderr
     assert "secret-token" not in process.stderr

@@ -53,7 +53,7 @@ def test_manager_route_returns_403_to_waiter(case, waiter_client, create_record_
 
 
 @parametrize_cases(lambda case: case.access in RESTAURANT_ACCESS_LEVELS)
-def test_route_admits_its_role(case, manager_client, waiter_client, create_record_ids, restaurant):
+def test_route_accepts_its_role(case, manager_client, waiter_client, create_record_ids, restaurant):
     client = manager_client if case.access == Access.MANAGER else waiter_client
 
     response = send_request(client, case, create_record_ids(restaurant))

@@ -22,8 +22,8 @@ def test_snapshot_nests_each_line_under_its_own_table(
     assert [len(table["tab"]["lines"]) for table in tables] == [1, 0]
 
 
-def test_snapshot_omits_the_call_token(waiter_client, table):
-    assert table.call_token not in waiter_client.get("/tables").text
+def test_snapshot_omits_the_call_token(manager_client, table):
+    assert table.call_token not in manager_client.get("/tables").text
 
 
 def test_unchanged_snapshot_returns_304(waiter_client):

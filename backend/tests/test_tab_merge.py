@@ -154,7 +154,7 @@ def test_late_round_of_a_merged_tab_loses_its_seats(waiter_client, tab, target_t
     assert send_line(waiter_client, tab, menu_item, seat=1)["seat"] is None
 
 
-def test_merge_loses_if_another_party_took_the_target(
+def test_merge_conflicts_if_the_target_has_another_tab(
     waiter_client, waiter, tab, target_tab, target_table
 ):
     close_tab(waiter_client, target_tab)

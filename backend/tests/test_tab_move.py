@@ -46,12 +46,19 @@ def test_move_writes_a_log_entry(waiter_client, tab, target_table, menu_item):
     assert [entry[field] for field in fields] == ["move", "T1", "T2", "Leo", [line["id"]]]
 
 
-def test_moved_slip_names_both_tables(waiter_client, tab, target_table, menu_item):
+def test_move_with_kitchen_lines_queues_a_slip(waiter_client, tab, target_table, menu_item):
     send_line(waiter_client, tab, menu_item)
 
     [slip] = move_tab(waiter_client, tab, target_table).json["tickets"]
 
     assert (slip["kind"], slip["status"]) == ("transfer", "pending")
+
+
+def test_moved_slip_names_both_tables(waiter_client, tab, target_table, menu_item):
+    send_line(waiter_client, tab, menu_item)
+
+    [slip] = move_tab(waiter_client, tab, target_table).json["tickets"]
+
     assert (slip["content"]["fromTableLabel"], slip["content"]["tableLabel"]) == ("T1", "T2")
 
 
@@ -98,7 +105,7 @@ def test_target_table_of_another_restaurant_returns_404(waiter_client, tab):
     assert move_tab(waiter_client, tab, foreign_table).status_code == 404
 
 
-def test_move_loses_to_an_earlier_round(waiter_client, tab, target_table, menu_item):
+def test_move_conflicts_with_an_earlier_round(waiter_client, tab, target_table, menu_item):
     expected_tab = fetch_expected_tab(waiter_client, tab)
     send_line(waiter_client, tab, menu_item)
 

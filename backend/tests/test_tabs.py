@@ -14,7 +14,7 @@ def test_opened_table_is_occupied_with_a_total_of_zero(waiter_client, table):
     assert (opened_table["status"], opened_table["tab"]["totals"]["totalCents"]) == ("occupied", 0)
 
 
-def test_one_of_two_concurrent_openings_wins(waiter_client, manager_client, table):
+def test_one_of_two_concurrent_openings_succeeds(waiter_client, manager_client, table):
     responses = run_concurrently(
         lambda: open_tab(waiter_client, table), lambda: open_tab(manager_client, table)
     )

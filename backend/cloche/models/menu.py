@@ -3,7 +3,7 @@ from uuid import UUID
 from sqlalchemy import ARRAY, CheckConstraint, ForeignKey, Index, Text, Uuid
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
-from cloche.limits import MAX_PRICE_CENTS
+from cloche.limits import MAX_MENU_NAME_LENGTH, MAX_PRICE_CENTS
 from cloche.models.base import SoftDeletableRecord
 
 
@@ -18,7 +18,7 @@ class MenuCategory(SoftDeletableRecord):
 class MenuItem(SoftDeletableRecord):
     __tablename__ = "menu_items"
     __table_args__ = (
-        CheckConstraint("char_length(name) BETWEEN 1 AND 60", "name_length"),
+        CheckConstraint(f"char_length(name) BETWEEN 1 AND {MAX_MENU_NAME_LENGTH}", "name_length"),
         CheckConstraint(f"price_cents BETWEEN 0 AND {MAX_PRICE_CENTS}", "price_range"),
         Index(None, "restaurant_id"),
     )

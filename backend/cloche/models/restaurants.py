@@ -6,7 +6,11 @@ from babel.numbers import get_currency_precision
 from sqlalchemy import BigInteger, CheckConstraint, Numeric
 from sqlalchemy.orm import Mapped, mapped_column
 
-from cloche.limits import MAX_SERVICE_FEE_PCT
+from cloche.limits import (
+    MAX_RESTAURANT_NAME_LENGTH,
+    MAX_SERVICE_FEE_PCT,
+    MIN_RESTAURANT_NAME_LENGTH,
+)
 from cloche.models.base import Base, get_current_time
 
 
@@ -20,7 +24,11 @@ class Language(StrEnum):
 class Restaurant(Base):
     __tablename__ = "restaurants"
     __table_args__ = (
-        CheckConstraint("char_length(name) BETWEEN 2 AND 60", "name_length"),
+        CheckConstraint(
+            "char_length(name) "
+            f"BETWEEN {MIN_RESTAURANT_NAME_LENGTH} AND {MAX_RESTAURANT_NAME_LENGTH}",
+            "name_length",
+        ),
         CheckConstraint(f"service_fee_pct BETWEEN 0 AND {MAX_SERVICE_FEE_PCT}", "fee_range"),
     )
 

@@ -14,6 +14,7 @@ from sqlalchemy import (
 )
 from sqlalchemy.orm import Mapped, mapped_column
 
+from cloche.limits import MAX_TABLE_LABEL_LENGTH
 from cloche.models.base import SoftDeletableRecord
 
 
@@ -40,7 +41,9 @@ class DiningTable(SoftDeletableRecord):
 
     __tablename__ = "dining_tables"
     __table_args__ = (
-        CheckConstraint("char_length(label) BETWEEN 1 AND 10", "label_length"),
+        CheckConstraint(
+            f"char_length(label) BETWEEN 1 AND {MAX_TABLE_LABEL_LENGTH}", "label_length"
+        ),
         CheckConstraint("w > 0 AND h > 0", "size_range"),
         Index(
             "uq_dining_tables_label",

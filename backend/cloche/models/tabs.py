@@ -16,7 +16,7 @@ from sqlalchemy import (
 from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
-from cloche.limits import MAX_QTY
+from cloche.limits import MAX_CUSTOMER_NAME_LENGTH, MAX_NOTE_LENGTH, MAX_QTY
 from cloche.models.base import RestaurantRecord, get_current_time
 from cloche.models.tables import DiningTable
 
@@ -38,7 +38,9 @@ class Tab(RestaurantRecord):
     __tablename__ = "tabs"
     __table_args__ = (
         CheckConstraint("guests >= 1", "guests_range"),
-        CheckConstraint("char_length(customer_name) <= 40", "customer_name_length"),
+        CheckConstraint(
+            f"char_length(customer_name) <= {MAX_CUSTOMER_NAME_LENGTH}", "customer_name_length"
+        ),
         CheckConstraint("(status = 'closed') = (closed_at IS NOT NULL)", "closed_at_set"),
         CheckConstraint("(status = 'closed') = (total_cents IS NOT NULL)", "total_set"),
         Index("uq_tabs_open_table", "table_id", unique=True, postgresql_where="closed_at IS NULL"),
@@ -88,7 +90,7 @@ class TabLine(RestaurantRecord):
     __table_args__ = (
         CheckConstraint(f"qty BETWEEN 1 AND {MAX_QTY}", "qty_range"),
         CheckConstraint("price_cents_snapshot >= 0", "price_range"),
-        CheckConstraint("char_length(note) <= 120", "note_length"),
+        CheckConstraint(f"char_length(note) <= {MAX_NOTE_LENGTH}", "note_length"),
         CheckConstraint("(status = 'cancelled') = (cancel_reason IS NOT NULL)", "reason_set"),
         ForeignKeyConstraint(["tab_id", "round"], ["rounds.tab_id", "rounds.number"]),
         Index(None, "tab_id"),

@@ -8,8 +8,7 @@ from cloche.routes.access import (
 )
 from cloche.schemas.auth import AccountResponse, UserResponse
 from cloche.schemas.base import OkResponse
-from cloche.schemas.calls import PushTokenRequest
-from cloche.schemas.members import MemberResponse, UpdateProfileRequest
+from cloche.schemas.members import MemberResponse, PushTokenRequest, UpdateProfileRequest
 from cloche.services import account_deletion as deletion_service
 from cloche.services import members as member_service
 from cloche.services import push_tokens as push_token_service

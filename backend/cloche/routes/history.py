@@ -2,7 +2,7 @@ from datetime import date
 
 from apiflask import APIBlueprint
 
-from cloche.models import Restaurant, get_current_time
+from cloche.models import Restaurant
 from cloche.routes.access import get_current_member, require_manager, require_member
 from cloche.schemas.history import (
     BusinessDayQuery,
@@ -10,7 +10,7 @@ from cloche.schemas.history import (
     ClosedTabsResponse,
     DaySummaryResponse,
 )
-from cloche.services.business_days import get_business_day
+from cloche.services.business_days import get_current_business_day
 from cloche.services.closed_tabs import read_closed_tabs
 from cloche.services.day_summaries import read_day_summary
 
@@ -38,4 +38,4 @@ def get_day_summary(query: BusinessDayQuery) -> DaySummaryResponse:
 
 
 def _resolve_day(restaurant: Restaurant, query: BusinessDayQuery) -> date:
-    return query.day or get_business_day(get_current_time(), restaurant.time_zone)
+    return query.day or get_current_business_day(restaurant.time_zone)

@@ -2,6 +2,7 @@ from uuid import UUID
 
 from apiflask import APIBlueprint
 
+from cloche.logs import log_failure
 from cloche.models import Member
 from cloche.routes.access import get_current_member, lock_current_manager, require_manager
 from cloche.schemas.members import (
@@ -12,7 +13,6 @@ from cloche.schemas.members import (
 )
 from cloche.services import invitations as invitation_service
 from cloche.services import members as member_service
-from cloche.services.changes import log_failure
 from cloche.services.records import get_record
 from cloche.tasks import deliver_invitation_mail
 

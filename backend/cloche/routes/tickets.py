@@ -5,7 +5,7 @@ from apiflask import APIBlueprint
 from cloche.routes.access import get_current_member, require_member
 from cloche.schemas.tables import ChangeSetResponse
 from cloche.schemas.tickets import ClaimTicketRequest, TicketReport, TicketResponse
-from cloche.services import tickets as ticket_service
+from cloche.services import ticket_delivery as ticket_service
 from cloche.services.changes import commit_and_publish_changes, lock_restaurant
 
 blueprint = APIBlueprint("tickets", __name__)

@@ -1,9 +1,8 @@
 from datetime import datetime
-from typing import Annotated
 from uuid import UUID
 
 from cloche.models import CallStatus, GuestRequest
-from cloche.schemas.base import ApiModel, constrain_name
+from cloche.schemas.base import ApiModel
 
 
 class CallResponse(ApiModel):
@@ -28,10 +27,3 @@ class AttendedCallResponse(ApiModel):
 
 class AttendedCallsResponse(ApiModel):
     calls: list[AttendedCallResponse]
-
-
-class PushTokenRequest(ApiModel):
-    """`token` is the phone's installation ID."""
-
-    token: Annotated[str, constrain_name(200)]
-    is_enabled: bool

@@ -39,3 +39,10 @@ class UpdateMemberRequest(ApiModel):
 
 class UpdateProfileRequest(ApiModel):
     display_name: DisplayName
+
+
+class PushTokenRequest(ApiModel):
+    """`token` is the phone's installation ID."""
+
+    token: Annotated[str, constrain_name(200)]
+    is_enabled: bool

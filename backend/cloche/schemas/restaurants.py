@@ -7,7 +7,11 @@ from zoneinfo import available_timezones
 from babel.numbers import is_currency
 from pydantic import AfterValidator, Field, WithJsonSchema
 
-from cloche.limits import MAX_SERVICE_FEE_PCT
+from cloche.limits import (
+    MAX_RESTAURANT_NAME_LENGTH,
+    MAX_SERVICE_FEE_PCT,
+    MIN_RESTAURANT_NAME_LENGTH,
+)
 from cloche.models import Language
 from cloche.schemas.base import ApiModel, PatchModel, constrain_name
 from cloche.schemas.members import DisplayName
@@ -27,7 +31,9 @@ def _validate_time_zone(time_zone: str) -> str:
     return time_zone
 
 
-RestaurantName = Annotated[str, constrain_name(60, min_length=2)]
+RestaurantName = Annotated[
+    str, constrain_name(MAX_RESTAURANT_NAME_LENGTH, MIN_RESTAURANT_NAME_LENGTH)
+]
 Currency = Annotated[str, Field(max_length=3), AfterValidator(_validate_currency)]
 TimeZone = Annotated[str, Field(max_length=64), AfterValidator(_validate_time_zone)]
 ServiceFeePct = Annotated[

@@ -3,7 +3,7 @@ from uuid import UUID
 
 from pydantic import Field, field_validator, model_validator
 
-from cloche.limits import MAX_GUESTS, MAX_LINES_PER_ROUND
+from cloche.limits import MAX_GUESTS, MAX_LINES_PER_ROUND, MAX_MENU_NAME_LENGTH, MAX_NOTE_LENGTH
 from cloche.schemas.base import (
     ApiModel,
     DistinctIds,
@@ -16,7 +16,7 @@ from cloche.schemas.tickets import TicketWriteRequest
 
 
 class CustomItem(ApiModel):
-    name: Annotated[str, constrain_text(60, min_length=1)]
+    name: Annotated[str, constrain_text(MAX_MENU_NAME_LENGTH, min_length=1)]
     price_cents: PriceCents
     print_to_kitchen: bool = True
 
@@ -26,7 +26,7 @@ class RoundLineRequest(ApiModel):
     menu_item_id: UUID | None = None
     custom_item: CustomItem | None = None
     qty: Quantity
-    note: Annotated[str, constrain_text(120)] = ""
+    note: Annotated[str, constrain_text(MAX_NOTE_LENGTH)] = ""
     seat: int | None = Field(default=None, strict=True, ge=1, le=MAX_GUESTS)
     choice_ids: DistinctIds = Field(default_factory=list, max_length=300)
 

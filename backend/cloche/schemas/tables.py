@@ -4,7 +4,7 @@ from uuid import UUID
 
 from pydantic import Field, field_validator
 
-from cloche.limits import MAX_TABLE_COUNT
+from cloche.limits import MAX_TABLE_COUNT, MAX_TABLE_LABEL_LENGTH
 from cloche.models import TableShape
 from cloche.schemas.base import ApiModel, PatchModel, check_distinct, constrain_name
 from cloche.schemas.calls import CallResponse
@@ -14,7 +14,7 @@ from cloche.schemas.tickets import TicketResponse
 # Map units are points at 100% zoom.
 DEFAULT_TABLE_SIZE = 100
 
-TableLabel = Annotated[str, constrain_name(10)]
+TableLabel = Annotated[str, constrain_name(MAX_TABLE_LABEL_LENGTH)]
 MapCoordinate = Annotated[float, Field(strict=True, ge=0, le=100_000)]
 TableSize = Annotated[float, Field(strict=True, gt=0, le=2_000)]
 

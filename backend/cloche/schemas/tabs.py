@@ -4,12 +4,12 @@ from uuid import UUID
 
 from pydantic import Field
 
-from cloche.limits import MAX_GUESTS, MAX_GUESTS_AT_OPENING
+from cloche.limits import MAX_CUSTOMER_NAME_LENGTH, MAX_GUESTS, MAX_GUESTS_AT_OPENING
 from cloche.models import LineStatus, TabStatus, TicketStatus, TransferKind
 from cloche.schemas.base import ApiModel, PatchModel, constrain_text
 from cloche.schemas.writes import IdempotentRequest
 
-CustomerName = Annotated[str, constrain_text(40)]
+CustomerName = Annotated[str, constrain_text(MAX_CUSTOMER_NAME_LENGTH)]
 # Longer than a typed note, because a merge joins the notes of its tabs.
 AllergyNote = Annotated[str, constrain_text(1_000)]
 

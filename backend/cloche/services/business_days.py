@@ -3,12 +3,14 @@
 from datetime import UTC, date, datetime, time, timedelta
 from zoneinfo import ZoneInfo
 
+from cloche.models import get_current_time
+
 BUSINESS_DAY_START_HOUR = 4
 
 
-def get_business_day(instant: datetime, time_zone: str) -> date:
+def get_current_business_day(time_zone: str) -> date:
     # Arithmetic on an aware datetime is wall-clock arithmetic, also when the clocks change.
-    local_time = instant.astimezone(ZoneInfo(time_zone))
+    local_time = get_current_time().astimezone(ZoneInfo(time_zone))
     return (local_time - timedelta(hours=BUSINESS_DAY_START_HOUR)).date()
 
 

@@ -7,7 +7,7 @@ from sqlalchemy import select
 
 from cloche.database import db_session
 from cloche.errors import ConflictError, ErrorCode
-from cloche.models import CallStatus, DiningTable, Member, WaiterCall, get_current_time
+from cloche.models import CallStatus, DiningTable, Member, Tab, WaiterCall, get_current_time
 from cloche.schemas.calls import AttendedCallsResponse
 from cloche.services.changes import ChangeSet
 from cloche.services.records import get_record
@@ -49,3 +49,11 @@ def read_attended_calls(restaurant_id: UUID) -> AttendedCallsResponse:
         .order_by(WaiterCall.attended_at.desc())
     )
     return AttendedCallsResponse(calls=db_session.execute(query).all())
+
+
+def list_open_calls(*tabs: Tab) -> list[WaiterCall]:
+    """Return the open calls of `tabs`, oldest first."""
+    query = select(WaiterCall).where(
+        WaiterCall.tab_id.in_([tab.id for tab in tabs]), WaiterCall.status == CallStatus.OPEN
+    )
+    return list(db_session.scalars(query.order_by(WaiterCall.created_at)))

@@ -1,8 +1,5 @@
 """Every write to a restaurant's data: lock_restaurant, act, commit_and_publish_changes."""
 
-import logging
-from collections.abc import Iterator
-from contextlib import contextmanager
 from dataclasses import dataclass, field
 from uuid import UUID
 
@@ -10,12 +7,11 @@ from sqlalchemy import bindparam, update
 
 from cloche.adapters.sockets import emit_event, get_restaurant_room
 from cloche.database import db_session
+from cloche.logs import log_failure
 from cloche.models import DiningTable, KitchenTicket, Restaurant
 from cloche.schemas.events import RevisionCompletedEvent, RevisionEvent
 from cloche.schemas.tables import ChangeSetResponse
 from cloche.services.snapshots import read_tables, update_and_read_tables
-
-logger = logging.getLogger(__name__)
 
 _INCREMENT_REVISION = (
     update(Restaurant)
@@ -36,7 +32,7 @@ class ChangeSet:
     is_menu_changed: bool = False
     # Settings, zones or members changed, or a table was deleted.
     is_restaurant_changed: bool = False
-    # An earlier request made this write. `tables` and `tickets` are returned unchanged.
+    # The write is already in effect. `tables` and `tickets` are returned unchanged.
     is_replay: bool = False
 
 
@@ -60,15 +56,6 @@ def commit_and_publish_changes(change_set: ChangeSet) -> ChangeSetResponse:
     with log_failure("publishing events"):
         _publish_events(change_set, response)
     return response
-
-
-@contextmanager
-def log_failure(operation_name: str) -> Iterator[None]:
-    """Wrap a step that follows the commit, so that its failure does not fail the request."""
-    try:
-        yield
-    except Exception:
-        logger.exception("%s failed after the commit", operation_name)
 
 
 def _assign_revision(change_set: ChangeSet) -> ChangeSetResponse:

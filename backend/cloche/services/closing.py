@@ -1,19 +1,9 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import select
-
-from cloche.database import db_session
-from cloche.models import (
-    CallStatus,
-    Member,
-    Restaurant,
-    Tab,
-    TabStatus,
-    WaiterCall,
-    get_current_time,
-)
+from cloche.models import Member, Restaurant, Tab, TabStatus, get_current_time
 from cloche.schemas.tabs import CloseTabRequest
+from cloche.services.calls import list_open_calls
 from cloche.services.changes import ChangeSet
 from cloche.services.expected_tabs import get_unchanged_tab, list_sent_lines
 from cloche.services.records import get_record
@@ -42,11 +32,3 @@ def mark_tab_closed(restaurant: Restaurant, tab: Tab, closed_at: datetime) -> No
     tab.total_cents = totals.total_cents
     tab.status = TabStatus.CLOSED
     tab.closed_at = closed_at
-
-
-def list_open_calls(*tabs: Tab) -> list[WaiterCall]:
-    """Return the open calls of `tabs`, oldest first."""
-    query = select(WaiterCall).where(
-        WaiterCall.tab_id.in_([tab.id for tab in tabs]), WaiterCall.status == CallStatus.OPEN
-    )
-    return list(db_session.scalars(query.order_by(WaiterCall.created_at)))

@@ -7,9 +7,10 @@ from sqlalchemy import select
 
 from cloche.database import db_session
 from cloche.errors import TableChangedError
-from cloche.models import LineStatus, Restaurant, Tab, TabLine, TabStatus
+from cloche.models import LineStatus, Restaurant, Tab, TabLine
 from cloche.schemas.tabs import ExpectedTab
 from cloche.services.records import get_record
+from cloche.services.tabs import check_tab_open
 from cloche.services.totals import calculate_totals
 
 
@@ -17,10 +18,7 @@ def get_unchanged_tab(
     restaurant: Restaurant, tab_id: UUID, expected: ExpectedTab
 ) -> tuple[Tab, Sequence[TabLine]]:
     """Return the open tab and its sent lines, or raise TableChangedError on a mismatch."""
-    tab = get_record(Tab, restaurant.id, tab_id)
-    if tab.status == TabStatus.CLOSED:
-        raise TableChangedError(f"tab {tab.id} is closed")
-
+    tab = check_tab_open(get_record(Tab, restaurant.id, tab_id))
     lines = list_sent_lines(tab.id)
     actual = ExpectedTab(
         table_id=tab.table_id,

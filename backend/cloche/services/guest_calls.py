@@ -9,6 +9,7 @@ from cloche.adapters.sockets import emit_event, get_restaurant_room
 from cloche.database import db_session
 from cloche.dependencies import get_dependencies
 from cloche.errors import ConflictError, ErrorCode, TableChangedError
+from cloche.logs import log_failure
 from cloche.models import (
     CallStatus,
     DiningTable,
@@ -22,12 +23,7 @@ from cloche.models import (
     get_current_time,
 )
 from cloche.schemas.calls import CallResponse
-from cloche.services.changes import (
-    ChangeSet,
-    commit_and_publish_changes,
-    lock_restaurant,
-    log_failure,
-)
+from cloche.services.changes import ChangeSet, commit_and_publish_changes, lock_restaurant
 from cloche.services.public_tables import get_remaining_cooldown_seconds
 from cloche.services.records import select_records
 from cloche.services.tabs import find_open_tab

@@ -14,10 +14,9 @@ from cloche.schemas.members import InviteMemberRequest
 from cloche.services.address_locks import lock_account, lock_invitation_mails
 from cloche.services.changes import lock_restaurant
 from cloche.services.mail import send_mail
-from cloche.services.members import commit_member_change, derive_display_name
+from cloche.services.members import commit_member_change, derive_display_name, find_membership
 from cloche.services.rate_limits import check_mail_rate_limits
 from cloche.services.records import count_records, select_records
-from cloche.services.sessions import find_membership
 
 MAX_MAILS_PER_ADDRESS = {timedelta(minutes=15): 3, timedelta(days=1): 10}
 MAX_MAILS_PER_RESTAURANT = {timedelta(days=1): 300}
@@ -30,7 +29,7 @@ def create_invitation(restaurant_id: UUID, request: InviteMemberRequest) -> Memb
             HTTPStatus.CONFLICT, ErrorCode.ALREADY_ON_STAFF, message, {"email": [message]}
         )
     member_count = count_records(Member, restaurant_id) + 1
-    check_limit("email", "the member count", member_count, MAX_MEMBER_COUNT)
+    check_limit("email", "member count", member_count, MAX_MEMBER_COUNT)
 
     invitation = Member(
         restaurant_id=restaurant_id,

@@ -2,7 +2,7 @@ from collections.abc import Sequence
 from http import HTTPStatus
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, func
+from sqlalchemy import ColumnElement, func, select
 
 from cloche.database import db_session
 from cloche.errors import ApiError, ConflictError, ErrorCode
@@ -76,3 +76,7 @@ def has_other_active_member(member: Member, *conditions: ColumnElement[bool]) ->
 
 def derive_display_name(email: str) -> str:
     return email.partition("@")[0].capitalize()[:MAX_DISPLAY_NAME_LENGTH]
+
+
+def find_membership(user_id: UUID) -> Member | None:
+    return db_session.scalar(select(Member).filter_by(user_id=user_id, deleted_at=None))

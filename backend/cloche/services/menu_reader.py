@@ -5,21 +5,14 @@ from uuid import UUID
 from sqlalchemy.orm import contains_eager
 
 from cloche.database import db_session
-from cloche.models import (
-    MenuCategory,
-    MenuItem,
-    OptionChoice,
-    OptionGroup,
-    Restaurant,
-    get_current_time,
-)
+from cloche.models import MenuCategory, MenuItem, OptionChoice, OptionGroup, Restaurant
 from cloche.schemas.menu import (
     MenuCategoryResponse,
     MenuItemFields,
     MenuResponse,
     OptionGroupResponse,
 )
-from cloche.services.business_days import get_business_day, get_business_day_start
+from cloche.services.business_days import get_business_day_start, get_current_business_day
 from cloche.services.popular_items import list_popular_item_ids
 from cloche.services.records import select_fields, select_records
 
@@ -29,13 +22,12 @@ _ITEM_FIELDS = select_fields(MenuItem, MenuItemFields)
 
 def get_menu_version(restaurant: Restaurant) -> str:
     """The business day is part of the version, because the popular items change with it."""
-    business_day = get_business_day(get_current_time(), restaurant.time_zone)
-    return f"{restaurant.menu_revision}-{business_day}"
+    return f"{restaurant.menu_revision}-{get_current_business_day(restaurant.time_zone)}"
 
 
 def read_menu(restaurant: Restaurant) -> MenuResponse:
     version = get_menu_version(restaurant)
-    business_day = get_business_day(get_current_time(), restaurant.time_zone)
+    business_day = get_current_business_day(restaurant.time_zone)
     day_start = get_business_day_start(business_day, restaurant.time_zone)
     categories = select_records(MenuCategory, restaurant.id).order_by(MenuCategory.sort)
     groups = select_records(OptionGroup, restaurant.id).order_by(OptionGroup.name)

@@ -1,6 +1,6 @@
 from cloche.dependencies import get_dependencies
 from cloche.models import Member
-from cloche.schemas.calls import PushTokenRequest
+from cloche.schemas.members import PushTokenRequest
 from cloche.services.changes import ChangeSet
 
 

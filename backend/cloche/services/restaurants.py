@@ -21,9 +21,9 @@ from cloche.models import (
 from cloche.schemas.restaurants import CreateRestaurantRequest, UpdateRestaurantRequest
 from cloche.services.address_locks import lock_account
 from cloche.services.changes import ChangeSet
-from cloche.services.members import derive_display_name
+from cloche.services.members import derive_display_name, find_membership
 from cloche.services.records import count_records, update_record
-from cloche.services.sessions import Account, find_membership
+from cloche.services.sessions import Account
 from cloche.services.tabs import invalidate_check
 
 FIRST_ZONE_NAMES = {

@@ -45,10 +45,6 @@ def get_or_create_user(email: str) -> User:
     return user
 
 
-def find_membership(user_id: UUID) -> Member | None:
-    return db_session.scalar(select(Member).filter_by(user_id=user_id, deleted_at=None))
-
-
 def create_session(user_id: UUID) -> str:
     """Return the new session's token. Only its hash is stored."""
     token = secrets.token_urlsafe(32)

@@ -14,7 +14,7 @@ from cloche.errors import NotFoundError
 from cloche.models import KitchenTicket, Restaurant, TabStatus, TicketStatus, Zone
 from cloche.schemas.tables import SnapshotResponse, TableResponse, TableStatus
 from cloche.schemas.tabs import LineResponse, TabResponse
-from cloche.services.records import select_records
+from cloche.services.records import AnySelect, select_records
 from cloche.services.snapshot_queries import (
     TAB_BY_ID,
     TABLES_AFTER_REVISION_UPDATE,
@@ -33,9 +33,32 @@ def read_snapshot_json(restaurant: Restaurant) -> bytes:
     )
 
 
+def read_tables(table_ids: Collection[UUID]) -> list[TableResponse]:
+    if not table_ids:
+        return []
+    return _query_tables(TABLES_BY_ID, table_ids=list(table_ids))
+
+
+def update_and_read_tables(table_ids: Collection[UUID], revision: int) -> list[TableResponse]:
+    """Set the tables' revision and return them, with one statement."""
+    if not table_ids:
+        return []
+    return _query_tables(
+        TABLES_AFTER_REVISION_UPDATE, table_ids=list(table_ids), new_revision=revision
+    )
+
+
+def read_tab(restaurant_id: UUID, tab_id: UUID) -> TabResponse:
+    rows = db_session.execute(TAB_BY_ID, {"restaurant_id": restaurant_id, "tab_id": tab_id})
+    row = rows.mappings().one_or_none()
+    if row is None:
+        raise NotFoundError("Tab", tab_id)
+    return _build_tab(row)
+
+
 def _read_snapshot(restaurant: Restaurant) -> SnapshotResponse:
     """Return records that are at least as new as `restaurant.revision`."""
-    table_rows = db_session.execute(TABLES_BY_RESTAURANT, {"restaurant_id": restaurant.id})
+    tables = _query_tables(TABLES_BY_RESTAURANT, restaurant_id=restaurant.id)
     zones = db_session.scalars(select_records(Zone, restaurant.id).order_by(Zone.sort))
     unprinted_tickets = db_session.scalars(
         select(KitchenTicket)
@@ -49,33 +72,13 @@ def _read_snapshot(restaurant: Restaurant) -> SnapshotResponse:
     return SnapshotResponse(
         revision=restaurant.revision,
         zones=zones.all(),
-        tables=[_build_table(row) for row in table_rows.mappings()],
+        tables=tables,
         unprinted_tickets=unprinted_tickets.all(),
     )
 
 
-def read_tables(table_ids: Collection[UUID]) -> list[TableResponse]:
-    if not table_ids:
-        return []
-    rows = db_session.execute(TABLES_BY_ID, {"table_ids": list(table_ids)})
-    return [_build_table(row) for row in rows.mappings()]
-
-
-def update_and_read_tables(table_ids: Collection[UUID], revision: int) -> list[TableResponse]:
-    """Set the tables' revision and return them, with one statement."""
-    if not table_ids:
-        return []
-    parameters = {"table_ids": list(table_ids), "new_revision": revision}
-    rows = db_session.execute(TABLES_AFTER_REVISION_UPDATE, parameters)
-    return [_build_table(row) for row in rows.mappings()]
-
-
-def read_tab(restaurant_id: UUID, tab_id: UUID) -> TabResponse:
-    rows = db_session.execute(TAB_BY_ID, {"restaurant_id": restaurant_id, "tab_id": tab_id})
-    row = rows.mappings().one_or_none()
-    if row is None:
-        raise NotFoundError("Tab", tab_id)
-    return _build_tab(row)
+def _query_tables(query: AnySelect, **parameters: object) -> list[TableResponse]:
+    return [_build_table(row) for row in db_session.execute(query, parameters).mappings()]
 
 
 def _build_tab(row: Mapping[Any, Any]) -> TabResponse:

@@ -5,8 +5,8 @@ from flask_socketio import disconnect
 from sqlalchemy import ColumnElement, delete, select
 
 from cloche.database import db_session
+from cloche.logs import log_failure
 from cloche.models import Member, SocketConnection
-from cloche.services.changes import log_failure
 
 
 def register_socket(socket_id: str, session_id: UUID, member_id: UUID) -> bool:

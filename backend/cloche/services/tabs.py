@@ -65,7 +65,11 @@ def resolve_tab(restaurant_id: UUID, tab_id: UUID) -> Tab:
 
 
 def resolve_open_tab(restaurant_id: UUID, tab_id: UUID) -> Tab:
-    tab = resolve_tab(restaurant_id, tab_id)
+    return check_tab_open(resolve_tab(restaurant_id, tab_id))
+
+
+def check_tab_open(tab: Tab) -> Tab:
+    """Return `tab`, or raise TableChangedError if it is closed."""
     if tab.status == TabStatus.CLOSED:
         raise TableChangedError(f"tab {tab.id} is closed")
     return tab

@@ -1,5 +1,4 @@
 from collections.abc import Sequence
-from itertools import groupby
 from uuid import UUID
 
 from sqlalchemy import select
@@ -9,25 +8,22 @@ from cloche.errors import FieldError, TableChangedError
 from cloche.models import (
     DiningTable,
     KitchenTicket,
-    LineStatus,
     Member,
-    Round,
     Tab,
-    TabLine,
     TicketKind,
     TicketStatus,
     TransferKind,
     TransferLog,
     get_current_time,
 )
-from cloche.schemas.transfers import LineSelection, TransferTabRequest
+from cloche.schemas.transfers import TransferTabRequest
+from cloche.services.calls import list_open_calls
 from cloche.services.changes import ChangeSet
-from cloche.services.closing import list_open_calls, mark_tab_closed
+from cloche.services.closing import mark_tab_closed
 from cloche.services.expected_tabs import get_unchanged_tab, list_sent_lines
-from cloche.services.lines import split_line
+from cloche.services.line_transfers import merge_tabs, move_selected_lines
 from cloche.services.records import get_record, get_records_by_id
-from cloche.services.rounds import get_next_round_number
-from cloche.services.tabs import find_open_tab, invalidate_check, join_allergy_notes
+from cloche.services.tabs import find_open_tab
 from cloche.services.tickets import build_ticket, find_replay
 
 
@@ -48,10 +44,10 @@ def transfer_tab(member: Member, tab_id: UUID, request: TransferTabRequest) -> C
         _move_tab(source, to_table)
     elif request.lines is None:
         kind = TransferKind.MERGE
-        _merge_tabs(source, target)
+        merge_tabs(source, target)
     else:
         kind = TransferKind.LINES
-        lines = _move_selected_lines(source, target, request.lines)
+        lines = move_selected_lines(source, target, request.lines)
 
     tickets: list[KitchenTicket] = []
     if target is not source and not list_sent_lines(source.id):
@@ -105,67 +101,6 @@ def _move_tab(tab: Tab, to_table: DiningTable) -> None:
     tab.table = to_table
 
 
-def _merge_tabs(source: Tab, target: Tab) -> None:
-    # A seat number exceeds `guests` if the guest count was lowered after the order.
-    seat_offset = max([target.guests, *(line.seat or 0 for line in list_sent_lines(target.id))])
-    lines = _list_lines(source)
-    for line in lines:
-        if line.seat is not None:
-            line.seat += seat_offset
-    _append_lines(source, target, lines)
-    target.guests += source.guests
-    target.customer_name = target.customer_name or source.customer_name
-
-
-def _move_selected_lines(
-    source: Tab, target: Tab, selections: list[LineSelection]
-) -> list[TabLine]:
-    """Return the sent lines that arrived on `target`."""
-    selected_lines = _split_selected_lines(source, selections)
-    other_lines = set(_list_lines(source)).difference(selected_lines)
-    # History excludes an emptied tab, so its cancellations must move too.
-    is_emptied = all(line.status == LineStatus.CANCELLED for line in other_lines)
-    lines = [*selected_lines, *other_lines] if is_emptied else selected_lines
-    for line in lines:
-        line.seat = None
-    _append_lines(source, target, lines)
-    invalidate_check(source)
-    return sorted(selected_lines, key=_get_line_position)
-
-
-def _split_selected_lines(source: Tab, selections: list[LineSelection]) -> list[TabLine]:
-    line_ids = [selection.id for selection in selections]
-    lines_by_id = get_records_by_id(TabLine, source.restaurant_id, line_ids)
-    for line in lines_by_id.values():
-        if line.tab_id != source.id or line.status != LineStatus.SENT:
-            raise TableChangedError(f"line {line.id} is not a sent line of tab {source.id}")
-    return [split_line(lines_by_id[selection.id], selection.qty) for selection in selections]
-
-
-def _append_lines(source: Tab, target: Tab, lines: Sequence[TabLine]) -> None:
-    """Add one round to `target` for each round of `source` that `lines` belong to."""
-    first_number = get_next_round_number(target.id, len(lines))
-    source_rounds = db_session.scalars(select(Round).filter_by(tab_id=source.id))
-    source_rounds_by_number = {source_round.number: source_round for source_round in source_rounds}
-    line_groups = groupby(sorted(lines, key=_get_line_position), key=lambda line: line.round)
-
-    for number, (source_number, round_lines) in enumerate(line_groups, start=first_number):
-        source_round = source_rounds_by_number[source_number]
-        new_round = Round(
-            restaurant_id=target.restaurant_id,
-            tab_id=target.id,
-            number=number,
-            sent_by=source_round.sent_by,
-            sent_at=source_round.sent_at,
-            origin_label=source.table.label,
-            lines=list(round_lines),
-        )
-        db_session.add(new_round)
-
-    target.allergy_note = join_allergy_notes(target.allergy_note, source.allergy_note)
-    invalidate_check(target)
-
-
 def _reassign_unprinted_tickets(source: Tab, target: Tab) -> Sequence[KitchenTicket]:
     """Tab Detail shows a tab's failed tickets, and `source` is about to have no screen."""
     query = select(KitchenTicket).where(
@@ -191,11 +126,3 @@ def _close_with_successor(member: Member, source: Tab, target: Tab) -> None:
         db_session.flush()
         oldest_call.tab_id = target.id
         oldest_call.table_id = target.table_id
-
-
-def _list_lines(tab: Tab) -> Sequence[TabLine]:
-    return db_session.scalars(select(TabLine).filter_by(tab_id=tab.id)).all()
-
-
-def _get_line_position(line: TabLine) -> tuple[int, int]:
-    return line.round, line.sort
