@@ -10,8 +10,8 @@ import {
 /** A job waits this long for the server's round number before it prints a provisional one. */
 export const ACCEPTANCE_TIMEOUT_MS = 2000;
 
-// An attempt can wait this long for a busy printer, while another phone prints first.
-const MAX_CONNECTION_DELAY_MS = 10_000;
+/** The driver abandons an unmarked ticket that it cannot start to write within this delay. */
+export const MAX_CONNECTION_DELAY_MS = 10_000;
 export const EXCLUSIVE_PERIOD_MS = PENDING_TIMEOUT_MS - MAX_CONNECTION_DELAY_MS;
 
 export interface ScheduledJob {

@@ -7,6 +7,7 @@ import {
   type PrinterTransport,
 } from '../../adapters/printers';
 import { waitForDelay } from '../../adapters/timers';
+import { MAX_CONNECTION_DELAY_MS } from '../../domain/printSchedule';
 import type { ConnectionType, PairedPrinter } from '../../domain/printers';
 import type { PrintableTicket } from '../../domain/tickets';
 import { buildTestTicketRows, buildTicketRows } from '../ticketLayout';
@@ -24,7 +25,9 @@ export class EscPosDriver implements PrinterDriver {
   constructor(private readonly transports: Record<ConnectionType, PrinterTransport>) {}
 
   print(ticket: PrintableTicket, context: PrintContext): Promise<void> {
-    return this.printRows(buildTicketRows(ticket, context.restaurant), context);
+    // While the printer is busy or the app is suspended, another phone may reprint the ticket.
+    const writeDeadline = ticket.isReprint ? Infinity : Date.now() + MAX_CONNECTION_DELAY_MS;
+    return this.printRows(buildTicketRows(ticket, context.restaurant), context, writeDeadline);
   }
 
   printTestTicket(context: PrintContext): Promise<void> {
@@ -36,12 +39,17 @@ export class EscPosDriver implements PrinterDriver {
     await connection.close();
   }
 
-  private async printRows(rows: TicketRow[], context: PrintContext): Promise<void> {
+  private async printRows(
+    rows: TicketRow[],
+    context: PrintContext,
+    writeDeadline = Infinity,
+  ): Promise<void> {
     const bytes = encodeTicketRows(rows, context.paperWidthMm);
     const statusReader = new StatusReader();
     const connection = await this.connectPrinter(context.printer, statusReader);
     try {
       await statusReader.assertReady(connection);
+      if (Date.now() > writeDeadline) throw new PrintError('unreachable');
       await writeTicket(bytes, connection, statusReader);
     } finally {
       await connection.close();

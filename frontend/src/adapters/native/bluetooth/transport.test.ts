@@ -146,6 +146,21 @@ describe('writes', () => {
 });
 
 describe('connection', () => {
+  it.each([
+    { isReprint: false, expectedCount: 0 },
+    { isReprint: true, expectedCount: 1 },
+  ])(
+    'prints $expectedCount tickets with isReprint $isReprint after a suspension of the app',
+    async ({ isReprint, expectedCount }) => {
+      const job = driver.print(buildPrintableTicket({}, { isReprint }), buildPrintContext());
+
+      jest.setSystemTime(Date.now() + 60_000);
+      await runJob(job);
+
+      expect(getPrintedTickets()).toHaveLength(expectedCount);
+    },
+  );
+
   it('disconnects after a job', async () => {
     await printTicket();
 
