@@ -76,3 +76,15 @@ test('a round after the check returns the tab to open', async ({ waiterPhone, wa
 
   await expect.poll(() => waiterApi.fetchTab('T1')).toMatchObject({ status: 'open' });
 });
+
+test('Undo after the print dialog returns the tab to open on the server', async ({
+  waiterPhone,
+}) => {
+  await printCheck(waiterPhone, 'T1');
+
+  await waiterPhone.tapControl('Undo');
+  await waiterPhone.waitForSync();
+  await waiterPhone.tapControl('Close tab');
+
+  await expect(waiterPhone.getText('The check has not been printed')).toBeVisible();
+});
