@@ -1,4 +1,5 @@
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { playHaptic } from '../adapters/haptics';
 import { unwrapResponse } from '../api/client';
@@ -26,14 +27,33 @@ export function useCreateTables(
   onCreated: (tableId: string | undefined) => void,
 ): UseMutationResult<ChangeSet, Error, Schemas['CreateTableBatchRequest']> {
   const { api, queryClient } = useAppServices();
-  return useMutation({
-    mutationFn: (body) => unwrapResponse(api.POST('/tables/batch', { body })),
+  const creation = useMutation({
+    mutationFn: (body: Schemas['CreateTableBatchRequest']) =>
+      unwrapResponse(api.POST('/tables/batch', { body })),
     onSuccess: (changeSet) => {
       storeChangeSet(queryClient, changeSet);
       playHaptic('success');
       onCreated(changeSet.tables.at(-1)?.id);
     },
   });
+
+  // If only the response was lost, the tables appear, and a retry would add as many again.
+  const { isError, variables, reset } = creation;
+  const createdTableId = useFloor(({ tables }) =>
+    isError ? findLastCreatedTable(tables, variables.labels)?.id : undefined,
+  );
+  useEffect(() => {
+    if (createdTableId === undefined) return;
+    reset();
+    onCreated(createdTableId);
+  }, [createdTableId, onCreated, reset]);
+  return creation;
+}
+
+/** Returns undefined unless each of `labels` has a table. */
+function findLastCreatedTable(tables: Table[], labels: string[]): Table | undefined {
+  const createdTables = labels.map((label) => tables.find((table) => table.label === label));
+  return createdTables.includes(undefined) ? undefined : createdTables.at(-1);
 }
 
 export function useUpdateTable(tableId: string): UseMutationResult<ChangeSet, Error, TableChanges> {

@@ -7,7 +7,7 @@ import {
   buildTable,
 } from '../../../test/factories';
 import { createErrorResponse } from '../../../test/fakes/FakeServer';
-import { enterText, pressControl, renderScreen } from '../../../test/renderApp';
+import { advanceTime, enterText, pressControl, renderScreen } from '../../../test/renderApp';
 import { renderEditor, ZONES } from '../../../test/renderEditor';
 
 const BATCH_ROUTE = 'POST /tables/batch';
@@ -45,6 +45,21 @@ describe('adding tables', () => {
     expect(network.listRequestBodies(BATCH_ROUTE)).toEqual([
       { labels: ['Bar 1', 'Bar 2'], shape: 'round', zoneId: 'zone-2' },
     ]);
+  });
+
+  it('finishes when the tables of a request without a response appear', async () => {
+    const network = await renderEditor([buildTable({ label: 'P1' })]);
+    network.setHandler(BATCH_ROUTE, () => Promise.reject(new TypeError('response lost')));
+    await pressControl(/^Add several/);
+    await enterText('Number of tables', '1');
+    await pressControl('Add 1 table');
+    await advanceTime();
+
+    const newTable = buildTable({ id: 'table-2', label: 'P2', x: 120, revision: 2 });
+    act(() => network.emitEvent('table.changed', newTable));
+    await advanceTime();
+
+    expect(screen.queryByLabelText('Number of tables')).not.toBeOnTheScreen();
   });
 
   it.each(['', '500', '1.5', 'x'])('rejects the count "%s"', async (count) => {
