@@ -23,6 +23,7 @@ export interface MemberServices extends AppServices {
   alertSettingsStore: AlertSettingsStore;
   floorStore: StoreApi<Floor>;
   getMembership(): Membership;
+  memberId: string;
   ordersStore: OrdersStore;
   unprintedTicketsStore: StoreApi<UnprintedTicket[]>;
 }
@@ -50,6 +51,7 @@ export function createMemberServices(
     alertSettingsStore,
     floorStore,
     getMembership,
+    memberId: initialMembership.member.id,
     ordersStore,
     unprintedTicketsStore,
   };

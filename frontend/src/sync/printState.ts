@@ -20,7 +20,7 @@ export function readPrintState(services: MemberServices): PrintState {
     outbox,
     serverTickets: unprintedTickets,
     tables,
-    memberId: services.getMembership().member.id,
+    memberId: services.memberId,
     isOnline: isOnline(connection),
     clockOffsetMs: connection.clockOffsetMs,
   };

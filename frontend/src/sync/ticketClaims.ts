@@ -71,8 +71,7 @@ export function startTicketClaims(services: MemberServices): () => void {
       return;
 
     // Jobs are stored per user, so an earlier user of this phone may have printed the ticket.
-    const isOwnSlip =
-      ticket.kind === 'transfer' && ticket.createdBy === services.getMembership().member.id;
+    const isOwnSlip = ticket.kind === 'transfer' && ticket.createdBy === services.memberId;
     const isInherited = !ticketIdsSeenUnassigned.has(ticket.id) && !isOwnSlip;
     const job = createPrintJob(ticket, {
       isReprint: ticket.attempts > 0 || isInherited,
