@@ -21,7 +21,7 @@ import {
 } from '../domain/calls';
 import { showErrorToast, showToast } from '../stores/toastStore';
 import { SNAPSHOT_QUERY_KEY, storeChangeSet } from '../sync/queries';
-import { useServerTime } from './clock';
+import { useClockValue } from './clock';
 import { useIsOnline } from './connection';
 import { useFloor } from './floor';
 import { useAppServices } from './services';
@@ -57,7 +57,9 @@ export function useDisplayedCalls(): DisplayedCall[] {
 
 /** Returns the time since the guest called, and renders again every second. */
 export function useWaitingTime(call: OpenCall): string {
-  return formatElapsedTime(call.createdAt, useServerTime(WAITING_TIME_REFRESH_INTERVAL_MS));
+  return useClockValue(WAITING_TIME_REFRESH_INTERVAL_MS, (now) =>
+    formatElapsedTime(call.createdAt, now),
+  );
 }
 
 export function useAttendedCallsQuery(): UseQueryResult<AttendedCall[]> {

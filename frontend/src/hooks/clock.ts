@@ -1,5 +1,6 @@
+import { useNavigation } from '@react-navigation/native';
 import { differenceInMinutes } from 'date-fns/differenceInMinutes';
-import { useEffect, useState } from 'react';
+import { useCallback, useEffect, useRef, useState, useSyncExternalStore } from 'react';
 import { useStore } from 'zustand';
 import { useAppServices } from './services';
 
@@ -29,8 +30,36 @@ export function useServerTime(intervalMs: number): number {
 
 /** Returns the whole minutes since `startTime`, or 0 without one. */
 export function useElapsedMinutes(startTime: string | undefined): number {
-  const now = useServerTime(MINUTE_REFRESH_INTERVAL_MS);
-  return Math.max(0, differenceInMinutes(now, startTime ?? now));
+  return useClockValue(MINUTE_REFRESH_INTERVAL_MS, (now) =>
+    Math.max(0, differenceInMinutes(now, startTime ?? now)),
+  );
+}
+
+/** Returns `select` of the server's time. Renders again when it changes on the focused screen. */
+export function useClockValue<Value extends number | string>(
+  intervalMs: number,
+  select: (serverTime: number) => Value,
+): Value {
+  const navigation = useNavigation();
+  const clockOffsetMs = useClockOffset();
+  const [initialTime] = useState(Date.now);
+  const phoneTime = useRef(initialTime);
+  const subscribe = useCallback(
+    (onChange: () => void) => {
+      function readClock(): void {
+        phoneTime.current = Date.now();
+        onChange();
+      }
+      const timer = setInterval(() => navigation.isFocused() && readClock(), intervalMs);
+      const removeFocusListener = navigation.addListener('focus', readClock);
+      return () => {
+        clearInterval(timer);
+        removeFocusListener();
+      };
+    },
+    [intervalMs, navigation],
+  );
+  return useSyncExternalStore(subscribe, () => select(phoneTime.current + clockOffsetMs));
 }
 
 /** Returns the server's time minus the phone's, in milliseconds. */

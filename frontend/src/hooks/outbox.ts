@@ -28,7 +28,8 @@ export function useIsSyncDelayed(isMatch: (entry: OutboxEntry) => boolean): bool
 
 export function useUnassignedOrders(): UnassignedOrder[] {
   const outbox = useOrders((state) => state.outbox);
-  const drafts = useOrders((state) => state.drafts);
-  const orphanedDrafts = useFloor((floor) => listOrphanedDrafts(floor, drafts));
+  const floor = useFloor((state) => state);
+  // Selecting only the orphaned drafts keeps each added item from rendering the map's banners.
+  const orphanedDrafts = useOrders(({ drafts }) => listOrphanedDrafts(floor, drafts));
   return listUnassignedOrders(outbox, orphanedDrafts);
 }

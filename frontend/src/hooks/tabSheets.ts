@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 import type { Line, Menu, Tab } from '../api/types';
 import { repriceDraftLine } from '../domain/draftMenuRules';
 import type { DraftLine } from '../domain/drafts';
@@ -34,7 +34,7 @@ export function useTabSheets(tab: Tab, menu: Menu): TabSheets {
   const navigation = useNavigation();
   const tabActions = useTabActions(tab, menu);
   const [sheet, setSheet] = useState<TabSheet | null>(null);
-  const closeSheet = (): void => setSheet(null);
+  const closeSheet = useCallback(() => setSheet(null), []);
 
   function startOperation(operation: TabOperation): void {
     if (operation === 'close') {

@@ -1,5 +1,5 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { useMemo, type ReactElement, type Ref } from 'react';
+import { FlashList, type FlashListRef, type ListRenderItemInfo } from '@shopify/flash-list';
+import { useCallback, useMemo, type ReactElement, type Ref } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import type { Line, Tab } from '../../api/types';
 import { buildTabRows, type TabRow } from '../../domain/tabRows';
@@ -27,30 +27,33 @@ export function RoundList({
   const rows = useMemo(() => buildTabRows(tab), [tab]);
   const sideMargin = Math.max(0, useWindowDimensions().width - size.maxContentWidth) / 2;
 
-  function renderRow(row: TabRow): ReactElement {
-    if (row.kind === 'round') {
+  const renderRow = useCallback(
+    ({ item: row }: ListRenderItemInfo<TabRow>) => {
+      if (row.kind === 'round') {
+        return (
+          <CardSegment isFirst isLast={false}>
+            <RoundHeader tabId={tab.id} round={row.round} lines={row.lines} onRepeat={onRepeat} />
+          </CardSegment>
+        );
+      }
       return (
-        <CardSegment isFirst isLast={false}>
-          <RoundHeader tabId={tab.id} round={row.round} lines={row.lines} onRepeat={onRepeat} />
+        <CardSegment isFirst={false} isLast={row.isLast} hasDivider={!row.isFirst}>
+          {row.line.status === 'sent' ? (
+            <SentLineRow line={row.line} onPress={onPressLine} />
+          ) : (
+            <CancelledLineRow line={row.line} />
+          )}
         </CardSegment>
       );
-    }
-    return (
-      <CardSegment isFirst={false} isLast={row.isLast} hasDivider={!row.isFirst}>
-        {row.line.status === 'sent' ? (
-          <SentLineRow line={row.line} onPress={onPressLine} />
-        ) : (
-          <CancelledLineRow line={row.line} />
-        )}
-      </CardSegment>
-    );
-  }
+    },
+    [onPressLine, onRepeat, tab.id],
+  );
 
   return (
     <FlashList
       ref={ref}
       data={rows}
-      renderItem={({ item }) => renderRow(item)}
+      renderItem={renderRow}
       keyExtractor={(row) => row.key}
       getItemType={(row) => row.kind}
       ListHeaderComponent={header}

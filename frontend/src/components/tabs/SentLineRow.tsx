@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { Line } from '../../api/types';
@@ -19,7 +19,10 @@ interface SentLineRowProps {
   onPress?(line: Line): void;
 }
 
-export function SentLineRow({ line, onPress }: SentLineRowProps): ReactElement {
+export const SentLineRow = memo(function SentLineRow({
+  line,
+  onPress,
+}: SentLineRowProps): ReactElement {
   const amount = useFormatters().formatMoney(line.priceCentsSnapshot * line.qty);
   const details = useLineDetails(line);
   const isLong = isLineLong(line.nameSnapshot, line);
@@ -51,7 +54,7 @@ export function SentLineRow({ line, onPress }: SentLineRowProps): ReactElement {
       {content}
     </Touchable>
   );
-}
+});
 
 export function CancelledLineRow({ line }: { line: Line }): ReactElement {
   const { t } = useTranslation();

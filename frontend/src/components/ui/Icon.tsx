@@ -1,5 +1,5 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
-import type { ComponentProps, ReactElement } from 'react';
+import { memo, type ComponentProps, type ReactElement } from 'react';
 import { useColors, type ColorName } from '../../styles/theme';
 
 export type IconName = ComponentProps<typeof Ionicons>['name'];
@@ -13,6 +13,10 @@ interface IconProps {
 }
 
 /** Decorative: the enclosing control or the adjacent text carries the meaning. */
-export function Icon({ name, size = 20, color = 'text' }: IconProps): ReactElement {
+export const Icon = memo(function Icon({
+  name,
+  size = 20,
+  color = 'text',
+}: IconProps): ReactElement {
   return <Ionicons name={name} size={size} color={useColors()[color]} aria-hidden />;
-}
+});

@@ -39,10 +39,14 @@ function TabDetail({ tab, menu }: TabScreenData): ReactElement {
   const minutes = useElapsedMinutes(tab.openedAt);
   const hasCallPill = useFloor(({ tables }) => tables.some((table) => table.openCall));
   const sheets = useTabSheets(tab, menu);
-  const { openSheet } = sheets;
+  const { openSheet, closeSheet } = sheets;
   const editParty = (): void => openSheet({ kind: 'party' });
   const editDraftLine = useCallback(
     (line: DraftLine) => openSheet({ kind: 'draftLine', line }),
+    [openSheet],
+  );
+  const openSentLine = useCallback(
+    (line: Line) => openSheet({ kind: 'sentLine', line }),
     [openSheet],
   );
 
@@ -53,11 +57,14 @@ function TabDetail({ tab, menu }: TabScreenData): ReactElement {
   );
   useFocusEffect(scrollToDraft);
 
-  function repeatLines(lines: Line[]): void {
-    sheets.closeSheet();
-    draftActions.repeatLines(lines, menu);
-    scrollToDraft();
-  }
+  const repeatLines = useCallback(
+    (lines: Line[]) => {
+      closeSheet();
+      draftActions.repeatLines(lines, menu);
+      scrollToDraft();
+    },
+    [closeSheet, draftActions, menu, scrollToDraft],
+  );
 
   return (
     <AppScreen
@@ -111,7 +118,7 @@ function TabDetail({ tab, menu }: TabScreenData): ReactElement {
               <DraftCard tabId={tab.id} menu={menu} onEditLine={editDraftLine} />
             </>
           }
-          onPressLine={(line) => openSheet({ kind: 'sentLine', line })}
+          onPressLine={openSentLine}
           onRepeat={repeatLines}
         />
       )}
