@@ -64,6 +64,9 @@ test('menu picker sheets', async ({ managerPhone: phone }) => {
   await phone.tapControl('Any seat');
   await captureScreen(phone.page, 'seat-sheet');
   await phone.tapControl('Seat 2');
+  await phone.searchMenu('s');
+  await phone.tapTile('Soup');
+  await captureScreen(phone.page, 'picker-search');
   await phone.searchMenu('oys');
   await phone.tapTile('Oysters, half dozen');
   await captureScreen(phone.page, 'item-sheet-sold-out');

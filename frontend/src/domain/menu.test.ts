@@ -1,5 +1,5 @@
 import { buildMenu, buildMenuItem } from '../../test/factories';
-import { listPopularItems, searchMenu } from './menu';
+import { listBestMatches, listPopularItems, searchMenu } from './menu';
 
 const ITEMS = ['Crème brûlée', 'Bœuf bourguignon', 'Soup'].map((name) =>
   buildMenuItem({ id: name, name }),
@@ -15,6 +15,36 @@ it.each([
   const [category] = searchMenu(buildMenu(ITEMS), query);
 
   expect(category?.items.map((item) => item.name)).toEqual(expectedNames);
+});
+
+describe('listBestMatches', () => {
+  const items = ['Pasta', 'Lemon tart', 'Tapenade', 'Tartare'].map((name) =>
+    buildMenuItem({ id: name, name }),
+  );
+
+  it('puts the start of a name before the start of a word, and that before other matches', () => {
+    const matches = listBestMatches(buildMenu(items), 'TA');
+
+    expect(matches.map((item) => item.name)).toEqual([
+      'Tapenade',
+      'Tartare',
+      'Lemon tart',
+      'Pasta',
+    ]);
+  });
+
+  it('puts a popular item first among equal matches', () => {
+    const [firstMatch] = listBestMatches(
+      buildMenu(items, { popularItemIds: ['Pasta', 'Tartare'] }),
+      'ta',
+    );
+
+    expect(firstMatch?.name).toBe('Tartare');
+  });
+
+  it('leaves an inactive item out', () => {
+    expect(listBestMatches(buildMenu([buildMenuItem({ active: false })]), 'soup')).toEqual([]);
+  });
 });
 
 it('fills the popular items up with the first ones of the menu', () => {

@@ -20,6 +20,10 @@ export function getCategoryIndex(menu: Menu, itemId: string | null): number {
   return findMenuEntry(menu, itemId)?.categoryIndex ?? menu.categories.length;
 }
 
+export function findCategory(menu: Menu, itemId: string): MenuCategory | undefined {
+  return menu.categories[getCategoryIndex(menu, itemId)];
+}
+
 export function listMenuItems(menu: Menu): MenuItem[] {
   return menu.categories.flatMap((category) => category.items);
 }
@@ -40,11 +44,27 @@ export function hasRequiredOptions(menu: Menu, item: MenuItem): boolean {
 
 /** Returns the most ordered active items, filled up with the first ones of the menu. */
 export function listPopularItems(menu: Menu): MenuItem[] {
-  const itemIds = new Set([...menu.popularItemIds, ...getMenuEntries(menu).keys()]);
-  return [...itemIds]
-    .flatMap((itemId) => findMenuItem(menu, itemId) ?? [])
-    .filter((item) => item.active)
-    .slice(0, POPULAR_ITEM_COUNT);
+  return listBestMatches(menu, '').slice(0, POPULAR_ITEM_COUNT);
+}
+
+/**
+ * Returns the active items that match `query`: names that start with it, then names with a word that
+ * starts with it, then the rest. Each group has its popular items first, then follows the menu.
+ */
+export function listBestMatches(menu: Menu, query: string): MenuItem[] {
+  const isMatch = createSearchMatcher(query);
+  const prefix = normalizeSearchText(query);
+  const wordPrefix = ` ${prefix}`;
+  const nameMatches: MenuItem[] = [];
+  const wordMatches: MenuItem[] = [];
+  const otherMatches: MenuItem[] = [];
+  for (const { item, searchText } of getMenuEntries(menu).values()) {
+    if (!item.active || !isMatch(searchText)) continue;
+    if (searchText.startsWith(prefix)) nameMatches.push(item);
+    else if (searchText.includes(wordPrefix)) wordMatches.push(item);
+    else otherMatches.push(item);
+  }
+  return [...nameMatches, ...wordMatches, ...otherMatches];
 }
 
 /** Returns every category, with only the items whose name matches `query`. */
@@ -60,17 +80,24 @@ function findMenuEntry(menu: Menu, itemId: string | null): MenuEntry | undefined
   return itemId === null ? undefined : getMenuEntries(menu).get(itemId);
 }
 
-/** Builds the index by item ID once for each version of the menu. */
+/** Builds the index by item ID once for each version of the menu, with the popular items first. */
 function getMenuEntries(menu: Menu): Map<string, MenuEntry> {
   const cachedEntries = entriesByMenu.get(menu);
   if (cachedEntries) return cachedEntries;
 
-  const entries = new Map<string, MenuEntry>();
-  menu.categories.forEach((category, categoryIndex) => {
-    for (const item of category.items) {
-      entries.set(item.id, { item, categoryIndex, searchText: normalizeSearchText(item.name) });
-    }
-  });
-  entriesByMenu.set(menu, entries);
-  return entries;
+  const entries = menu.categories.flatMap((category, categoryIndex) =>
+    category.items.map((item) => ({
+      item,
+      categoryIndex,
+      searchText: normalizeSearchText(item.name),
+    })),
+  );
+  const popularEntries = menu.popularItemIds.flatMap(
+    (itemId) => entries.find(({ item }) => item.id === itemId) ?? [],
+  );
+  const entriesById = new Map(
+    [...popularEntries, ...entries].map((entry) => [entry.item.id, entry]),
+  );
+  entriesByMenu.set(menu, entriesById);
+  return entriesById;
 }

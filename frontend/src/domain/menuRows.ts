@@ -1,6 +1,6 @@
 import type { Menu, MenuItem } from '../api/types';
 import { splitIntoChunks } from './chunks';
-import { listPopularItems, searchMenu } from './menu';
+import { listPopularItems } from './menu';
 
 export const POPULAR_SECTION_ID = 'popular';
 
@@ -16,16 +16,7 @@ export type MenuRow = { key: string; section: MenuSection } & (
   { kind: 'heading' } | { kind: 'tiles'; items: MenuItem[] }
 );
 
-interface MenuRowOptions {
-  query: string;
-  columnCount: number;
-  popularTitle: string;
-}
-
-export function buildMenuRows(
-  menu: Menu,
-  { query, columnCount, popularTitle }: MenuRowOptions,
-): MenuRow[] {
+export function buildMenuRows(menu: Menu, columnCount: number, popularTitle: string): MenuRow[] {
   function buildSectionRows(section: MenuSection, items: MenuItem[]): MenuRow[] {
     if (items.length === 0) return [];
     const tileRows = splitIntoChunks(items, columnCount).map((rowItems, rowIndex): MenuRow => ({
@@ -37,13 +28,12 @@ export function buildMenuRows(
     return [{ kind: 'heading', key: section.id, section }, ...tileRows];
   }
 
-  const categoryRows = searchMenu(menu, query).flatMap(({ id, name, items }, categoryIndex) =>
+  const categoryRows = menu.categories.flatMap(({ id, name, items }, categoryIndex) =>
     buildSectionRows(
       { id, name, categoryIndex },
       items.filter((item) => item.active),
     ),
   );
-  if (query.trim() !== '') return categoryRows;
   const popularSection = { id: POPULAR_SECTION_ID, name: popularTitle, categoryIndex: null };
   return [...buildSectionRows(popularSection, listPopularItems(menu)), ...categoryRows];
 }

@@ -1,4 +1,4 @@
-import { memo, useEffect, useRef, type ReactElement } from 'react';
+import { memo, useCallback, useEffect, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ScrollView } from 'react-native';
 import type { MenuSection } from '../../domain/menuRows';
@@ -11,7 +11,7 @@ const SCROLL_MARGIN = 150;
 
 interface CategoryChipsProps {
   sections: MenuSection[];
-  selectedSectionId: string | null;
+  selectedSectionId: string;
   onSelect(sectionId: string): void;
   onAddCustomItem(): void;
 }
@@ -24,26 +24,53 @@ export const CategoryChips = memo(function CategoryChips({
 }: CategoryChipsProps): ReactElement {
   const { t } = useTranslation();
   const bar = useRef<ScrollView>(null);
-  const offsetsBySectionId = useRef(new Map<string | null, number>());
+  const offsetsBySectionId = useRef(new Map<string, number>());
   useEffect(() => {
     const offset = offsetsBySectionId.current.get(selectedSectionId);
     if (offset !== undefined) bar.current?.scrollTo({ x: Math.max(0, offset - SCROLL_MARGIN) });
   }, [selectedSectionId]);
+  const storeOffset = useCallback(
+    (sectionId: string, offset: number) => offsetsBySectionId.current.set(sectionId, offset),
+    [],
+  );
 
   return (
     <ChipBar ref={bar}>
-      {sections.map(({ id, name, categoryIndex }) => (
-        <Chip
-          key={id}
-          label={name}
-          icon={categoryIndex === null ? 'star' : undefined}
-          leading={categoryIndex !== null && <Dot color={getCategoryColor(categoryIndex)} />}
-          isSelected={id === selectedSectionId}
-          onPress={() => onSelect(id)}
-          onLayout={(event) => offsetsBySectionId.current.set(id, event.nativeEvent.layout.x)}
+      {sections.map((section) => (
+        <SectionChip
+          key={section.id}
+          section={section}
+          isSelected={section.id === selectedSectionId}
+          onSelect={onSelect}
+          onMeasure={storeOffset}
         />
       ))}
       <Chip label={t('orders.custom.title')} icon="add" onPress={onAddCustomItem} />
     </ChipBar>
+  );
+});
+
+interface SectionChipProps {
+  section: MenuSection;
+  isSelected: boolean;
+  onSelect(sectionId: string): void;
+  onMeasure(sectionId: string, offset: number): void;
+}
+
+const SectionChip = memo(function SectionChip({
+  section: { id, name, categoryIndex },
+  isSelected,
+  onSelect,
+  onMeasure,
+}: SectionChipProps): ReactElement {
+  return (
+    <Chip
+      label={name}
+      icon={categoryIndex === null ? 'star' : undefined}
+      leading={categoryIndex !== null && <Dot color={getCategoryColor(categoryIndex)} />}
+      isSelected={isSelected}
+      onPress={() => onSelect(id)}
+      onLayout={(event) => onMeasure(id, event.nativeEvent.layout.x)}
+    />
   );
 });

@@ -4,7 +4,7 @@ import {
   type ListRenderItemInfo,
   type ViewToken,
 } from '@shopify/flash-list';
-import { memo, useCallback, useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
+import { memo, useCallback, useMemo, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Menu } from '../../api/types';
 import { buildMenuRows, POPULAR_SECTION_ID, type MenuRow } from '../../domain/menuRows';
@@ -20,52 +20,46 @@ const FIXED_SCROLL_POSITION = { disabled: true };
 interface MenuListProps {
   tabId: string;
   menu: Menu;
-  query: string;
   actions: TileActions;
-  onClearQuery(): void;
   onAddCustomItem(): void;
+}
+
+function getRowKey(row: MenuRow): string {
+  return row.key;
+}
+
+function getRowKind(row: MenuRow): MenuRow['kind'] {
+  return row.kind;
 }
 
 export const MenuList = memo(function MenuList({
   tabId,
   menu,
-  query,
   actions,
-  onClearQuery,
   onAddCustomItem,
 }: MenuListProps): ReactElement {
   const { t } = useTranslation();
   const popularTitle = t('orders.picker.popular');
   const columnCount = useTileColumnCount();
-  const allRows = useMemo(
-    () => buildMenuRows(menu, { query: '', columnCount, popularTitle }),
+  const rows = useMemo(
+    () => buildMenuRows(menu, columnCount, popularTitle),
     [columnCount, menu, popularTitle],
   );
-  const rows = useMemo(
-    () => (query ? buildMenuRows(menu, { query, columnCount, popularTitle }) : allRows),
-    [allRows, columnCount, menu, popularTitle, query],
-  );
   const sections = useMemo(
-    () => allRows.filter((row) => row.kind === 'heading').map((row) => row.section),
-    [allRows],
+    () => rows.filter((row) => row.kind === 'heading').map((row) => row.section),
+    [rows],
   );
 
   const list = useRef<FlashListRef<MenuRow>>(null);
   const [visibleSectionId, setVisibleSectionId] = useState(POPULAR_SECTION_ID);
-  const [scrollRequest, setScrollRequest] = useState({ rowIndex: 0 });
-  useEffect(() => {
-    if (query || scrollRequest.rowIndex === 0)
-      list.current?.scrollToOffset({ offset: 0, animated: false });
-    else void list.current?.scrollToIndex({ index: scrollRequest.rowIndex, animated: false });
-  }, [query, scrollRequest]);
 
   const scrollToSection = useCallback(
     (sectionId: string) => {
-      onClearQuery();
       setVisibleSectionId(sectionId);
-      setScrollRequest({ rowIndex: allRows.findIndex((row) => row.section.id === sectionId) });
+      const index = rows.findIndex((row) => row.section.id === sectionId);
+      void list.current?.scrollToIndex({ index, animated: false });
     },
-    [allRows, onClearQuery],
+    [rows],
   );
 
   const trackVisibleSection = useCallback(
@@ -92,27 +86,24 @@ export const MenuList = memo(function MenuList({
     [actions, columnCount, menu, tabId],
   );
 
-  if (rows.length === 0) return <EmptyMenu query={query} onAddCustomItem={onAddCustomItem} />;
+  if (rows.length === 0) return <EmptyMenu query="" onAddCustomItem={onAddCustomItem} />;
   return (
     <>
       <CategoryChips
         sections={sections}
-        selectedSectionId={query ? null : visibleSectionId}
+        selectedSectionId={visibleSectionId}
         onSelect={scrollToSection}
         onAddCustomItem={onAddCustomItem}
       />
       <FlashList
         ref={list}
         data={rows}
-        drawDistance={query ? 0 : undefined}
+        keyExtractor={getRowKey}
         renderItem={renderRow}
-        keyExtractor={(row) => row.key}
-        getItemType={(row) => row.kind}
+        getItemType={getRowKind}
         onViewableItemsChanged={trackVisibleSection}
         viewabilityConfig={VIEWABILITY_CONFIG}
         maintainVisibleContentPosition={FIXED_SCROLL_POSITION}
-        keyboardShouldPersistTaps="handled"
-        keyboardDismissMode="interactive"
       />
     </>
   );

@@ -1,5 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import type { Menu } from '../../api/types';
 import { calculateDraftSubtotal, type DraftLine } from '../../domain/drafts';
 import { joinDetails, joinLabelParts } from '../../domain/formatters';
@@ -18,6 +20,9 @@ import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
 import { useLineDetails } from './LineDescription';
 
+// In a shorter window, the search results need the last line's height above the keyboard.
+const MIN_HEIGHT_FOR_LAST_LINE_WITH_KEYBOARD = 740;
+
 interface OrderBarProps {
   tabId: string;
   menu: Menu;
@@ -25,7 +30,7 @@ interface OrderBarProps {
   onReview(): void;
 }
 
-/** Edits the last item and leads back to the tab. Its height is constant, so no tile moves. */
+/** Edits the last item and leads back to the tab. An added item does not change its height. */
 export function OrderBar({ tabId, menu, onEditLine, onReview }: OrderBarProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
@@ -33,12 +38,14 @@ export function OrderBar({ tabId, menu, onEditLine, onReview }: OrderBarProps): 
   const lastLineId = useOrders((state) => findDraft(state, tabId)?.lastLineId);
   const lastLine = lines.find((line) => line.id === lastLineId);
   const hasTiles = menu.categories.some(({ items }) => items.some((item) => item.active));
+  const isKeyboardVisible = useKeyboardState((keyboard) => keyboard.isVisible);
+  const isWindowShort = useWindowDimensions().height < MIN_HEIGHT_FOR_LAST_LINE_WITH_KEYBOARD;
   const count = sumQuantities(lines);
   const subtotal = useFormatters().formatMoney(calculateDraftSubtotal(lines));
 
   return (
     <>
-      <Row style={styles.lastLine}>
+      <Row style={[styles.lastLine, isKeyboardVisible && isWindowShort && styles.hidden]}>
         {lastLine ? (
           <LastLineControls tabId={tabId} line={lastLine} onEditLine={onEditLine} />
         ) : (
@@ -113,6 +120,7 @@ function LastLineControls({
 
 const useStyles = createThemedStyles((colors) => ({
   lastLine: { minHeight: size.compactButtonHeight },
+  hidden: { display: 'none' },
   reviewButton: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -11,13 +11,23 @@ interface SearchFieldProps {
   label: string;
   value: string;
   onChange(value: string): void;
+  onFocus?(): void;
+  /** Keeps the button while the field is empty, where it calls this instead of clearing. */
+  onClose?(): void;
 }
 
 /** The search box inside a Header. */
-export function SearchField({ label, value, onChange }: SearchFieldProps): ReactElement {
+export function SearchField({
+  label,
+  value,
+  onChange,
+  onFocus,
+  onClose,
+}: SearchFieldProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const colors = useColors();
+  const isEmpty = value === '';
   return (
     <Row style={styles.frame}>
       <Icon name="search" color="onHeaderMuted" />
@@ -32,13 +42,14 @@ export function SearchField({ label, value, onChange }: SearchFieldProps): React
         enterKeyHint="search"
         value={value}
         onChangeText={onChange}
+        onFocus={onFocus}
         style={styles.input}
       />
-      {value !== '' && (
+      {(!isEmpty || onClose) && (
         <Touchable
-          accessibilityLabel={t('common.clearSearch')}
+          accessibilityLabel={isEmpty ? t('common.closeSearch') : t('common.clearSearch')}
           hitSlop={14}
-          onPress={() => onChange('')}
+          onPress={() => (isEmpty ? onClose?.() : onChange(''))}
         >
           <Icon name="close-circle" color="onHeaderMuted" />
         </Touchable>

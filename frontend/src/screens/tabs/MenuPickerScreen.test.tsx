@@ -1,4 +1,6 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import {
   buildMenu,
   buildMenuItem,
@@ -89,4 +91,55 @@ it("keeps a custom item's input when its price is invalid", async () => {
 
   expect(screen.getByText(/^Enter a price/)).toBeOnTheScreen();
   expect(screen.getByDisplayValue('Corkage')).toBeOnTheScreen();
+});
+
+describe('the search', () => {
+  afterEach(() => jest.restoreAllMocks());
+
+  it('lists each item with its category as soon as the field has the focus', async () => {
+    await renderPicker();
+
+    fireEvent(screen.getByLabelText('Search the menu'), 'focus');
+
+    expect(screen.getByRole('button', { name: 'Soup, $10.00, Starters' })).toBeOnTheScreen();
+  });
+
+  it('stays open for the next item after it is cleared', async () => {
+    await renderPicker();
+    await enterText('Search the menu', 'soup');
+
+    await pressControl('Clear the search');
+
+    expect(screen.getByRole('button', { name: 'Soup, $10.00, Starters' })).toBeOnTheScreen();
+  });
+
+  it('returns to the categories when it is closed', async () => {
+    await renderPicker();
+    await enterText('Search the menu', '');
+
+    await pressControl('Close the search');
+
+    expect(screen.getByRole('radio', { name: 'Starters' })).toBeOnTheScreen();
+  });
+
+  it('offers a custom item below its results, with the query as its name', async () => {
+    await renderPicker();
+    await enterText('Search the menu', 'Sou');
+
+    await pressControl('Add a custom item');
+
+    expect(screen.getByLabelText('Name')).toHaveDisplayValue('Sou');
+  });
+
+  it("takes the last line's height while the keyboard is open on a small phone", async () => {
+    jest
+      .spyOn(Dimensions, 'get')
+      .mockReturnValue({ width: 360, height: 640, scale: 2, fontScale: 1 });
+    jest.mocked(useKeyboardState).mockReturnValue(true);
+    await renderPicker();
+
+    await pressSoup();
+
+    expect(screen.queryByRole('button', { name: 'Note' })).toBeNull();
+  });
 });

@@ -1,22 +1,23 @@
 import { useNavigation } from '@react-navigation/native';
-import { useCallback, useDeferredValue, useState, type ReactElement } from 'react';
+import { useCallback, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { CustomItemSheet } from '../../components/orders/CustomItemSheet';
 import { ItemSheet } from '../../components/orders/ItemSheet';
-import { MenuList } from '../../components/orders/MenuList';
+import { MenuContent } from '../../components/orders/MenuContent';
+import { MenuSearchField } from '../../components/orders/MenuSearchField';
 import { OrderBar } from '../../components/orders/OrderBar';
 import { SeatChips } from '../../components/orders/SeatChips';
 import { AppScreen } from '../../components/shell/AppScreen';
 import { TabScreenLoader, type TabScreenData } from '../../components/tabs/TabScreenLoader';
 import { BottomSheet } from '../../components/ui/BottomSheet';
 import { Button } from '../../components/ui/Button';
-import { SearchField } from '../../components/ui/SearchField';
 import { SheetContent } from '../../components/ui/SheetContent';
 import type { DraftLine } from '../../domain/drafts';
 import { joinDetails } from '../../domain/formatters';
 import { useIsOfflineNoticeDue } from '../../hooks/connection';
 import { useTileActions } from '../../hooks/menuTiles';
 import type { MemberScreenProps } from '../../navigation/routes';
+import { createMenuSearchStore } from '../../stores/menuSearchStore';
 
 type Sheet = { kind: 'item'; line: DraftLine } | { kind: 'customItem' } | { kind: 'seat' };
 
@@ -28,17 +29,16 @@ export function MenuPickerScreen({ route }: MemberScreenProps<'MenuPicker'>): Re
   );
 }
 
-// This component does not subscribe to the draft: adding an item renders only its tile and the bar.
+// This component subscribes to neither the draft nor the query: adding an item renders only its tile
+// and the bar, and typing renders only the search field and its results.
 function MenuPicker({ tab, menu }: TabScreenData): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isOffline = useIsOfflineNoticeDue();
-  const [query, setQuery] = useState('');
-  const deferredQuery = useDeferredValue(query.trim());
+  const [searchStore] = useState(createMenuSearchStore);
   const [seat, setSeat] = useState<number | null>(null);
   const [sheet, setSheet] = useState<Sheet | null>(null);
   const closeSheet = (): void => setSheet(null);
-  const clearQuery = useCallback(() => setQuery(''), []);
   const editLine = useCallback((line: DraftLine) => setSheet({ kind: 'item', line }), []);
   const addCustomItem = useCallback(() => setSheet({ kind: 'customItem' }), []);
   const tileActions = useTileActions(tab.id, menu, seat, editLine);
@@ -62,7 +62,12 @@ function MenuPicker({ tab, menu }: TabScreenData): ReactElement {
         );
       case 'customItem':
         return (
-          <CustomItemSheet tabId={tab.id} seat={seat} initialName={query} onClose={closeSheet} />
+          <CustomItemSheet
+            tabId={tab.id}
+            seat={seat}
+            initialName={searchStore.getState().query ?? ''}
+            onClose={closeSheet}
+          />
         );
       case 'seat':
         return (
@@ -93,20 +98,17 @@ function MenuPicker({ tab, menu }: TabScreenData): ReactElement {
           : t('orders.picker.round', { round: tab.rounds.length + 1 }),
       ])}
       actions={seatButton}
-      headerContent={
-        <SearchField label={t('orders.picker.search')} value={query} onChange={setQuery} />
-      }
+      headerContent={<MenuSearchField searchStore={searchStore} />}
       hasOwnOfflineNotice
       footer={
         <OrderBar tabId={tab.id} menu={menu} onEditLine={editLine} onReview={navigation.goBack} />
       }
     >
-      <MenuList
+      <MenuContent
         tabId={tab.id}
         menu={menu}
-        query={deferredQuery}
+        searchStore={searchStore}
         actions={tileActions}
-        onClearQuery={clearQuery}
         onAddCustomItem={addCustomItem}
       />
       <BottomSheet onClose={closeSheet}>{renderSheet()}</BottomSheet>
