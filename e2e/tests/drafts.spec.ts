@@ -10,7 +10,9 @@ test.describe('in the Menu Picker', () => {
     await waiterPhone.searchMenu('BRUL');
 
     await expect(waiterPhone.getControl(/^[^,]+, \$/)).toHaveCount(1);
-    await expect(waiterPhone.getControl(/^[^,]+, \$/)).toHaveAccessibleName('Crème brûlée, $8.50');
+    await expect(waiterPhone.getControl(/^[^,]+, \$/)).toHaveAccessibleName(
+      'Crème brûlée, $8.50, Desserts',
+    );
   });
 
   test('a required option must be chosen', async ({ waiterPhone }) => {
