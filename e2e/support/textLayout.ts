@@ -56,7 +56,7 @@ export async function applyNativeTextSizes(page: Page, fontScale: number): Promi
 /** Returns the visible texts that end in an ellipsis. */
 export function listTruncatedTexts(page: Page): Promise<string[]> {
   return page
-    .locator('div[dir="auto"]')
+    .locator('[dir="auto"]:not(input, textarea)')
     .filter({ visible: true })
     .evaluateAll((elements) =>
       elements

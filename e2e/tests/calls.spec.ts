@@ -93,3 +93,13 @@ test('a calling table has a steady ring with reduced motion', async ({
 
   expect(await countRingOpacities(phone, 'T4')).toBe(1);
 });
+
+test('the call banner shifts no table', async ({ waiterPhone, managerApi }) => {
+  await waiterPhone.getControl('Attend T4').waitFor();
+  const frameWithBanner = await waiterPhone.getTile('T10').boundingBox();
+
+  await managerApi.attendCall('T4');
+  await waiterPhone.getControl('Attend T4').waitFor({ state: 'hidden' });
+
+  expect(await waiterPhone.getTile('T10').boundingBox()).toEqual(frameWithBanner);
+});

@@ -62,6 +62,8 @@ test.describe('when a colleague closes the tab on screen', () => {
   });
 
   test('a banner keeps the draft', async ({ waiterPhone }) => {
+    await waiterPhone.tapControl('1 more alert');
+
     await expect(waiterPhone.getText('1 item needs a table')).toBeVisible();
   });
 });

@@ -1,6 +1,6 @@
 import { useWindowDimensions } from 'react-native';
 
-const MAX_REGULAR_FONT_SCALE = 1.1;
+export const MAX_REGULAR_FONT_SCALE = 1.1;
 
 /** For text in a frame of fixed size: it shrinks to one line, and barely grows with the font scale. */
 export const FITTED_TEXT_PROPS = {

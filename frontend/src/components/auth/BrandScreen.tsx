@@ -4,6 +4,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Svg, { Defs, RadialGradient, Rect, Stop } from 'react-native-svg';
+import { MAX_REGULAR_FONT_SCALE } from '../../styles/fontScale';
 import { createThemedStyles, fixedColors, radius, size, spacing } from '../../styles/theme';
 import { FormScrollView } from '../ui/FormScrollView';
 import { IconButton } from '../ui/IconButton';
@@ -43,7 +44,13 @@ export function BrandScreen({ title, message, onBack, children }: BrandScreenPro
         onLayout={(event) => setHeroHeight(event.nativeEvent.layout.height)}
       >
         {heroHeight >= MIN_HERO_HEIGHT_WITH_LOGO && <Logo width={104} />}
-        <Text preset="display" color="onHeader" role="heading" isCentered>
+        <Text
+          preset="display"
+          color="onHeader"
+          role="heading"
+          isCentered
+          maxFontSizeMultiplier={MAX_REGULAR_FONT_SCALE}
+        >
           {title}
         </Text>
         <Text color="onHeaderMuted" isCentered style={styles.message}>

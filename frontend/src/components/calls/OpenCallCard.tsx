@@ -5,6 +5,7 @@ import { StyleSheet } from 'react-native';
 import { hasLongLabel, type DisplayedCall } from '../../domain/calls';
 import { joinDetails } from '../../domain/formatters';
 import { useAttendAction, useWaitingTime } from '../../hooks/calls';
+import { FITTED_TEXT_PROPS } from '../../styles/fontScale';
 import { spacing } from '../../styles/theme';
 import { TEXT_STYLES_BY_PRESET } from '../../styles/typography';
 import { Button } from '../ui/Button';
@@ -14,6 +15,7 @@ import { Fill, Row } from '../ui/Row';
 import { Text } from '../ui/Text';
 import { Thumbnail } from '../ui/Thumbnail';
 import { Touchable } from '../ui/Touchable';
+import { keepDetailsUnbroken } from '../ui/lineBreaks';
 
 export function OpenCallCard({ call }: { call: DisplayedCall }): ReactElement {
   const { t } = useTranslation();
@@ -58,9 +60,13 @@ export function OpenCallCard({ call }: { call: DisplayedCall }): ReactElement {
                 {waitingTime}
               </Text>
             )}
-            {isLabelLong && <Text preset="heading">{tableLabel}</Text>}
+            {isLabelLong && (
+              <Text preset="heading" {...FITTED_TEXT_PROPS}>
+                {tableLabel}
+              </Text>
+            )}
             <Text preset="caption" color="textMuted">
-              {details}
+              {keepDetailsUnbroken(details)}
             </Text>
           </Fill>
         </Touchable>

@@ -5,7 +5,7 @@ import type { Table } from '../../api/types';
 import { useFloor } from '../../hooks/floor';
 import { useUpdateTable } from '../../hooks/tables';
 import { showErrorToast } from '../../stores/toastStore';
-import { size } from '../../styles/theme';
+import { size, spacing } from '../../styles/theme';
 import { Button, type ButtonProps } from '../ui/Button';
 import { Row } from '../ui/Row';
 import type { EditorSheet } from './EditorSheetContent';
@@ -72,5 +72,10 @@ export function TableActions({
 }
 
 const styles = StyleSheet.create({
-  action: { flexDirection: 'column', gap: 2, minHeight: size.buttonHeight },
+  action: {
+    flexDirection: 'column',
+    gap: 2,
+    minHeight: size.buttonHeight,
+    paddingHorizontal: spacing.xs,
+  },
 });

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ImportAction, ImportGroup } from '../../domain/menuImport';
+import { FITTED_TEXT_PROPS } from '../../styles/fontScale';
 import { createThemedStyles, radius, spacing } from '../../styles/theme';
 import { Row } from '../ui/Row';
 import { Text } from '../ui/Text';
@@ -36,27 +37,23 @@ export function ImportFilters({
         <Text preset="amount" color={isSelected ? 'onPrimary' : 'text'} isTabular>
           {rows.length}
         </Text>
-        <Text preset="badge" color={isSelected ? 'onPrimary' : 'textMuted'}>
+        <Text preset="badge" color={isSelected ? 'onPrimary' : 'textMuted'} {...FITTED_TEXT_PROPS}>
           {label}
         </Text>
       </Touchable>
     );
   }
 
-  return (
-    <Row isWrapping style={styles.filters}>
-      {groups.map(renderFilter)}
-    </Row>
-  );
+  return <Row style={styles.filters}>{groups.map(renderFilter)}</Row>;
 }
 
 const useStyles = createThemedStyles((colors) => ({
   filters: { paddingBottom: spacing.md },
   filter: {
-    flexGrow: 1,
-    minWidth: 68,
+    flex: 1,
     alignItems: 'center',
-    padding: spacing.sm,
+    paddingHorizontal: spacing.xs,
+    paddingVertical: spacing.sm,
     borderRadius: radius.card,
     borderWidth: 1,
     borderColor: colors.border,

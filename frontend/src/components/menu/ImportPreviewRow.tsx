@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { joinDetails } from '../../domain/formatters';
 import { describeImportRow, type ImportAction, type ImportRow } from '../../domain/menuImport';
 import { useFormatters } from '../../hooks/formatters';
@@ -21,24 +21,24 @@ export function ImportPreviewRow({ row }: { row: ImportRow }): ReactElement {
   const formatters = useFormatters();
   const location = t('menu.import.row', { number: row.rowNumber });
   return (
-    <Row accessible style={styles.row}>
-      <Fill>
-        <Text preset="caption" color="textMuted">
-          {joinDetails([row.sheetName, location, row.categoryName])}
-        </Text>
-        {row.name ? <Text preset="bodyStrong">{row.name}</Text> : null}
-        <Text preset="caption" color={row.problem ? 'warning' : 'text'}>
-          {describeImportRow(row, formatters)}
-        </Text>
-      </Fill>
-      <Badge
-        {...BADGES_BY_ACTION[row.action]}
-        label={t(`menu.import.action.${row.action}`, { count: 1 })}
-      />
-    </Row>
+    <View accessible style={styles.row}>
+      <Row>
+        <Fill>
+          <Text preset="caption" color="textMuted">
+            {joinDetails([row.sheetName, location, row.categoryName])}
+          </Text>
+        </Fill>
+        <Badge
+          {...BADGES_BY_ACTION[row.action]}
+          label={t(`menu.import.action.${row.action}`, { count: 1 })}
+        />
+      </Row>
+      {row.name ? <Text preset="bodyStrong">{row.name}</Text> : null}
+      <Text preset="caption" color={row.problem ? 'warning' : 'text'}>
+        {describeImportRow(row, formatters)}
+      </Text>
+    </View>
   );
 }
 
-const styles = StyleSheet.create({
-  row: { alignItems: 'flex-start', paddingHorizontal: 14, paddingVertical: 10 },
-});
+const styles = StyleSheet.create({ row: { paddingHorizontal: 14, paddingVertical: 10 } });

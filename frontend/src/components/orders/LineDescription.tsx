@@ -5,6 +5,7 @@ import type { Line } from '../../api/types';
 import { joinDetails } from '../../domain/formatters';
 import { Fill } from '../ui/Row';
 import { Text } from '../ui/Text';
+import { keepDetailsUnbroken } from '../ui/lineBreaks';
 
 const MAX_SHORT_TEXT_LENGTH = 30;
 
@@ -50,7 +51,7 @@ export function LineDescription({
       </Text>
       {details ? (
         <Text preset="caption" color="textMuted">
-          {details}
+          {keepDetailsUnbroken(details)}
         </Text>
       ) : null}
       {line.note ? (

@@ -6,6 +6,7 @@ import type { QrCode } from '../../api/types';
 import { QR_ERROR_CORRECTION_LEVEL } from '../../domain/qrCodes';
 import { useIsOnline } from '../../hooks/connection';
 import { useMembership } from '../../hooks/services';
+import { FITTED_TEXT_PROPS } from '../../styles/fontScale';
 import { createThemedStyles, fixedColors, radius, size, spacing } from '../../styles/theme';
 import { Checkmark } from '../ui/Checkmark';
 import { Icon } from '../ui/Icon';
@@ -65,7 +66,7 @@ export function QrCodeCard({
               backgroundColor={fixedColors.paper}
             />
           </View>
-          <Text preset="title" isCentered>
+          <Text preset="title" isCentered {...FITTED_TEXT_PROPS}>
             {label}
           </Text>
           <Text preset="caption" color="textMuted" isCentered>

@@ -27,7 +27,7 @@ export function EmptyMap(): ReactElement {
     </Row>
   );
   return (
-    <MapSurface style={styles.surface}>
+    <MapSurface style={[styles.surface, isManager && styles.surfaceAboveBanner]}>
       <EmptyState
         illustration={illustration}
         title={t('tables.empty.title')}
@@ -51,7 +51,8 @@ export function EmptyMap(): ReactElement {
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  surface: { marginTop: spacing.md, marginBottom: BANNER_STACK_HEIGHT },
+  surface: { marginVertical: spacing.md },
+  surfaceAboveBanner: { marginBottom: BANNER_STACK_HEIGHT },
   tableOutline: {
     width: 60,
     height: 60,

@@ -9,7 +9,7 @@ import type { DisplayStatus } from '../../domain/tables';
 import { usePulse } from '../../hooks/animation';
 import { useFormatters } from '../../hooks/formatters';
 import { useTableSummary } from '../../hooks/tableSummary';
-import { FITTED_TEXT_PROPS } from '../../styles/fontScale';
+import { FITTED_TEXT_PROPS, MAX_REGULAR_FONT_SCALE } from '../../styles/fontScale';
 import { createThemedStyles, radius, spacing } from '../../styles/theme';
 import { Badge } from '../ui/Badge';
 import { Icon, type IconName } from '../ui/Icon';
@@ -108,7 +108,7 @@ export const MapTable = memo(function MapTable({
       )}
       {flag && (
         <View style={styles.flag}>
-          <Badge {...flag} />
+          <Badge {...flag} maxFontSizeMultiplier={MAX_REGULAR_FONT_SCALE} />
         </View>
       )}
     </Touchable>

@@ -41,7 +41,7 @@ export function RoundHeader({ tabId, round, lines, onRepeat }: RoundHeaderProps)
             {joinDetails([formatTime(round.sentAt), source])}
           </Text>
         </View>
-        <Row>
+        <Row isSpread style={hasLargeText && styles.fullWidthActions}>
           <RoundPrintBadge tabId={tabId} round={round} lines={lines} />
           {onRepeat && sentLines.length > 0 && (
             <Button
@@ -76,5 +76,6 @@ const styles = StyleSheet.create({
     minHeight: 38,
   },
   fullWidthTitle: { flexBasis: '100%', minHeight: 0 },
+  fullWidthActions: { flexGrow: 1 },
   details: { flexShrink: 1 },
 });

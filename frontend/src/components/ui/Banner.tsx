@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
-import { FITTED_TEXT_PROPS } from '../../styles/fontScale';
+import { FITTED_TEXT_PROPS, useHasLargeText } from '../../styles/fontScale';
 import { radius, spacing, useColors } from '../../styles/theme';
 import { COLORS_BY_TONE, type Tone } from './Badge';
 import { Button, type ButtonProps } from './Button';
@@ -38,11 +38,13 @@ export function Banner({
   children,
 }: BannerProps): ReactElement {
   const { background, content } = COLORS_BY_TONE[tone];
+  // Beside an action, large text needs the icon's width.
+  const hasIcon = !(useHasLargeText() && action);
   const textProps = hasFixedHeight ? FITTED_TEXT_PROPS : {};
   return (
     <View style={[styles.banner, { backgroundColor: useColors()[background] }, style]}>
       <Row style={styles.row}>
-        <Icon name={icon} size={22} color={content} />
+        {hasIcon && <Icon name={icon} size={22} color={content} />}
         <Fill style={!hasFixedHeight && styles.wrappingTexts}>
           <Text preset="bodyStrong" color={content} {...textProps}>
             {title}

@@ -73,7 +73,9 @@ export function Button({
       <Text
         preset={isLarge ? 'bodyStrong' : 'label'}
         color={content}
-        numberOfLines={2}
+        // A row of actions is too narrow to wrap a label between its words.
+        numberOfLines={shape === 'action' ? 1 : 2}
+        adjustsFontSizeToFit={shape === 'action'}
         maxFontSizeMultiplier={variant === 'onHeader' ? MAX_HEADER_FONT_SCALE : undefined}
         isCentered
         style={styles.label}

@@ -1,11 +1,15 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { spacing } from '../../styles/theme';
 import { Button } from './Button';
 import { RequestErrorText } from './ErrorText';
 import { Row } from './Row';
 import { SheetContent } from './SheetContent';
 import { Text } from './Text';
+
+// A longer label gets the sheet's full width, so that its object and amount stay visible.
+const MAX_SHORT_LABEL_LENGTH = 26;
 
 interface ConfirmationSheetProps {
   title: string;
@@ -34,16 +38,18 @@ export function ConfirmationSheet({
   children,
 }: ConfirmationSheetProps): ReactElement {
   const { t } = useTranslation();
+  const isLabelLong =
+    confirmLabel.length * useWindowDimensions().fontScale > MAX_SHORT_LABEL_LENGTH;
   const footer = (
     <>
       <RequestErrorText error={error} />
-      <Row>
+      <Row style={isLabelLong && styles.stackedButtons}>
         <Button label={cancelLabel ?? t('common.cancel')} variant="secondary" onPress={onCancel} />
         <Button
           label={confirmLabel}
           variant={isDestructive ? 'danger' : 'primary'}
           isLoading={isSubmitting}
-          isExpanded
+          isExpanded={!isLabelLong}
           onPress={onConfirm}
         />
       </Row>
@@ -60,3 +66,7 @@ export function ConfirmationSheet({
     </SheetContent>
   );
 }
+
+const styles = StyleSheet.create({
+  stackedButtons: { flexDirection: 'column', alignItems: 'stretch' },
+});

@@ -7,6 +7,7 @@ import { Fill, Row } from './Row';
 import { Text } from './Text';
 import { Thumbnail } from './Thumbnail';
 import { Touchable } from './Touchable';
+import { keepDetailsUnbroken } from './lineBreaks';
 
 interface ListRowProps {
   title: string;
@@ -40,11 +41,11 @@ export function ListRow({
       {icon ? <Thumbnail icon={icon} /> : leading}
       <Fill>
         <Text preset="bodyStrong" color={titleColor}>
-          {title}
+          {keepDetailsUnbroken(title)}
         </Text>
         {subtitle ? (
           <Text preset="caption" color="textMuted">
-            {subtitle}
+            {keepDetailsUnbroken(subtitle)}
           </Text>
         ) : null}
       </Fill>

@@ -25,24 +25,29 @@ export function SheetContent({
   footer,
   children,
 }: SheetContentProps): ReactElement {
+  const isTitleLong = title.length > MAX_LARGE_TITLE_LENGTH;
+  const titleText = (
+    <Text preset={isTitleLong ? 'compactTitle' : 'title'} role="heading">
+      {title}
+    </Text>
+  );
   return (
     <>
-      <Row gap="md" style={styles.titleRow}>
-        <Fill>
-          <Text
-            preset={title.length > MAX_LARGE_TITLE_LENGTH ? 'compactTitle' : 'title'}
-            role="heading"
-          >
-            {title}
-          </Text>
-          {subtitle ? (
-            <Text preset="caption" color="textMuted">
-              {subtitle}
-            </Text>
-          ) : null}
-        </Fill>
-        {accessory}
-      </Row>
+      <View style={styles.heading}>
+        {/* A long title takes the full width, above the accessory. */}
+        {isTitleLong && titleText}
+        <Row gap="md">
+          <Fill>
+            {!isTitleLong && titleText}
+            {subtitle ? (
+              <Text preset="caption" color="textMuted">
+                {subtitle}
+              </Text>
+            ) : null}
+          </Fill>
+          {accessory}
+        </Row>
+      </View>
       <FormScrollView style={styles.body} contentContainerStyle={styles.bodyContent}>
         {children}
       </FormScrollView>
@@ -53,7 +58,7 @@ export function SheetContent({
 }
 
 const styles = StyleSheet.create({
-  titleRow: { paddingHorizontal: spacing.lg, paddingBottom: 10 },
+  heading: { paddingHorizontal: spacing.lg, paddingBottom: 10 },
   body: { flexGrow: 0 },
   bodyContent: { gap: 14, paddingHorizontal: spacing.lg, paddingVertical: spacing.xs },
   footer: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingTop: 10 },

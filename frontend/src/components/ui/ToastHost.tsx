@@ -49,7 +49,7 @@ export function ToastHost({ edge = 'bottom', showsAction }: ToastHostProps): Rea
   }
 
   return (
-    <View style={[styles.host, { [edge]: spacing.sm }]}>
+    <View style={[styles.host, edge === 'top' ? styles.topHost : styles.bottomHost]}>
       <Animated.View
         entering={FadeIn.duration(ANIMATION_DURATION_MS)}
         style={[
@@ -80,6 +80,8 @@ const useStyles = createThemedStyles((colors) => ({
     alignItems: 'center',
     pointerEvents: 'box-none',
   },
+  topHost: { top: spacing.xs },
+  bottomHost: { bottom: spacing.sm },
   toast: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -1,6 +1,12 @@
-/** Makes a text from joinDetails wrap between its parts instead of inside one. */
+const SEPARATOR = ' · ';
+// A longer part may be wider than its line.
+const MAX_UNBROKEN_LENGTH = 16;
+
+/** Makes a text from joinDetails wrap between its parts instead of inside a short one. */
 export function keepDetailsUnbroken(text: string): string {
-  const parts = text.split(' · ');
-  if (parts.length === 1) return text;
-  return parts.map((part) => part.replaceAll(' ', '\u00a0')).join(' · ');
+  if (!text.includes(SEPARATOR)) return text;
+  return text
+    .split(SEPARATOR)
+    .map((part) => (part.length > MAX_UNBROKEN_LENGTH ? part : part.replaceAll(' ', '\u00a0')))
+    .join(SEPARATOR);
 }

@@ -98,6 +98,7 @@ function MenuEditor({ menu }: { menu: Menu }): ReactElement {
             <Button
               label={t('menu.category.add')}
               variant="secondary"
+              isExpanded
               onPress={() => setSheet({ kind: 'category' })}
             />
             <Button label={t('menu.item.add')} icon="add" isExpanded onPress={addItem} />

@@ -73,7 +73,7 @@ export function TableMapScreen(): ReactElement {
     t('tables.occupancy', { openTableCount, count: tableCount }),
     t('common.guestCount', { count: guestCount }),
   ]);
-  const emptySubtitle = floorQuery.data ? t('tables.empty.subtitle') : undefined;
+  const emptySubtitle = floorQuery.data && isManager ? t('tables.empty.subtitle') : undefined;
   const actions = hasTables && (
     <>
       <IconButton
