@@ -1,11 +1,13 @@
+import time
 from dataclasses import replace
+from unittest.mock import Mock
 from uuid import uuid4
 
 import pytest
 
 from cloche.adapters.snapshot_cache import SnapshotCache
 from tests import factories
-from tests.api import fetch_table, open_tab
+from tests.api import fetch_table, open_tab, run_concurrently
 
 
 @pytest.fixture(autouse=True)
@@ -47,6 +49,15 @@ def test_restaurants_with_equal_revisions_share_no_snapshot(waiter_client, creat
     fetch_table(waiter_client, table)
 
     assert foreign_client.get("/tables").json["tables"] == []
+
+
+def test_concurrent_requests_read_the_snapshot_once(snapshot_cache):
+    restaurant_id = uuid4()
+    read_snapshot = Mock(side_effect=lambda: time.sleep(0.05))
+
+    run_concurrently(*[lambda: snapshot_cache.get_or_read(restaurant_id, 1, read_snapshot)] * 5)
+
+    assert read_snapshot.call_count == 1
 
 
 def test_least_recently_read_restaurant_is_evicted(snapshot_cache):

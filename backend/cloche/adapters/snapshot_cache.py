@@ -1,24 +1,32 @@
 """Lets the phones of a restaurant share one serialized snapshot in this process."""
 
-from collections import OrderedDict
 from collections.abc import Callable
+from dataclasses import dataclass, field
+from functools import lru_cache
+from threading import Lock
 from uuid import UUID
+
+
+@dataclass
+class _CacheEntry:
+    revision: int | None = None
+    snapshot: bytes = b""
+    lock: Lock = field(default_factory=Lock)
 
 
 class SnapshotCache:
     """Keeps one revision for each of the `max_restaurant_count` most recently read restaurants."""
 
     def __init__(self, max_restaurant_count: int) -> None:
-        self._max_restaurant_count = max_restaurant_count
-        self._entries: OrderedDict[UUID, tuple[int, bytes]] = OrderedDict()
+        self._get_entry = lru_cache(max_restaurant_count)(lambda _restaurant_id: _CacheEntry())
 
     def get_or_read(
         self, restaurant_id: UUID, revision: int, read_snapshot: Callable[[], bytes]
     ) -> bytes:
-        cached_revision, snapshot = self._entries.pop(restaurant_id, (None, b""))
-        if cached_revision != revision:
-            snapshot = read_snapshot()
-        self._entries[restaurant_id] = (revision, snapshot)
-        if len(self._entries) > self._max_restaurant_count:
-            self._entries.popitem(last=False)
-        return snapshot
+        entry = self._get_entry(restaurant_id)
+        # One event makes all phones refetch at once. The lock lets them wait for the first read.
+        with entry.lock:
+            if entry.revision != revision:
+                entry.snapshot = read_snapshot()
+                entry.revision = revision
+            return entry.snapshot
