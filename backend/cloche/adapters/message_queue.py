@@ -30,7 +30,8 @@ class RedisMessageQueue(PubSubManager):  # type: ignore[misc]  # python-socketio
             socket_connect_timeout=REDIS_TIMEOUT_SECONDS,
             health_check_interval=HEALTH_CHECK_INTERVAL_SECONDS,
         )
-        self._outgoing_messages: Queue[dict[str, Any]] = Queue(MAX_QUEUED_MESSAGE_COUNT)
+        # As JSON, because the payload models need several times the memory during an outage.
+        self._outgoing_messages: Queue[bytes] = Queue(MAX_QUEUED_MESSAGE_COUNT)
         self._is_publisher_started = False
 
     def _publish(self, message: dict[str, Any]) -> None:
@@ -38,7 +39,7 @@ class RedisMessageQueue(PubSubManager):  # type: ignore[misc]  # python-socketio
             self._is_publisher_started = True
             self.server.start_background_task(self._run_publisher)
         try:
-            self._outgoing_messages.put_nowait(message)
+            self._outgoing_messages.put_nowait(to_json(message))
         except Full:
             logger.warning("dropped an event: %d are waiting for Redis", MAX_QUEUED_MESSAGE_COUNT)
 
@@ -50,9 +51,9 @@ class RedisMessageQueue(PubSubManager):  # type: ignore[misc]  # python-socketio
             while not self._send_batch(batch):
                 time.sleep(RETRY_DELAY_SECONDS)
 
-    def _send_batch(self, batch: list[dict[str, Any]]) -> bool:
+    def _send_batch(self, batch: list[bytes]) -> bool:
         try:
-            self._redis.publish(CHANNEL_NAME, to_json(batch))
+            self._redis.publish(CHANNEL_NAME, b"[" + b",".join(batch) + b"]")
         except RedisError as error:
             logger.error("publishing to Redis failed: %s", error)
             return False
