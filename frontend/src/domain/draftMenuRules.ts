@@ -2,7 +2,7 @@ import type { LineOption, Menu, OptionGroup } from '../api/types';
 import type { DraftLine } from './drafts';
 import { findMenuItem, getCategoryIndex, listOptionGroups } from './menu';
 
-export type LineProblem = 'soldOut' | 'offMenu' | 'optionsChanged';
+type LineProblem = 'soldOut' | 'offMenu' | 'optionsChanged';
 
 /** Returns why `line` cannot be ordered from the current menu, or null if it can. */
 export function findLineProblem(menu: Menu, line: DraftLine): LineProblem | null {

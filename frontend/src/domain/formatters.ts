@@ -10,7 +10,7 @@ export interface Formatters {
   formatDay(day: string): string;
 }
 
-export type FormatSettings = Pick<Restaurant, 'currency' | 'currencyDecimals' | 'timeZone'>;
+type FormatSettings = Pick<Restaurant, 'currency' | 'currencyDecimals' | 'timeZone'>;
 
 type OptionalText = string | false | null | undefined;
 

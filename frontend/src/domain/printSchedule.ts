@@ -14,7 +14,7 @@ export const ACCEPTANCE_TIMEOUT_MS = 2000;
 export const MAX_CONNECTION_DELAY_MS = 10_000;
 export const EXCLUSIVE_PERIOD_MS = PENDING_TIMEOUT_MS - MAX_CONNECTION_DELAY_MS;
 
-export interface ScheduledJob {
+interface ScheduledJob {
   job: PrintJob;
   startAt: number;
 }

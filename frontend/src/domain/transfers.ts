@@ -3,7 +3,7 @@ import { calculateSubtotal, calculateTotals, listSentLines, sumQuantities } from
 
 export type LineSelection = Schemas['LineSelection'];
 
-export interface TransferTotals {
+interface TransferTotals {
   /** Null if the transfer frees the source table. */
   sourceCents: number | null;
   targetCents: number;

@@ -9,7 +9,7 @@ export const SCAN_DURATION_MS = 12_000;
 
 type ScanStatus = 'idle' | 'starting' | 'scanning' | 'finished' | ScanProblem;
 
-export interface PrinterScan {
+interface PrinterScan {
   status: ScanStatus;
   devices: NearbyDevice[];
   startScan(): void;

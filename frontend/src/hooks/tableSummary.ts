@@ -9,7 +9,7 @@ import { useFormatters } from './formatters';
 import { useIsSyncDelayed } from './outbox';
 import { useTabPrintFailures } from './tickets';
 
-export interface TableSummary {
+interface TableSummary {
   status: DisplayStatus;
   elapsedMinutes: number;
   /** The most urgent unfinished work on the table. */

@@ -24,7 +24,7 @@ export interface ColumnsRow extends TicketTextStyle {
   value: string;
 }
 
-export interface RuleRow {
+interface RuleRow {
   type: 'rule';
 }
 

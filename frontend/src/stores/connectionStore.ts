@@ -3,7 +3,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 // The Date header has a resolution of 1 s, so a smaller difference is noise.
 const MIN_CLOCK_CORRECTION_MS = 2000;
 
-export interface ConnectionState {
+interface ConnectionState {
   /** The phone's time when the server stopped responding, or null while it responds. */
   offlineSince: number | null;
   /** The server's time minus the phone's. */

@@ -5,7 +5,7 @@ import tokens from './tokens.json';
 export const { spacing, radius, size } = tokens;
 
 export type ColorScheme = keyof typeof tokens.colors;
-export type Colors = typeof tokens.colors.light;
+type Colors = typeof tokens.colors.light;
 export type ColorName = keyof Colors;
 
 export const ColorSchemeContext = createContext<ColorScheme>('light');

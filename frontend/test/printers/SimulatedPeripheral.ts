@@ -6,7 +6,7 @@ const MAX_PAYLOAD_BYTES = 100;
 const WRITE_DURATION_MS = 20;
 const PRINT_DURATION_MS = 1000;
 
-export interface SimulatedCharacteristic {
+interface SimulatedCharacteristic {
   serviceUuid: string;
   uuid: string;
   properties: ('write' | 'writeWithoutResponse' | 'notify')[];

@@ -11,12 +11,12 @@ interface DecoderState {
   isInverted: boolean;
 }
 
-export interface DecodedCharacter extends DecoderState {
+interface DecodedCharacter extends DecoderState {
   character: string;
 }
 
 /** The lines of one piece of paper. */
-export type DecodedTicket = DecodedCharacter[][];
+type DecodedTicket = DecodedCharacter[][];
 
 const INITIAL_STATE: DecoderState = {
   codePage: 'cp437',

@@ -3,7 +3,11 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { EntryOfKind } from '../../domain/outbox';
 import { sumQuantities } from '../../domain/totals';
-import { listRoundLines, type UnassignedOrder } from '../../domain/unassignedOrders';
+import {
+  listRoundLines,
+  type RejectionNotice,
+  type UnassignedOrder,
+} from '../../domain/unassignedOrders';
 import { useOpenTab } from '../../hooks/floor';
 import { useFormatters } from '../../hooks/formatters';
 import { useMemberServices } from '../../hooks/services';
@@ -33,11 +37,7 @@ export function UnassignedOrderBanner({ order }: { order: UnassignedOrder }): Re
 }
 
 /** Shows a write that the server rejected and the waiter has not resolved. */
-export function RejectionBanner({
-  entry,
-}: {
-  entry: EntryOfKind<'cancelLine' | 'printCheck' | 'updateTab'>;
-}): ReactElement {
+export function RejectionBanner({ entry }: { entry: RejectionNotice }): ReactElement {
   return entry.kind === 'updateTab' ? (
     <RejectedAllergyBanner entry={entry} />
   ) : (

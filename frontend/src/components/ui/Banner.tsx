@@ -10,7 +10,7 @@ import { Text } from './Text';
 
 export const BANNER_HEIGHT = 56;
 
-export interface BannerProps {
+interface BannerProps {
   tone: Tone;
   icon: IconName;
   title: string;

@@ -23,7 +23,7 @@ import { Text } from './Text';
 import { CanFocusContext, FocusedFieldContext } from './keyboardContexts';
 import { useUnsavedInput } from './unsavedInput';
 
-export interface TextFieldProps extends Omit<TextInputProps, 'style'> {
+interface TextFieldProps extends Omit<TextInputProps, 'style'> {
   label: string;
   /** Shows `label` as the placeholder instead of above the field. */
   isLabelInside?: boolean;

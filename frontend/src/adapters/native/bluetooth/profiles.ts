@@ -21,7 +21,7 @@ const PRINTER_PROFILES = [
 ];
 const BITMAP_PRINTER_SERVICE = 'ae30';
 
-export interface PrinterCharacteristics {
+interface PrinterCharacteristics {
   writeCharacteristic: Characteristic;
   /** Undefined for a printer that cannot report its status. */
   notifyCharacteristic: Characteristic | undefined;
