@@ -1,7 +1,7 @@
-import { useNavigation } from '@react-navigation/native';
 import { differenceInMinutes } from 'date-fns/differenceInMinutes';
-import { useCallback, useEffect, useRef, useState, useSyncExternalStore } from 'react';
+import { useCallback, useEffect, useRef, useState } from 'react';
 import { useStore } from 'zustand';
+import { useFocusedValue } from './focusedValue';
 import { useAppServices } from './services';
 
 export const MINUTE_REFRESH_INTERVAL_MS = 15_000;
@@ -40,26 +40,20 @@ export function useClockValue<Value extends number | string>(
   intervalMs: number,
   select: (serverTime: number) => Value,
 ): Value {
-  const navigation = useNavigation();
   const clockOffsetMs = useClockOffset();
   const [initialTime] = useState(Date.now);
   const phoneTime = useRef(initialTime);
   const subscribe = useCallback(
     (onChange: () => void) => {
-      function readClock(): void {
+      const timer = setInterval(() => {
         phoneTime.current = Date.now();
         onChange();
-      }
-      const timer = setInterval(() => navigation.isFocused() && readClock(), intervalMs);
-      const removeFocusListener = navigation.addListener('focus', readClock);
-      return () => {
-        clearInterval(timer);
-        removeFocusListener();
-      };
+      }, intervalMs);
+      return () => clearInterval(timer);
     },
-    [intervalMs, navigation],
+    [intervalMs],
   );
-  return useSyncExternalStore(subscribe, () => select(phoneTime.current + clockOffsetMs));
+  return useFocusedValue(subscribe, () => select(phoneTime.current + clockOffsetMs));
 }
 
 /** Returns the server's time minus the phone's, in milliseconds. */

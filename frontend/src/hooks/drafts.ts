@@ -1,5 +1,4 @@
-import { useIsFocused } from '@react-navigation/native';
-import { useMemo, useSyncExternalStore } from 'react';
+import { useMemo } from 'react';
 import { playHaptic } from '../adapters/haptics';
 import type { Line, Menu } from '../api/types';
 import { findLineProblem, repriceDraftLine } from '../domain/draftMenuRules';
@@ -19,7 +18,7 @@ import { i18n } from '../i18n';
 import { findDraft, getDraft, setDraft } from '../stores/ordersStore';
 import { showToast } from '../stores/toastStore';
 import type { MemberServices } from '../sync/memberServices';
-import { useOrders } from './outbox';
+import { useFocusedValue } from './focusedValue';
 import { useMemberServices } from './services';
 
 export interface DraftActions {
@@ -33,25 +32,18 @@ export interface DraftActions {
 
 /** Returns the tab's draft lines at the menu's current prices. */
 export function useDraftLines(tabId: string, menu: Menu): DraftLine[] {
-  const { ordersStore } = useMemberServices();
-  // Tab Detail must not render its whole draft for each tap in the Menu Picker that covers it.
-  const subscribe = useIsFocused() ? ordersStore.subscribe : skipSubscription;
-  const lines = useSyncExternalStore(
-    subscribe,
-    () => findDraft(ordersStore.getState(), tabId)?.lines,
-  );
+  const lines = useStoredDraft(tabId, (draft) => draft?.lines);
   return useMemo(() => lines?.map((line) => repriceDraftLine(menu, line)) ?? [], [lines, menu]);
 }
 
 export function useHasDraft(tabId: string | null): boolean {
-  return useOrders((state) => tabId !== null && findDraft(state, tabId) !== undefined);
+  return useStoredDraft(tabId, (draft) => draft !== undefined);
 }
 
 export function useDraftItemQty(tabId: string, itemId: string): number {
-  return useOrders((state) => {
-    const lines = findDraft(state, tabId)?.lines ?? [];
-    return sumQuantities(lines.filter((line) => line.menuItemId === itemId));
-  });
+  return useStoredDraft(tabId, (draft) =>
+    sumQuantities(draft?.lines.filter((line) => line.menuItemId === itemId) ?? []),
+  );
 }
 
 export function useDraftActions(tabId: string): DraftActions {
@@ -117,6 +109,13 @@ function showUndoToast(message: string, onPress: () => void): void {
   showToast(message, 'info', { label: i18n.t('common.undo'), onPress });
 }
 
-function skipSubscription(): () => void {
-  return () => undefined;
+/** A tap in the Menu Picker must not render Tab Detail or the map, which it covers. */
+function useStoredDraft<Value>(
+  tabId: string | null,
+  select: (draft: Draft | undefined) => Value,
+): Value {
+  const { ordersStore } = useMemberServices();
+  return useFocusedValue(ordersStore.subscribe, () =>
+    select(tabId === null ? undefined : findDraft(ordersStore.getState(), tabId)),
+  );
 }
