@@ -1,4 +1,5 @@
 import { buildSnapshot, buildTable } from '../../test/factories';
+import { buildServerTicket } from '../../test/tickets';
 import { advanceRevision, applyChangeSet } from './snapshot';
 
 it('replaces a table with a newer revision', () => {
@@ -38,4 +39,12 @@ it.each([
   const event = { revision: completedRevision, tableIds: ['table-1'], ticketIds: [] };
 
   expect(advanceRevision(snapshot, event).revision).toBe(expectedRevision);
+});
+
+it('removes a printed ticket when its revision completes', () => {
+  const unprintedTickets = [buildServerTicket({ status: 'printed', revision: 2 })];
+  const snapshot = buildSnapshot([], { revision: 1, unprintedTickets });
+  const event = { revision: 2, tableIds: [], ticketIds: ['round-1'] };
+
+  expect(advanceRevision(snapshot, event).unprintedTickets).toEqual([]);
 });

@@ -7,8 +7,8 @@ interface RevisedRecord {
 }
 
 /**
- * Applies an event or a write response. A printed ticket stays in `unprintedTickets` until the next
- * poll, so that its revision rejects a late event about an earlier status.
+ * Applies an event or a write response. A printed ticket stays in `unprintedTickets` until the
+ * snapshot reaches its revision, which rejects a late event about an earlier status.
  */
 export function applyChangeSet(snapshot: Snapshot, changeSet: ChangeSet): Snapshot {
   return {
@@ -31,7 +31,9 @@ export function advanceRevision(
     ids.every((id) => records.some((record) => record.id === id && record.revision >= revision));
   const isComplete =
     hasRecords(snapshot.tables, tableIds) && hasRecords(snapshot.unprintedTickets, ticketIds);
-  return isComplete && revision === snapshot.revision + 1 ? { ...snapshot, revision } : snapshot;
+  return isComplete && revision === snapshot.revision + 1
+    ? pruneResolvedTickets({ ...snapshot, revision })
+    : snapshot;
 }
 
 /** Removes the resolved tickets whose late events the snapshot's own revision rejects. */
