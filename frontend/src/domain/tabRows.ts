@@ -7,11 +7,16 @@ export type TabRow =
 
 /** Lists the newest round first. A round whose lines were all transferred has no rows. */
 export function buildTabRows(tab: Tab): TabRow[] {
-  return [...tab.rounds].reverse().flatMap((round) => buildRoundRows(tab, round));
+  const linesByRoundNumber = new Map(
+    tab.rounds.map((round): [number, Line[]] => [round.number, []]),
+  );
+  for (const line of tab.lines) linesByRoundNumber.get(line.round)?.push(line);
+  return [...tab.rounds]
+    .reverse()
+    .flatMap((round) => buildRoundRows(round, linesByRoundNumber.get(round.number) ?? []));
 }
 
-function buildRoundRows(tab: Tab, round: Round): TabRow[] {
-  const lines = tab.lines.filter((line) => line.round === round.number);
+function buildRoundRows(round: Round, lines: Line[]): TabRow[] {
   if (lines.length === 0) return [];
   const lineRows = lines.map((line, lineIndex): TabRow => ({
     kind: 'line',
