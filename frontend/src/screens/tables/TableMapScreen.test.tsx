@@ -75,4 +75,10 @@ describe('after a cold start without the server', () => {
 
     expect(screen.getByText(/^Offline/)).toBeOnTheScreen();
   });
+
+  it('says so in the header, which no banner covers', async () => {
+    await advanceTime(OFFLINE_NOTICE_DELAY_MS);
+
+    expect(screen.getByText(/ · offline$/i)).toBeOnTheScreen();
+  });
 });

@@ -17,6 +17,7 @@ import { QueryContent } from '../../components/ui/QueryContent';
 import { Fill } from '../../components/ui/Row';
 import { findTable, summarizeFloor } from '../../domain/floor';
 import { joinDetails } from '../../domain/formatters';
+import { useIsOfflineNoticeDue } from '../../hooks/connection';
 import { useDeviceSetting } from '../../hooks/deviceSettings';
 import { useFloor, useFloorQuery } from '../../hooks/floor';
 import { useIsManager, useMemberServices, useMembership } from '../../hooks/services';
@@ -37,6 +38,7 @@ export function TableMapScreen(): ReactElement {
   const [tableToOpen, setTableToOpen] = useState<Table | null>(null);
   const hasTables = tableCount > 0;
   const isMap = tableView === 'map';
+  const isOffline = useIsOfflineNoticeDue();
 
   const selectTable = useCallback(
     (table: Table) => {
@@ -71,7 +73,8 @@ export function TableMapScreen(): ReactElement {
 
   const occupancy = joinDetails([
     t('tables.occupancy', { openTableCount, count: tableCount }),
-    t('common.guestCount', { count: guestCount }),
+    // A more urgent banner can cover the offline one.
+    isOffline ? t('sync.offlineShort') : t('common.guestCount', { count: guestCount }),
   ]);
   const emptySubtitle = floorQuery.data && isManager ? t('tables.empty.subtitle') : undefined;
   const actions = hasTables && (
