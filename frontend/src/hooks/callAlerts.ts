@@ -1,13 +1,13 @@
 import { useMutation, useQuery, type UseMutationResult } from '@tanstack/react-query';
-import { useEffect } from 'react';
+import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
+import { AccessibilityInfo } from 'react-native';
 import { useStore } from 'zustand';
-import { describeCall } from '../domain/calls';
+import { describeCall, diffCalls, type OpenCall } from '../domain/calls';
 import type { AlertSettings } from '../stores/alertSettingsStore';
 import { showErrorToast, showToast } from '../stores/toastStore';
 import { raiseAlert } from '../sync/callAlerts';
 import { createNotificationPermissionQuery } from '../sync/pushRegistration';
-import { useAnnouncement } from './accessibility';
 import { useOpenCalls } from './calls';
 import { useAppServices, useMemberServices } from './services';
 
@@ -50,9 +50,14 @@ export function useNotificationPress(onPress: () => void): void {
   }, [notifier, onPress]);
 }
 
-/** Has the screen reader speak the newest open call. */
+/** Has the screen reader speak each call that is new, repeated or changed. */
 export function useCallAnnouncement(): void {
-  const newestCall = useOpenCalls().at(-1);
-  const text = newestCall && describeCall(newestCall);
-  useAnnouncement(text && `${text.title}. ${text.body}`);
+  const calls = useOpenCalls();
+  const previousCalls = useRef<OpenCall[]>([]);
+  useEffect(() => {
+    const { newCalls, editedCalls } = diffCalls(previousCalls.current, calls);
+    previousCalls.current = calls;
+    for (const { title, body } of [...newCalls, ...editedCalls].map(describeCall))
+      AccessibilityInfo.announceForAccessibility(`${title}. ${body}`);
+  }, [calls]);
 }

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 import { acceptAttendRequest, buildAttendedCall, buildCallingTable } from '../../test/calls';
 import { buildSnapshot } from '../../test/factories';
@@ -94,4 +94,15 @@ it('announces the newest call to a screen reader', async () => {
   await renderScreen('Home', undefined, { snapshot });
 
   expect(announce).toHaveBeenCalledWith('T5 is calling. Main room · asks for the check');
+});
+
+it('announces a repeated call again', async () => {
+  const { network } = await renderScreen('Home', undefined, { snapshot });
+  const announce = jest.spyOn(AccessibilityInfo, 'announceForAccessibility').mockClear();
+
+  const table = { ...buildCallingTable(4, { repeatCount: 1 }), revision: 2 };
+  act(() => network.emitEvent('table.changed', table));
+  await advanceTime();
+
+  expect(announce.mock.calls).toEqual([['T4 is calling. Main room']]);
 });

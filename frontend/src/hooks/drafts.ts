@@ -21,7 +21,7 @@ import type { MemberServices } from '../sync/memberServices';
 import { useFocusedValue } from './focusedValue';
 import { useMemberServices } from './services';
 
-export interface DraftActions {
+interface DraftActions {
   /** Adds each line, or replaces the draft line that has its ID. */
   saveLines(lines: DraftLine[]): void;
   /** A quantity of 0 removes the line and offers Undo. */

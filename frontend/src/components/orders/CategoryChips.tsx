@@ -1,6 +1,7 @@
 import { memo, useCallback, useEffect, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ScrollView } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 import type { MenuSection } from '../../domain/menuRows';
 import { getCategoryColor } from '../../styles/theme';
 import { Dot } from '../ui/Badge';
@@ -23,12 +24,14 @@ export const CategoryChips = memo(function CategoryChips({
   onAddCustomItem,
 }: CategoryChipsProps): ReactElement {
   const { t } = useTranslation();
+  const animated = !useReducedMotion();
   const bar = useRef<ScrollView>(null);
   const offsetsBySectionId = useRef(new Map<string, number>());
   useEffect(() => {
     const offset = offsetsBySectionId.current.get(selectedSectionId);
-    if (offset !== undefined) bar.current?.scrollTo({ x: Math.max(0, offset - SCROLL_MARGIN) });
-  }, [selectedSectionId]);
+    if (offset !== undefined)
+      bar.current?.scrollTo({ x: Math.max(0, offset - SCROLL_MARGIN), animated });
+  }, [animated, selectedSectionId]);
   const storeOffset = useCallback(
     (sectionId: string, offset: number) => offsetsBySectionId.current.set(sectionId, offset),
     [],

@@ -7,6 +7,7 @@ import {
   type LayoutRectangle,
   type ScrollView,
 } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 import type { Zone } from '../../api/types';
 import { joinLabelParts } from '../../domain/formatters';
 import { useFloor } from '../../hooks/floor';
@@ -40,11 +41,15 @@ export function ZoneChips({
   const callingZoneIds = useFloor(({ tables }) =>
     tables.filter((table) => table.openCall).map((table) => table.zoneId),
   );
+  const animated = !useReducedMotion();
   const chipBar = useRef<ScrollView>(null);
   const { width: windowWidth, height: windowHeight } = useWindowDimensions();
 
   function scrollToChip({ x, width }: LayoutRectangle): void {
-    chipBar.current?.scrollTo({ x: Math.max(0, x + width + TRAILING_WIDTH - windowWidth) });
+    chipBar.current?.scrollTo({
+      x: Math.max(0, x + width + TRAILING_WIDTH - windowWidth),
+      animated,
+    });
   }
 
   // A single zone offers no choice, so the map takes the bar's height.

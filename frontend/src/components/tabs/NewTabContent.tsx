@@ -1,6 +1,7 @@
 import { useMemo, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 import { splitIntoChunks } from '../../domain/chunks';
 import { listPopularItems } from '../../domain/menu';
 import { useHasDraft } from '../../hooks/drafts';
@@ -34,6 +35,7 @@ export function NewTabContent({
   const columnCount = useTileColumnCount();
   const { fontScale } = useWindowDimensions();
   const { size, onLayout } = useMeasuredSize();
+  const animated = !useReducedMotion();
   const draftScrollView = useRef<ScrollView>(null);
 
   const popularItems = useMemo(() => listPopularItems(menu), [menu]);
@@ -49,7 +51,7 @@ export function NewTabContent({
       <ScrollView
         ref={draftScrollView}
         contentContainerStyle={styles.draft}
-        onContentSizeChange={() => draftScrollView.current?.scrollToEnd()}
+        onContentSizeChange={() => draftScrollView.current?.scrollToEnd({ animated })}
       >
         {header}
         <DraftCard tabId={tabId} menu={menu} onEditLine={onEditLine} />

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
+import { AccessibilityInfo } from 'react-native';
 import { describePrintFailure } from '../../domain/failureText';
 import { useAppServices } from '../../hooks/services';
 import { usePrintFailures } from '../../hooks/tickets';
@@ -19,14 +20,18 @@ export function PrintFailureAlert(): null {
   const previousIds = useRef(new Set<string>());
 
   useEffect(() => {
-    const newFailures = failures.filter(({ id, isOwn }) => isOwn && !previousIds.current.has(id));
+    const newFailures = failures.filter(({ id }) => !previousIds.current.has(id));
     previousIds.current = new Set(failures.map(({ id }) => id));
-    if (!newFailures[0]) return;
-
-    showToast(describePrintFailure(newFailures[0]), 'error', {
-      label: t('tickets.action.show'),
-      onPress: () => navigation.dispatch(createShowAction(newFailures)),
-    });
+    const ownFailures = newFailures.filter(({ isOwn }) => isOwn);
+    if (ownFailures[0]) {
+      showToast(describePrintFailure(ownFailures[0]), 'error', {
+        label: t('tickets.action.show'),
+        onPress: () => navigation.dispatch(createShowAction(ownFailures)),
+      });
+    } else if (newFailures[0]) {
+      // A colleague's failure shows only in a banner, which a screen reader does not speak by itself.
+      AccessibilityInfo.announceForAccessibility(describePrintFailure(newFailures[0]));
+    }
   }, [failures, navigation, t]);
 
   useEffect(

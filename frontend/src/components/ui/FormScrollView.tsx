@@ -1,6 +1,7 @@
 import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { ScrollView, View, type ScrollViewProps } from 'react-native';
 import { KeyboardEvents } from 'react-native-keyboard-controller';
+import { useReducedMotion } from 'react-native-reanimated';
 import { spacing } from '../../styles/theme';
 import { FocusedFieldContext } from './keyboardContexts';
 
@@ -12,6 +13,7 @@ export function FormScrollView({
   contentContainerStyle,
   style,
 }: FormScrollViewProps): ReactElement {
+  const animated = !useReducedMotion();
   const scrollView = useRef<ScrollView>(null);
   const content = useRef<View>(null);
   const viewport = useRef({ offset: 0, height: 0 });
@@ -22,11 +24,12 @@ export function FormScrollView({
       if (!content.current) return;
       focusedField?.measureLayout(content.current, (_x, y, _width, height) => {
         const minOffset = y + height + spacing.md - viewport.current.height;
-        if (minOffset > viewport.current.offset) scrollView.current?.scrollTo({ y: minOffset });
+        if (minOffset > viewport.current.offset)
+          scrollView.current?.scrollTo({ y: minOffset, animated });
       });
     });
     return () => subscription.remove();
-  }, [focusedField]);
+  }, [animated, focusedField]);
 
   return (
     <ScrollView

@@ -2,6 +2,7 @@ import { useFocusEffect, useNavigation } from '@react-navigation/native';
 import type { FlashListRef } from '@shopify/flash-list';
 import { useCallback, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useReducedMotion } from 'react-native-reanimated';
 import type { Line } from '../../api/types';
 import { CheckStatusCard } from '../../components/checks/CheckStatusCard';
 import { AppScreen } from '../../components/shell/AppScreen';
@@ -50,10 +51,11 @@ function TabDetail({ tab, menu }: TabScreenData): ReactElement {
     [openSheet],
   );
 
+  const animated = !useReducedMotion();
   const list = useRef<FlashListRef<TabRow>>(null);
   const scrollToDraft = useCallback(
-    () => list.current?.scrollToOffset({ offset: 0, animated: true }),
-    [],
+    () => list.current?.scrollToOffset({ offset: 0, animated }),
+    [animated],
   );
   useFocusEffect(scrollToDraft);
 
