@@ -5,6 +5,7 @@ import { createThemedStyles, radius, size, spacing } from '../../styles/theme';
 import { BANNER_HEIGHT } from '../ui/Banner';
 import { Icon } from '../ui/Icon';
 import { Fill, Row } from '../ui/Row';
+import { TapGuard } from '../ui/TapGuard';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
 
@@ -41,7 +42,11 @@ export function BannerStack({ banners }: { banners: ReactElement[] }): ReactElem
             <Text preset="label" color="onCheckPrinted" isTabular>{`+${otherCount}`}</Text>
           </Touchable>
         )}
-        <Fill>{firstBanner}</Fill>
+        <Fill>
+          {firstBanner}
+          {/* A double tap must not resolve the banner that takes this one's position. */}
+          <TapGuard key={`guard-${firstBanner?.key}`} />
+        </Fill>
       </Row>
     </View>
   );

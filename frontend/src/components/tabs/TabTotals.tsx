@@ -7,7 +7,7 @@ import { FITTED_TEXT_PROPS, useHasLargeText } from '../../styles/fontScale';
 import { Fill, Row } from '../ui/Row';
 import { Text } from '../ui/Text';
 
-const MAX_INLINE_TOTAL_LENGTH = 9;
+const MAX_INLINE_TOTAL_LENGTH = 10;
 
 interface TabTotalsProps {
   totals: Totals;
@@ -19,7 +19,9 @@ export function TabTotals({ totals, serviceFeePct }: TabTotalsProps): ReactEleme
   const { formatMoney, formatPercent } = useFormatters();
   const total = formatMoney(totals.totalCents);
   const feeLabel = t('common.serviceFee', { percent: formatPercent(serviceFeePct) });
-  const isLabelAbove = useHasLargeText() || total.length > MAX_INLINE_TOTAL_LENGTH;
+  const isLabelAbove = useHasLargeText();
+  // A long total takes the label's width. A second line would shift the menu tiles above.
+  const hasLabel = isLabelAbove || total.length <= MAX_INLINE_TOTAL_LENGTH;
   return (
     <Row>
       <Fill>
@@ -38,7 +40,7 @@ export function TabTotals({ totals, serviceFeePct }: TabTotalsProps): ReactEleme
         accessibilityLabel={`${t('common.total')} ${total}`}
         style={isLabelAbove && styles.stackedTotal}
       >
-        <Caption text={t('common.total')} />
+        {hasLabel && <Caption text={t('common.total')} />}
         <Text preset="amount" isTabular {...FITTED_TEXT_PROPS}>
           {total}
         </Text>

@@ -31,6 +31,12 @@ it('shows the empty state without tables', async () => {
   expect(screen.getByText('No tables yet')).toBeOnTheScreen();
 });
 
+it('offers no zone chip in a restaurant with one zone', async () => {
+  await renderScreen('Home', undefined);
+
+  expect(screen.queryByRole('radio')).not.toBeOnTheScreen();
+});
+
 it('opens a free table with the guest count and the customer name', async () => {
   const { network } = await renderScreen('Home', undefined);
 
