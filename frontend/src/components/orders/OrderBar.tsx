@@ -1,24 +1,20 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import type { Menu } from '../../api/types';
 import { calculateDraftSubtotal, type DraftLine } from '../../domain/drafts';
-import { joinDetails, joinLabelParts } from '../../domain/formatters';
-import { MAX_QTY } from '../../domain/limits';
+import { joinLabelParts } from '../../domain/formatters';
 import { sumQuantities } from '../../domain/totals';
-import { useDraftActions, useDraftLines } from '../../hooks/drafts';
+import { useDraftLines } from '../../hooks/drafts';
 import { useFormatters } from '../../hooks/formatters';
 import { useOrders } from '../../hooks/outbox';
 import { findDraft } from '../../stores/ordersStore';
 import { createThemedStyles, radius, size } from '../../styles/theme';
 import { CountBadge } from '../ui/Badge';
-import { Button } from '../ui/Button';
-import { Fill, Row } from '../ui/Row';
-import { Stepper } from '../ui/Stepper';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
-import { useLineDetails } from './LineDescription';
+import { LastLineControls } from './LastLineControls';
 
 // In a shorter window, the search results need the last line's height above the keyboard.
 const MIN_HEIGHT_FOR_LAST_LINE_WITH_KEYBOARD = 740;
@@ -40,25 +36,23 @@ export function OrderBar({ tabId, menu, onEditLine, onReview }: OrderBarProps): 
   const hasTiles = menu.categories.some(({ items }) => items.some((item) => item.active));
   const isKeyboardVisible = useKeyboardState((keyboard) => keyboard.isVisible);
   const isWindowShort = useWindowDimensions().height < MIN_HEIGHT_FOR_LAST_LINE_WITH_KEYBOARD;
+  const reviewLabel = t('orders.picker.review');
   const count = sumQuantities(lines);
   const subtotal = useFormatters().formatMoney(calculateDraftSubtotal(lines));
 
   return (
     <>
-      <Row style={[styles.lastLine, isKeyboardVisible && isWindowShort && styles.hidden]}>
-        {lastLine ? (
-          <LastLineControls tabId={tabId} line={lastLine} onEditLine={onEditLine} />
-        ) : (
-          <Fill>
-            <Text preset="caption" color="textMuted" isCentered>
-              {hasTiles && t('orders.picker.tileHint')}
-            </Text>
-          </Fill>
+      <View style={[styles.lastLine, isKeyboardVisible && isWindowShort && styles.hidden]}>
+        <LastLineControls tabId={tabId} line={lastLine} onEditLine={onEditLine} />
+        {!lastLine && hasTiles && (
+          <Text preset="caption" color="textMuted" isCentered>
+            {t('orders.picker.tileHint')}
+          </Text>
         )}
-      </Row>
+      </View>
       <Touchable
         accessibilityLabel={joinLabelParts([
-          t('orders.picker.review'),
+          reviewLabel,
           t('common.itemCount', { count }),
           subtotal,
         ])}
@@ -66,11 +60,9 @@ export function OrderBar({ tabId, menu, onEditLine, onReview }: OrderBarProps): 
         style={styles.reviewButton}
       >
         <CountBadge count={count} />
-        <Fill>
-          <Text preset="bodyStrong" color="onPrimary">
-            {t('orders.picker.review')}
-          </Text>
-        </Fill>
+        <Text preset="bodyStrong" color="onPrimary" style={styles.reviewLabel}>
+          {reviewLabel}
+        </Text>
         <Text preset="bodyStrong" color="onPrimary" isTabular>
           {subtotal}
         </Text>
@@ -79,48 +71,10 @@ export function OrderBar({ tabId, menu, onEditLine, onReview }: OrderBarProps): 
   );
 }
 
-function LastLineControls({
-  tabId,
-  line,
-  onEditLine,
-}: Pick<OrderBarProps, 'tabId' | 'onEditLine'> & { line: DraftLine }): ReactElement {
-  const { t } = useTranslation();
-  const { setLineQty } = useDraftActions(tabId);
-  const details = joinDetails([
-    useLineDetails({ ...line, options: [] }),
-    line.note && t('orders.picker.hasNote'),
-  ]);
-  return (
-    <>
-      <Fill>
-        <Text preset="bodyStrong" numberOfLines={1}>
-          {line.name}
-        </Text>
-        <Text preset="caption" color="textMuted" numberOfLines={1}>
-          {details || t('orders.picker.justAdded')}
-        </Text>
-      </Fill>
-      <Button
-        label={t('orders.note.action')}
-        icon="create-outline"
-        variant="secondary"
-        shape="compact"
-        onPress={() => onEditLine(line)}
-      />
-      <Stepper
-        name={line.name}
-        value={line.qty}
-        min={0}
-        max={MAX_QTY}
-        onChange={(qty) => setLineQty(line, qty)}
-      />
-    </>
-  );
-}
-
 const useStyles = createThemedStyles((colors) => ({
-  lastLine: { minHeight: size.compactButtonHeight },
+  lastLine: { justifyContent: 'center', minHeight: size.compactButtonHeight },
   hidden: { display: 'none' },
+  reviewLabel: { flex: 1 },
   reviewButton: {
     flexDirection: 'row',
     alignItems: 'center',

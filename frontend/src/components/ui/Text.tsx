@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
 import { createThemedStyles, type ColorName } from '../../styles/theme';
 import { TEXT_STYLES_BY_PRESET, type TextPreset } from '../../styles/typography';
@@ -11,7 +11,7 @@ export interface TextProps extends NativeTextProps {
   isCentered?: boolean;
 }
 
-export function Text({
+export const Text = memo(function Text({
   preset = 'body',
   color = 'text',
   isTabular = false,
@@ -32,7 +32,7 @@ export function Text({
       ]}
     />
   );
-}
+});
 
 const useColorStyles = createThemedStyles((colors) =>
   Object.fromEntries(Object.entries(colors).map(([name, color]) => [name, { color }])),
