@@ -5,6 +5,7 @@ import type { DraftLine } from '../../domain/drafts';
 import { joinDetails } from '../../domain/formatters';
 import { MAX_QTY } from '../../domain/limits';
 import { useDraftActions } from '../../hooks/drafts';
+import { FITTED_TEXT_PROPS, MAX_REGULAR_FONT_SCALE, useHasLargeText } from '../../styles/fontScale';
 import { Button } from '../ui/Button';
 import { Fill, Row } from '../ui/Row';
 import { Stepper } from '../ui/Stepper';
@@ -20,6 +21,7 @@ interface LastLineControlsProps {
 export function LastLineControls({ tabId, line, onEditLine }: LastLineControlsProps): ReactElement {
   const { t } = useTranslation();
   const { setLineQty } = useDraftActions(tabId);
+  const hasLargeText = useHasLargeText();
   const { name = '', qty = 1, seat = null, note = '' } = line ?? {};
   const details = joinDetails([
     seat !== null && t('orders.seat.number', { seat }),
@@ -28,16 +30,16 @@ export function LastLineControls({ tabId, line, onEditLine }: LastLineControlsPr
   return (
     <Row style={!line && styles.hidden}>
       <Fill>
-        <Text preset="bodyStrong" numberOfLines={1}>
+        <Text preset="bodyStrong" numberOfLines={1} maxFontSizeMultiplier={MAX_REGULAR_FONT_SCALE}>
           {name}
         </Text>
-        <Text preset="caption" color="textMuted" numberOfLines={1}>
+        <Text preset="caption" color="textMuted" {...FITTED_TEXT_PROPS}>
           {details || t('orders.picker.justAdded')}
         </Text>
       </Fill>
       <Button
         label={t('orders.note.action')}
-        icon="create-outline"
+        icon={hasLargeText ? undefined : 'create-outline'}
         variant="secondary"
         shape="compact"
         onPress={() => line && onEditLine(line)}

@@ -2,6 +2,7 @@ import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import type { MenuItem } from '../../api/types';
 import { useMenuItemControl, type TileActions } from '../../hooks/menuTiles';
+import { FITTED_TEXT_PROPS } from '../../styles/fontScale';
 import { createThemedStyles, radius, spacing } from '../../styles/theme';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
@@ -33,7 +34,13 @@ export const MenuTile = memo(function MenuTile({
         {item.name}
       </Text>
       <View style={styles.footer}>
-        <Text preset="caption" color="textMuted" isTabular style={styles.price}>
+        <Text
+          preset="caption"
+          color="textMuted"
+          isTabular
+          style={styles.price}
+          {...FITTED_TEXT_PROPS}
+        >
           {price}
         </Text>
         <MenuItemIndicator
@@ -70,6 +77,7 @@ const useStyles = createThemedStyles((colors) => ({
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'space-between',
+    gap: spacing.xs,
     minHeight: 40,
     paddingLeft: 6,
   },

@@ -10,6 +10,7 @@ import { useDraftLines } from '../../hooks/drafts';
 import { useFormatters } from '../../hooks/formatters';
 import { useOrders } from '../../hooks/outbox';
 import { findDraft } from '../../stores/ordersStore';
+import { FITTED_TEXT_PROPS } from '../../styles/fontScale';
 import { createThemedStyles, radius, size } from '../../styles/theme';
 import { CountBadge } from '../ui/Badge';
 import { Text } from '../ui/Text';
@@ -60,10 +61,15 @@ export function OrderBar({ tabId, menu, onEditLine, onReview }: OrderBarProps): 
         style={styles.reviewButton}
       >
         <CountBadge count={count} />
-        <Text preset="bodyStrong" color="onPrimary" style={styles.reviewLabel}>
+        <Text
+          preset="bodyStrong"
+          color="onPrimary"
+          style={styles.reviewLabel}
+          {...FITTED_TEXT_PROPS}
+        >
           {reviewLabel}
         </Text>
-        <Text preset="bodyStrong" color="onPrimary" isTabular>
+        <Text preset="bodyStrong" color="onPrimary" isTabular {...FITTED_TEXT_PROPS}>
           {subtotal}
         </Text>
       </Touchable>

@@ -43,7 +43,7 @@ export function Banner({
   const textProps = hasFixedHeight ? FITTED_TEXT_PROPS : {};
   return (
     <View style={[styles.banner, { backgroundColor: useColors()[background] }, style]}>
-      <Row style={styles.row}>
+      <Row style={[styles.row, !action && styles.rowWithoutAction]}>
         {hasIcon && <Icon name={icon} size={22} color={content} />}
         <Fill style={!hasFixedHeight && styles.wrappingTexts}>
           <Text preset="bodyStrong" color={content} {...textProps}>
@@ -73,5 +73,6 @@ const styles = StyleSheet.create({
     paddingRight: spacing.sm,
     paddingVertical: 5,
   },
+  rowWithoutAction: { paddingRight: spacing.md },
   wrappingTexts: { paddingVertical: spacing.xs },
 });

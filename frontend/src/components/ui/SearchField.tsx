@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TextInput } from 'react-native';
+import { MAX_REGULAR_FONT_SCALE } from '../../styles/fontScale';
 import { createThemedStyles, radius, size, spacing, useColors } from '../../styles/theme';
 import { INPUT_TEXT_STYLE } from '../../styles/typography';
 import { Icon } from './Icon';
@@ -40,6 +41,7 @@ export function SearchField({
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="search"
+        maxFontSizeMultiplier={MAX_REGULAR_FONT_SCALE}
         value={value}
         onChangeText={onChange}
         onFocus={onFocus}
