@@ -1,5 +1,11 @@
 import { sendRound, startPhone, type TestPhone } from '../../test/testPhone';
-import { acceptRounds, buildServerTicket } from '../../test/tickets';
+import {
+  acceptRounds,
+  buildServerTicket,
+  buildTicketChangeSet,
+  ROUNDS_ROUTE,
+} from '../../test/tickets';
+import type { Schemas } from '../api/types';
 import { MAX_RETRY_COUNT, RETRY_INTERVAL_MS } from '../domain/printJobs';
 import { PENDING_TIMEOUT_MS } from '../domain/unprintedTickets';
 import { SCHEDULED_ALERT_DELAY_MS } from './ticketAlerts';
@@ -98,4 +104,19 @@ it("does not notify of a colleague's failure", async () => {
   await jest.advanceTimersByTimeAsync(1);
 
   expect(phone.adapters.alerts.state.notifications).toEqual([]);
+});
+
+it('cancels the scheduled alert when the server takes over a delegated ticket', async () => {
+  phone = await startPhone({ isPaired: false });
+  phone.server.setHandler(ROUNDS_ROUTE, ({ id }: Schemas['SendRoundRequest']) => {
+    phone.adapters.alerts.deactivateApp();
+    return buildTicketChangeSet({ id });
+  });
+  // A suspended app does not learn that another phone printed the ticket.
+  phone.server.setHandler('GET /tables', () => new Promise(() => undefined));
+  await sendRound(phone);
+
+  await jest.advanceTimersByTimeAsync(ALERT_TIMEOUT_MS);
+
+  expect(phone.adapters.alerts.state.soundSources).toEqual([]);
 });

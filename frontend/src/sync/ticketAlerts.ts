@@ -34,8 +34,10 @@ export function startTicketAlerts({ adapters, unprintedTicketsStore }: MemberSer
 
   function updateAlerts(tickets: UnprintedTicket[], previousTickets: UnprintedTicket[]): void {
     if (alerts.isAppActive()) return;
+    // Another phone prints a pending ticket that has no job, so its scheduled alert would be false.
+    const alertingTickets = tickets.filter(({ hasJob, problem }) => hasJob || problem);
     for (const ticketId of notifiedIds) {
-      if (!tickets.some(({ id }) => id === ticketId)) cancelNotification(ticketId);
+      if (!alertingTickets.some(({ id }) => id === ticketId)) cancelNotification(ticketId);
     }
 
     const knownIds = new Set(listOwnFailures(previousTickets).map(({ id }) => id));
