@@ -58,7 +58,12 @@ export function isTicketResolved(ticket: Ticket): boolean {
 
 /** An older ticket prints only at a member's request, since its guests may have left. */
 export function isWithinClaimPeriod(content: TicketContent, serverTime: number): boolean {
-  return serverTime - Date.parse(content.occurredAt) < CLAIM_PERIOD_MS;
+  return serverTime < getClaimDeadline(content);
+}
+
+/** Returns the server's time at which the claim period ends. */
+export function getClaimDeadline(content: TicketContent): number {
+  return Date.parse(content.occurredAt) + CLAIM_PERIOD_MS;
 }
 
 /** Identifies a ticket on paper and on screen, even if its round number was provisional. */

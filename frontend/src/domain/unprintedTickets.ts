@@ -1,7 +1,7 @@
 import type { Round, Schemas, Tab, Table, Ticket } from '../api/types';
 import type { OutboxEntry } from './outbox';
 import { findJobWrite, isJobResolved, type PrintJob, type QueuedTicket } from './printJobs';
-import { isWithinClaimPeriod } from './tickets';
+import { getClaimDeadline, isWithinClaimPeriod } from './tickets';
 
 /** A ticket that is pending for longer counts as a failure. */
 export const PENDING_TIMEOUT_MS = 30_000;
@@ -58,6 +58,14 @@ export function listUnprintedTickets(state: PrintState): UnprintedTicket[] {
     .map((item) => ({ item, sendTime: Date.parse(item.ticket.content.occurredAt) }))
     .sort((first, second) => first.sendTime - second.sendTime)
     .map(({ item }) => item);
+}
+
+/** Returns the phone's times at which the clock alone changes one of `tickets`. */
+export function listDeadlines(tickets: UnprintedTicket[], clockOffsetMs: number): number[] {
+  return tickets.flatMap(({ ticket, problem, timeoutAt, isDelegable }) => {
+    if (!problem) return timeoutAt;
+    return isDelegable ? getClaimDeadline(ticket.content) - clockOffsetMs : [];
+  });
 }
 
 /** The job of a rejected round waits until the waiter puts the round on a table. */

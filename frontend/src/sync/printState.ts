@@ -1,5 +1,6 @@
 import { hasEqualProperties, replaceEqualList } from '../domain/structuralSharing';
 import {
+  listDeadlines,
   listUnprintedTickets,
   type PrintState,
   type UnprintedTicket,
@@ -46,15 +47,17 @@ export function watchPrintState(services: MemberServices, listener: () => void):
   return () => unsubscribeFunctions.forEach((unsubscribe) => unsubscribe());
 }
 
-/** Keeps the unprinted tickets store current, also when a pending ticket times out. */
+/** Keeps the unprinted tickets store current, also when a timeout or a claim period ends. */
 export function startUnprintedTicketUpdates(services: MemberServices): () => void {
   let timer: ReturnType<typeof setTimeout> | undefined;
 
   function updateTickets(): void {
-    const tickets = listUnprintedTickets(readPrintState(services));
-    const timeouts = tickets.filter(({ problem }) => !problem).map(({ timeoutAt }) => timeoutAt);
+    const printState = readPrintState(services);
+    const tickets = listUnprintedTickets(printState);
+    const deadlines = listDeadlines(tickets, printState.clockOffsetMs);
     clearTimeout(timer);
-    if (timeouts.length > 0) timer = setTimeout(updateTickets, Math.min(...timeouts) - Date.now());
+    if (deadlines.length > 0)
+      timer = setTimeout(updateTickets, Math.min(...deadlines) - Date.now());
     services.unprintedTicketsStore.setState((state) => shareUnchangedTickets(state, tickets), true);
   }
 
