@@ -1,5 +1,5 @@
-import { fireEvent, screen } from '@testing-library/react-native';
-import { Dimensions } from 'react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { BackHandler, Dimensions } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import {
   buildMenu,
@@ -118,6 +118,17 @@ describe('the search', () => {
     await enterText('Search the menu', '');
 
     await pressControl('Close the search');
+
+    expect(screen.getByRole('radio', { name: 'Starters' })).toBeOnTheScreen();
+  });
+
+  it("closes with Android's back button", async () => {
+    await renderPicker();
+    const addListener = jest.spyOn(BackHandler, 'addEventListener');
+    await enterText('Search the menu', 'soup');
+
+    // Android calls the newest listener first.
+    act(() => void addListener.mock.lastCall?.[1]({ type: 'hardwareBackPress', timeStamp: 0 }));
 
     expect(screen.getByRole('radio', { name: 'Starters' })).toBeOnTheScreen();
   });
