@@ -15,6 +15,16 @@ test.describe('in the Menu Picker', () => {
     );
   });
 
+  test('scrolling reaches the last search result', async ({ waiterPhone }) => {
+    await waiterPhone.searchMenu('e');
+    await waiterPhone.getTile('Espresso').hover();
+
+    await expect(async () => {
+      await waiterPhone.page.mouse.wheel(0, 600);
+      await expect(waiterPhone.getControl('Add a custom item')).toBeInViewport({ timeout: 200 });
+    }).toPass();
+  });
+
   test('a required option must be chosen', async ({ waiterPhone }) => {
     await waiterPhone.searchMenu('steak');
     await waiterPhone.tapTile('Steak frites');

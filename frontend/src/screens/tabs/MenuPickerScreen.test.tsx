@@ -104,6 +104,43 @@ describe('the search', () => {
     expect(screen.getByRole('button', { name: 'Soup, $10.00, Starters' })).toBeOnTheScreen();
   });
 
+  describe('with more results than fit', () => {
+    const items = Array.from({ length: 30 }, (_item, index) =>
+      buildMenuItem({ id: `item-${index}`, name: `Dish ${index}` }),
+    );
+    const getResults = () => screen.getAllByRole('button', { name: /^Dish / });
+
+    beforeEach(async () => {
+      await renderPicker(buildMenu(items));
+      const layout = { width: 390, height: 250 };
+      fireEvent(screen.getByTestId('menu-viewport'), 'layout', { nativeEvent: { layout } });
+      await enterText('Search the menu', 'dish');
+    });
+
+    function scrollResults() {
+      const nativeEvent = { contentOffset: { y: 20 }, contentSize: { height: 280 } };
+      fireEvent.scroll(screen.getByRole('button', { name: /^Dish 0,/ }), { nativeEvent });
+    }
+
+    it('lists those that fill the viewport', () => {
+      expect(getResults()).toHaveLength(5);
+    });
+
+    it('lists more when they scroll', () => {
+      scrollResults();
+
+      expect(getResults()).toHaveLength(10);
+    });
+
+    it('returns to the first page for a new query', async () => {
+      scrollResults();
+
+      await enterText('Search the menu', 'dis');
+
+      expect(getResults()).toHaveLength(5);
+    });
+  });
+
   it('stays open for the next item after it is cleared', async () => {
     await renderPicker();
     await enterText('Search the menu', 'soup');
