@@ -1,12 +1,12 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import type { Table } from '../src/api/types';
-import { MAP_PADDING } from '../src/domain/mapGeometry';
+import { MAP_PADDING_POINTS } from '../src/domain/mapGeometry';
 import { buildSnapshot } from './factories';
 import type { FakeServer } from './fakes/FakeServer';
 import { advanceTime, renderScreen } from './renderApp';
 
 // At this size the canvas draws three default tables in a row at one point per map unit.
-const CANVAS_LAYOUT = { width: 340 + 2 * MAP_PADDING, height: 600 };
+const CANVAS_LAYOUT = { width: 340 + 2 * MAP_PADDING_POINTS, height: 600 };
 
 export const ZONES = [
   { id: 'zone-1', name: 'Main room' },

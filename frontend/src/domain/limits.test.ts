@@ -4,7 +4,7 @@ import * as limits from './limits';
 it.each([
   ['CreateTableBatchRequest.properties.labels.maxItems', limits.MAX_TABLE_COUNT],
   ['CreateTableRequest.properties.label.maxLength', limits.MAX_TABLE_LABEL_LENGTH],
-  ['CreateTableRequest.properties.w.maximum', limits.MAX_TABLE_SIZE],
+  ['CreateTableRequest.properties.w.maximum', limits.MAX_TABLE_SIZE_MAP_UNITS],
   ['ZoneRequest.properties.name.maxLength', limits.MAX_ZONE_NAME_LENGTH],
   ['OpenTabRequest.properties.guests.maximum', limits.MAX_GUESTS_AT_OPENING],
   ['OpenTabRequest.properties.customerName.anyOf.0.maxLength', limits.MAX_CUSTOMER_NAME_LENGTH],

@@ -14,5 +14,5 @@ export const MAX_DISPLAY_NAME_LENGTH = 40;
 export const MAX_RESTAURANT_NAME_LENGTH = 60;
 export const MAX_TABLE_COUNT = 500;
 export const MAX_TABLE_LABEL_LENGTH = 10;
-export const MAX_TABLE_SIZE = 2000;
+export const MAX_TABLE_SIZE_MAP_UNITS = 2000;
 export const MAX_ZONE_NAME_LENGTH = 30;

@@ -3,12 +3,12 @@ import {
   calculateEditorScale,
   calculateMapLayout,
   isEitherCenterCovered,
-  MAP_PADDING,
+  MAP_PADDING_POINTS,
   type Frame,
 } from './mapGeometry';
 
 // Three default tables in a row fit it at a scale of 1.
-const VIEWPORT = { width: 340 + 2 * MAP_PADDING, height: 450 + 2 * MAP_PADDING };
+const VIEWPORT = { width: 340 + 2 * MAP_PADDING_POINTS, height: 450 + 2 * MAP_PADDING_POINTS };
 
 function buildFrame(x: number, y: number, side = 100): Frame {
   return { x, y, w: side, h: side };
@@ -33,7 +33,10 @@ describe('calculateMapLayout', () => {
   it('overflows the viewport instead of making a table illegible', () => {
     const layout = calculateMapLayout([buildFrame(0, 0), buildFrame(0, 1900)], VIEWPORT);
 
-    expect([layout.scale, layout.contentSize.height]).toEqual([0.78, 1560 + 2 * MAP_PADDING]);
+    expect([layout.scale, layout.contentSize.height]).toEqual([
+      0.78,
+      1560 + 2 * MAP_PADDING_POINTS,
+    ]);
   });
 
   it('does not enlarge a single table to the viewport', () => {
@@ -42,8 +45,8 @@ describe('calculateMapLayout', () => {
 
   it('omits the empty area before the first table', () => {
     expect(calculateMapLayout([buildFrame(500, 300)], VIEWPORT)).toMatchObject({
-      offsetX: MAP_PADDING - 500,
-      offsetY: MAP_PADDING - 300,
+      offsetX: MAP_PADDING_POINTS - 500,
+      offsetY: MAP_PADDING_POINTS - 300,
     });
   });
 

@@ -18,31 +18,31 @@ export interface MapLayout {
   contentSize: Size;
 }
 
-export const MAP_PADDING = 14;
-// The smallest side, in points, at which a table's four values are legible.
-const MIN_LEGIBLE_SIDE = 78;
+export const MAP_PADDING_POINTS = 14;
+// The smallest side at which a table's four values are legible.
+const MIN_LEGIBLE_SIDE_POINTS = 78;
 const MAX_FIT_SCALE = 1.6;
 // A zone with few tables is laid out as if it were as wide as three default tables.
-const MIN_ROOM_WIDTH = 340;
+const MIN_ROOM_WIDTH_MAP_UNITS = 340;
 // Keeps the smallest table as large as a touch target.
 const MIN_EDITOR_SCALE = 0.6;
-// The free map units that the editor offers to the right of the tables and below them.
-const EDITOR_MARGIN = 240;
+// The free space that the editor offers to the right of the tables and below them.
+const EDITOR_MARGIN_MAP_UNITS = 240;
 
 /** Fits `frames` into `viewport`, but never below the scale at which each one is legible. */
 export function calculateMapLayout(frames: Frame[], viewport: Size): MapLayout {
   const bounds = calculateBounds(frames);
-  const roomWidth = Math.max(bounds.w, MIN_ROOM_WIDTH);
+  const roomWidth = Math.max(bounds.w, MIN_ROOM_WIDTH_MAP_UNITS);
   const fitScale = calculateFitScale(roomWidth, bounds.h, viewport);
   const smallestSide = Math.min(...frames.flatMap((frame) => [frame.w, frame.h]));
-  const scale = Math.min(MAX_FIT_SCALE, Math.max(fitScale, MIN_LEGIBLE_SIDE / smallestSide));
+  const scale = Math.min(MAX_FIT_SCALE, Math.max(fitScale, MIN_LEGIBLE_SIDE_POINTS / smallestSide));
 
-  const width = Math.max(viewport.width, roomWidth * scale + 2 * MAP_PADDING);
-  const height = Math.max(viewport.height, bounds.h * scale + 2 * MAP_PADDING);
+  const width = Math.max(viewport.width, roomWidth * scale + 2 * MAP_PADDING_POINTS);
+  const height = Math.max(viewport.height, bounds.h * scale + 2 * MAP_PADDING_POINTS);
   return {
     scale,
     offsetX: (width - roomWidth * scale) / 2 - bounds.x * scale,
-    offsetY: MAP_PADDING - bounds.y * scale,
+    offsetY: MAP_PADDING_POINTS - bounds.y * scale,
     contentSize: { width, height },
   };
 }
@@ -50,7 +50,7 @@ export function calculateMapLayout(frames: Frame[], viewport: Size): MapLayout {
 /** Fits the area from the map's origin to the farthest of `frames` into `viewport`. */
 export function calculateEditorScale(frames: Frame[], viewport: Size): number {
   const { x, y, w, h } = calculateBounds(frames);
-  const fitScale = calculateFitScale(Math.max(x + w, MIN_ROOM_WIDTH), y + h, viewport);
+  const fitScale = calculateFitScale(Math.max(x + w, MIN_ROOM_WIDTH_MAP_UNITS), y + h, viewport);
   return Math.min(MAX_FIT_SCALE, Math.max(fitScale, MIN_EDITOR_SCALE));
 }
 
@@ -58,8 +58,14 @@ export function calculateEditorScale(frames: Frame[], viewport: Size): number {
 export function calculateCanvasSize(frames: Frame[], scale: number, minSize: Size): Size {
   const { x, y, w, h } = calculateBounds(frames);
   return {
-    width: Math.max(minSize.width, (x + w + EDITOR_MARGIN) * scale + 2 * MAP_PADDING),
-    height: Math.max(minSize.height, (y + h + EDITOR_MARGIN) * scale + 2 * MAP_PADDING),
+    width: Math.max(
+      minSize.width,
+      (x + w + EDITOR_MARGIN_MAP_UNITS) * scale + 2 * MAP_PADDING_POINTS,
+    ),
+    height: Math.max(
+      minSize.height,
+      (y + h + EDITOR_MARGIN_MAP_UNITS) * scale + 2 * MAP_PADDING_POINTS,
+    ),
   };
 }
 
@@ -68,8 +74,8 @@ export function getPaddedCanvasFrame({ x, y, w, h }: Frame, scale: number): Fram
   return {
     x: x * scale,
     y: y * scale,
-    w: w * scale + 2 * MAP_PADDING,
-    h: h * scale + 2 * MAP_PADDING,
+    w: w * scale + 2 * MAP_PADDING_POINTS,
+    h: h * scale + 2 * MAP_PADDING_POINTS,
   };
 }
 
@@ -90,13 +96,14 @@ function containsCenter(outer: Frame, inner: Frame): boolean {
 
 function calculateFitScale(roomWidth: number, roomHeight: number, viewport: Size): number {
   return Math.min(
-    (viewport.width - 2 * MAP_PADDING) / roomWidth,
-    (viewport.height - 2 * MAP_PADDING) / roomHeight,
+    (viewport.width - 2 * MAP_PADDING_POINTS) / roomWidth,
+    (viewport.height - 2 * MAP_PADDING_POINTS) / roomHeight,
   );
 }
 
 function calculateBounds(frames: Frame[]): Frame {
-  if (frames.length === 0) return { x: 0, y: 0, w: MIN_ROOM_WIDTH, h: MIN_ROOM_WIDTH };
+  if (frames.length === 0)
+    return { x: 0, y: 0, w: MIN_ROOM_WIDTH_MAP_UNITS, h: MIN_ROOM_WIDTH_MAP_UNITS };
   const x = Math.min(...frames.map((frame) => frame.x));
   const y = Math.min(...frames.map((frame) => frame.y));
   const right = Math.max(...frames.map((frame) => frame.x + frame.w));

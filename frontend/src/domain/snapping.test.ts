@@ -1,5 +1,5 @@
-import { MAX_TABLE_SIZE } from './limits';
-import { MIN_TABLE_SIZE, moveFrame, NO_GUIDES, resizeFrame } from './snapping';
+import { MAX_TABLE_SIZE_MAP_UNITS } from './limits';
+import { MIN_TABLE_SIZE_MAP_UNITS, moveFrame, NO_GUIDES, resizeFrame } from './snapping';
 
 const FRAME = { x: 0, y: 0, w: 100, h: 100 };
 const NEIGHBOR = { x: 203, y: 500, w: 160, h: 100 };
@@ -46,6 +46,6 @@ describe('resizeFrame', () => {
   it('keeps the size within its limits', () => {
     const { frame } = resizeFrame(FRAME, { x: -90, y: 5000 }, TARGETS);
 
-    expect([frame.w, frame.h]).toEqual([MIN_TABLE_SIZE, MAX_TABLE_SIZE]);
+    expect([frame.w, frame.h]).toEqual([MIN_TABLE_SIZE_MAP_UNITS, MAX_TABLE_SIZE_MAP_UNITS]);
   });
 });

@@ -1,11 +1,11 @@
-import { MAX_TABLE_SIZE } from './limits';
+import { MAX_TABLE_SIZE_MAP_UNITS } from './limits';
 import type { Frame, Point } from './mapGeometry';
 
 // Lengths are in map units. A worklet is not hoisted, so it precedes the functions that call it.
 
-export const GRID_SIZE = 10;
+export const GRID_SIZE_MAP_UNITS = 10;
 // A smaller table would make the Table Map enlarge its whole zone to keep that table legible.
-export const MIN_TABLE_SIZE = 80;
+export const MIN_TABLE_SIZE_MAP_UNITS = 80;
 
 interface SnapTargets {
   neighbors: Frame[];
@@ -31,7 +31,10 @@ interface Snap {
 
 function snapValue(value: number, candidates: Snap[], maxDistance: number): Snap {
   'worklet';
-  let nearest: Snap = { value: Math.round(value / GRID_SIZE) * GRID_SIZE, guide: null };
+  let nearest: Snap = {
+    value: Math.round(value / GRID_SIZE_MAP_UNITS) * GRID_SIZE_MAP_UNITS,
+    guide: null,
+  };
   let nearestDistance = maxDistance;
   for (const candidate of candidates) {
     const distance = Math.abs(candidate.value - value);
@@ -82,7 +85,11 @@ export const moveFrame: FrameTransform = (frame, delta, { neighbors, maxDistance
 export const resizeFrame: FrameTransform = (frame, delta, { neighbors, maxDistance }) => {
   'worklet';
   const snapLength = (length: number, candidates: Snap[]): Snap =>
-    clampSnap(snapValue(length, candidates, maxDistance), MIN_TABLE_SIZE, MAX_TABLE_SIZE);
+    clampSnap(
+      snapValue(length, candidates, maxDistance),
+      MIN_TABLE_SIZE_MAP_UNITS,
+      MAX_TABLE_SIZE_MAP_UNITS,
+    );
   const wCandidates = neighbors.flatMap((other) => listLengthCandidates(frame.x, other.x, other.w));
   const hCandidates = neighbors.flatMap((other) => listLengthCandidates(frame.y, other.y, other.h));
   const w = snapLength(frame.w + delta.x, wCandidates);

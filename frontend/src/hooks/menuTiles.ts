@@ -10,7 +10,7 @@ import { useDraftActions, useDraftItemQty } from './drafts';
 import { useFormatters } from './formatters';
 import { useAppServices } from './services';
 
-const MIN_TILE_WIDTH = 190;
+const MIN_TILE_WIDTH_POINTS = 190;
 const LONG_PRESS_DELAY_MS = 350;
 
 export interface TileActions {
@@ -26,7 +26,7 @@ interface MenuItemControl {
 }
 
 export function useTileColumnCount(): number {
-  return Math.max(2, Math.floor(useWindowDimensions().width / MIN_TILE_WIDTH));
+  return Math.max(2, Math.floor(useWindowDimensions().width / MIN_TILE_WIDTH_POINTS));
 }
 
 export function useTileActions(

@@ -1,7 +1,7 @@
 import { escape } from 'html-escaper';
 import type { CheckRow, CheckSummary } from '../domain/checkSummary';
 import { joinDetails } from '../domain/formatters';
-import { LOGO_HEIGHT, LOGO_PATH, LOGO_WIDTH } from '../styles/logo';
+import { LOGO_HEIGHT_SVG_UNITS, LOGO_PATH, LOGO_WIDTH_SVG_UNITS } from '../styles/logo';
 import tokens from '../styles/tokens.json';
 
 const { freeBorder, primary, text, textMuted } = tokens.colors.light;
@@ -39,7 +39,7 @@ export function buildCheckHtml(summary: CheckSummary): string {
   </head>
   <body>
     <header>
-      <svg width="44" viewBox="0 0 ${LOGO_WIDTH} ${LOGO_HEIGHT}">
+      <svg width="44" viewBox="0 0 ${LOGO_WIDTH_SVG_UNITS} ${LOGO_HEIGHT_SVG_UNITS}">
         <path d="${LOGO_PATH}" fill="${primary}" fill-rule="evenodd"/>
       </svg>
       <h1>${escape(summary.restaurantName)}</h1>

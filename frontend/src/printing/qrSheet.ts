@@ -6,7 +6,7 @@ import type { QrCode, Restaurant } from '../api/types';
 import { splitIntoChunks } from '../domain/chunks';
 import { QR_CODES_PER_PAGE, QR_ERROR_CORRECTION_LEVEL } from '../domain/qrCodes';
 import { i18n } from '../i18n';
-import { LOGO_HEIGHT, LOGO_PATH, LOGO_WIDTH } from '../styles/logo';
+import { LOGO_HEIGHT_SVG_UNITS, LOGO_PATH, LOGO_WIDTH_SVG_UNITS } from '../styles/logo';
 import tokens from '../styles/tokens.json';
 
 // Two by two cards and their cut marks fit the printable area of both A4 and Letter.
@@ -82,7 +82,7 @@ async function renderCard(restaurant: Restaurant, { label, url }: QrCode): Promi
   });
   return `<article>
     <header>
-      <svg viewBox="0 0 ${LOGO_WIDTH} ${LOGO_HEIGHT}"><path fill-rule="evenodd" d="${LOGO_PATH}"/></svg>
+      <svg viewBox="0 0 ${LOGO_WIDTH_SVG_UNITS} ${LOGO_HEIGHT_SVG_UNITS}"><path fill-rule="evenodd" d="${LOGO_PATH}"/></svg>
       <bdi>${escape(restaurant.name)}</bdi>
     </header>
     ${qrCodeSvg}

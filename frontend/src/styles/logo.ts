@@ -1,5 +1,5 @@
-export const LOGO_WIDTH = 100;
-export const LOGO_HEIGHT = 72;
+export const LOGO_WIDTH_SVG_UNITS = 100;
+export const LOGO_HEIGHT_SVG_UNITS = 72;
 
 /** assets/logo.svg as one path, to be filled with the even-odd rule. */
 export const LOGO_PATH = [

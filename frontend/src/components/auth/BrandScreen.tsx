@@ -13,9 +13,9 @@ import { Text } from '../ui/Text';
 import { ToastHost } from '../ui/ToastHost';
 
 // Below this height, as with the keyboard open, the logo is hidden so that the text fits.
-const MIN_HERO_HEIGHT_WITH_LOGO = 260;
+const MIN_HERO_HEIGHT_WITH_LOGO_POINTS = 260;
 // A title and a message of three lines.
-const HERO_TEXT_HEIGHT = 120;
+const HERO_TEXT_HEIGHT_POINTS = 120;
 
 interface BrandScreenProps {
   title: string;
@@ -31,7 +31,7 @@ export function BrandScreen({ title, message, onBack, children }: BrandScreenPro
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const { fontScale } = useWindowDimensions();
-  const [heroHeight, setHeroHeight] = useState(MIN_HERO_HEIGHT_WITH_LOGO);
+  const [heroHeight, setHeroHeight] = useState(MIN_HERO_HEIGHT_WITH_LOGO_POINTS);
   return (
     <KeyboardAvoidingView
       behavior="padding"
@@ -40,10 +40,13 @@ export function BrandScreen({ title, message, onBack, children }: BrandScreenPro
     >
       <BrandBackdrop />
       <View
-        style={[styles.hero, { marginTop: insets.top, minHeight: HERO_TEXT_HEIGHT * fontScale }]}
+        style={[
+          styles.hero,
+          { marginTop: insets.top, minHeight: HERO_TEXT_HEIGHT_POINTS * fontScale },
+        ]}
         onLayout={(event) => setHeroHeight(event.nativeEvent.layout.height)}
       >
-        {heroHeight >= MIN_HERO_HEIGHT_WITH_LOGO && <Logo width={104} />}
+        {heroHeight >= MIN_HERO_HEIGHT_WITH_LOGO_POINTS && <Logo width={104} />}
         <Text
           preset="display"
           color="onHeader"

@@ -12,7 +12,7 @@ import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
 
 // Leaves room for a title beside the back button and one action on a 360-point screen.
-const MAX_WIDTH = 128;
+const MAX_WIDTH_POINTS = 128;
 
 /** Attends the oldest call from a screen's header. Its two lines keep it narrow. */
 export function CallPill({
@@ -87,7 +87,7 @@ const useStyles = createThemedStyles((colors) => ({
   pill: {
     alignItems: 'center',
     justifyContent: 'center',
-    maxWidth: MAX_WIDTH,
+    maxWidth: MAX_WIDTH_POINTS,
     paddingHorizontal: spacing.md,
     borderRadius: radius.pill,
     backgroundColor: colors.openCall,

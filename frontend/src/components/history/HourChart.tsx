@@ -8,8 +8,8 @@ import { Dot } from '../ui/Badge';
 import { Fill, Row } from '../ui/Row';
 import { Text } from '../ui/Text';
 
-const MAX_BAR_HEIGHT = 76;
-const MIN_BAR_HEIGHT = 4;
+const MAX_BAR_HEIGHT_POINTS = 76;
+const MIN_BAR_HEIGHT_POINTS = 4;
 
 export function HourChart({ hours }: { hours: HourTotal[] }): ReactElement | null {
   const { t } = useTranslation();
@@ -29,7 +29,7 @@ export function HourChart({ hours }: { hours: HourTotal[] }): ReactElement | nul
         styles.bar,
         hour.totalCents === 0 && styles.emptyBar,
         hour === peakHour && styles.peakBar,
-        { height: (MAX_BAR_HEIGHT * hour.totalCents) / peakHour.totalCents },
+        { height: (MAX_BAR_HEIGHT_POINTS * hour.totalCents) / peakHour.totalCents },
       ]}
     />
   );
@@ -65,8 +65,13 @@ export function HourChart({ hours }: { hours: HourTotal[] }): ReactElement | nul
 
 const useStyles = createThemedStyles((colors) => ({
   column: { gap: spacing.xs },
-  bars: { height: MAX_BAR_HEIGHT, alignItems: 'flex-end' },
-  bar: { flex: 1, minHeight: MIN_BAR_HEIGHT, borderRadius: 6, backgroundColor: colors.primary },
+  bars: { height: MAX_BAR_HEIGHT_POINTS, alignItems: 'flex-end' },
+  bar: {
+    flex: 1,
+    minHeight: MIN_BAR_HEIGHT_POINTS,
+    borderRadius: 6,
+    backgroundColor: colors.primary,
+  },
   emptyBar: { backgroundColor: colors.border },
   peakBar: { backgroundColor: colors.accent },
 }));

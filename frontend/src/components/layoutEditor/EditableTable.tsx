@@ -4,15 +4,15 @@ import { View, type AccessibilityActionEvent } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import type { Table } from '../../api/types';
-import { MAP_PADDING } from '../../domain/mapGeometry';
-import { GRID_SIZE, moveFrame, resizeFrame } from '../../domain/snapping';
+import { MAP_PADDING_POINTS } from '../../domain/mapGeometry';
+import { GRID_SIZE_MAP_UNITS, moveFrame, resizeFrame } from '../../domain/snapping';
 import { useEditableFrame, type CanvasState } from '../../hooks/editableFrame';
 import { createThemedStyles, radius, size } from '../../styles/theme';
 import { TableLabel, useTableShapeStyles } from '../tables/TableShape';
 import { TEXT_COLORS_BY_STATUS } from '../tables/statusColors';
 import { Touchable } from '../ui/Touchable';
 
-const STEP_UNITS = 2 * GRID_SIZE;
+const STEP_UNITS = 2 * GRID_SIZE_MAP_UNITS;
 // A screen reader offers these actions instead of the two gestures.
 const FRAME_ACTIONS = [
   { name: 'moveLeft', transformFrame: moveFrame, delta: { x: -STEP_UNITS, y: 0 } },
@@ -48,8 +48,8 @@ export const EditableTable = memo(function EditableTable({
   const frameStyle = useAnimatedStyle(() => {
     const { x, y, w, h } = displayedFrame.get();
     return {
-      left: x * scale + MAP_PADDING,
-      top: y * scale + MAP_PADDING,
+      left: x * scale + MAP_PADDING_POINTS,
+      top: y * scale + MAP_PADDING_POINTS,
       width: w * scale,
       height: h * scale,
     };

@@ -6,10 +6,15 @@ import { createErrorResponse, type FakeServer } from '../../../test/fakes/FakeSe
 import { fireMapPinch, firePan } from '../../../test/gestures';
 import { advanceTime, pressControl } from '../../../test/renderApp';
 import { renderEditor, resizeCanvas } from '../../../test/renderEditor';
-import { MAP_PADDING } from '../../domain/mapGeometry';
+import { MAP_PADDING_POINTS } from '../../domain/mapGeometry';
 
 const UPDATE_ROUTE = 'PATCH /tables/table-1';
-const INITIAL_STYLE = { left: MAP_PADDING, top: MAP_PADDING, width: 100, height: 100 };
+const INITIAL_STYLE = {
+  left: MAP_PADDING_POINTS,
+  top: MAP_PADDING_POINTS,
+  width: 100,
+  height: 100,
+};
 
 let network: FakeServer;
 
@@ -42,7 +47,7 @@ it.each([0.8, 2])('converts a drag at a zoom of %d to map units', async (zoom) =
 });
 
 it('converts a drag on a narrow screen to map units', async () => {
-  await resizeCanvas(0.75 * 340 + 2 * MAP_PADDING);
+  await resizeCanvas(0.75 * 340 + 2 * MAP_PADDING_POINTS);
 
   await firePan('move-table-1', 0, 150);
 
@@ -63,13 +68,13 @@ it('keeps a table at its drop position while the save is pending', async () => {
 
   await firePan('move-table-1', 0, 200);
 
-  expect(getTableStyle()).toMatchObject({ ...INITIAL_STYLE, top: MAP_PADDING + 200 });
+  expect(getTableStyle()).toMatchObject({ ...INITIAL_STYLE, top: MAP_PADDING_POINTS + 200 });
 });
 
 it('does not refit after a drop that enlarges the room', async () => {
   await firePan('move-table-1', 0, 900);
 
-  expect(getTableStyle()).toMatchObject({ ...INITIAL_STYLE, top: MAP_PADDING + 900 });
+  expect(getTableStyle()).toMatchObject({ ...INITIAL_STYLE, top: MAP_PADDING_POINTS + 900 });
 });
 
 describe('a second drag while the first save is pending', () => {
@@ -84,7 +89,7 @@ describe('a second drag while the first save is pending', () => {
   });
 
   it('starts from the first drop position', () => {
-    expect(getTableStyle()).toMatchObject({ top: MAP_PADDING + 400 });
+    expect(getTableStyle()).toMatchObject({ top: MAP_PADDING_POINTS + 400 });
   });
 });
 
@@ -127,7 +132,7 @@ it('moves a table that another manager moved', async () => {
   act(() => network.emitEvent('table.changed', buildTable({ y: 300, revision: 2 })));
   await advanceTime();
 
-  expect(getTableStyle()).toMatchObject({ top: MAP_PADDING + 300 });
+  expect(getTableStyle()).toMatchObject({ top: MAP_PADDING_POINTS + 300 });
 });
 
 it('moves a table by an accessibility action', async () => {

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
-import { MAP_PADDING } from '../../domain/mapGeometry';
+import { MAP_PADDING_POINTS } from '../../domain/mapGeometry';
 import type { CanvasState } from '../../hooks/editableFrame';
 import { createThemedStyles } from '../../styles/theme';
 
@@ -14,7 +14,7 @@ export function SnapGuide({ canvas: { guides, scale }, axis }: SnapGuideProps): 
   const styles = useStyles();
   const positionStyle = useAnimatedStyle(() => {
     const coordinate = guides.get()[axis];
-    const offset = (coordinate ?? 0) * scale + MAP_PADDING;
+    const offset = (coordinate ?? 0) * scale + MAP_PADDING_POINTS;
     return {
       opacity: coordinate === null ? 0 : 1,
       transform: [axis === 'x' ? { translateX: offset } : { translateY: offset }],

@@ -8,7 +8,7 @@ import { Dot } from '../ui/Badge';
 import { Chip, ChipBar } from '../ui/Chip';
 
 // Keeps part of the previous chip visible beside the selected one.
-const SCROLL_MARGIN = 150;
+const SCROLL_MARGIN_POINTS = 150;
 
 interface CategoryChipsProps {
   sections: MenuSection[];
@@ -30,7 +30,7 @@ export const CategoryChips = memo(function CategoryChips({
   useEffect(() => {
     const offset = offsetsBySectionId.current.get(selectedSectionId);
     if (offset !== undefined)
-      bar.current?.scrollTo({ x: Math.max(0, offset - SCROLL_MARGIN), animated });
+      bar.current?.scrollTo({ x: Math.max(0, offset - SCROLL_MARGIN_POINTS), animated });
   }, [animated, selectedSectionId]);
   const storeOffset = useCallback(
     (sectionId: string, offset: number) => offsetsBySectionId.current.set(sectionId, offset),

@@ -8,7 +8,7 @@ import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
 import { MenuItemIndicator } from './MenuItemIndicator';
 
-export const TILE_HEIGHT = 104;
+export const TILE_HEIGHT_POINTS = 104;
 
 interface MenuTileProps {
   tabId: string;
@@ -56,7 +56,7 @@ export const MenuTile = memo(function MenuTile({
 const useStyles = createThemedStyles((colors) => ({
   tile: {
     flex: 1,
-    minHeight: TILE_HEIGHT,
+    minHeight: TILE_HEIGHT_POINTS,
     justifyContent: 'space-between',
     padding: 7,
     borderRadius: radius.card,

@@ -5,9 +5,9 @@ import { hasRequiredOptions } from '../../domain/menu';
 import type { TileActions } from '../../hooks/menuTiles';
 import { spacing } from '../../styles/theme';
 import { Fill } from '../ui/Row';
-import { MenuTile, TILE_HEIGHT } from './MenuTile';
+import { MenuTile, TILE_HEIGHT_POINTS } from './MenuTile';
 
-export const TILE_ROW_HEIGHT = TILE_HEIGHT + spacing.sm;
+export const TILE_ROW_HEIGHT_POINTS = TILE_HEIGHT_POINTS + spacing.sm;
 
 interface MenuTileRowProps {
   tabId: string;

@@ -18,7 +18,7 @@ import { Touchable } from '../ui/Touchable';
 import { LastLineControls } from './LastLineControls';
 
 // In a shorter window, the search results need the last line's height above the keyboard.
-const MIN_HEIGHT_FOR_LAST_LINE_WITH_KEYBOARD = 740;
+const MIN_HEIGHT_FOR_LAST_LINE_WITH_KEYBOARD_POINTS = 740;
 
 interface OrderBarProps {
   tabId: string;
@@ -36,7 +36,8 @@ export function OrderBar({ tabId, menu, onEditLine, onReview }: OrderBarProps): 
   const lastLine = lines.find((line) => line.id === lastLineId);
   const hasTiles = menu.categories.some(({ items }) => items.some((item) => item.active));
   const isKeyboardVisible = useKeyboardState((keyboard) => keyboard.isVisible);
-  const isWindowShort = useWindowDimensions().height < MIN_HEIGHT_FOR_LAST_LINE_WITH_KEYBOARD;
+  const isWindowShort =
+    useWindowDimensions().height < MIN_HEIGHT_FOR_LAST_LINE_WITH_KEYBOARD_POINTS;
   const reviewLabel = t('orders.picker.review');
   const count = sumQuantities(lines);
   const subtotal = useFormatters().formatMoney(calculateDraftSubtotal(lines));

@@ -15,10 +15,10 @@ import { Row } from '../ui/Row';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
 
-export const CARD_MARGIN = 5;
-const QR_CODE_SIZE = 132;
+export const CARD_MARGIN_POINTS = 5;
+const QR_CODE_SIZE_POINTS = 132;
 // Four modules of the smallest code that holds a call link, which is 37 modules wide.
-const QUIET_ZONE_SIZE = (QR_CODE_SIZE * 4) / 37;
+const QUIET_ZONE_SIZE_POINTS = (QR_CODE_SIZE_POINTS * 4) / 37;
 
 interface QrCodeCardProps {
   qrCode: QrCode;
@@ -59,8 +59,8 @@ export function QrCodeCard({
           <View style={styles.qrCode}>
             <QrCodeSvg
               value={url}
-              size={QR_CODE_SIZE}
-              quietZone={QUIET_ZONE_SIZE}
+              size={QR_CODE_SIZE_POINTS}
+              quietZone={QUIET_ZONE_SIZE_POINTS}
               ecl={QR_ERROR_CORRECTION_LEVEL}
               color={fixedColors.ink}
               backgroundColor={fixedColors.paper}
@@ -95,7 +95,7 @@ export function QrCodeCard({
 const useStyles = createThemedStyles((colors) => ({
   card: {
     flexGrow: 1,
-    margin: CARD_MARGIN,
+    margin: CARD_MARGIN_POINTS,
     borderRadius: radius.card,
     borderWidth: 1,
     borderColor: colors.border,

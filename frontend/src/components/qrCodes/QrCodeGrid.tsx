@@ -4,9 +4,9 @@ import { StyleSheet, useWindowDimensions } from 'react-native';
 import type { QrCode } from '../../api/types';
 import type { QrCodeSelection } from '../../hooks/qrCodeSelection';
 import { spacing } from '../../styles/theme';
-import { CARD_MARGIN, QrCodeCard } from './QrCodeCard';
+import { CARD_MARGIN_POINTS, QrCodeCard } from './QrCodeCard';
 
-const MIN_COLUMN_WIDTH = 175;
+const MIN_COLUMN_WIDTH_POINTS = 175;
 
 interface QrCodeGridProps {
   selection: QrCodeSelection;
@@ -14,7 +14,10 @@ interface QrCodeGridProps {
 }
 
 export function QrCodeGrid({ selection, onReplace }: QrCodeGridProps): ReactElement {
-  const columnCount = Math.max(1, Math.floor(useWindowDimensions().width / MIN_COLUMN_WIDTH));
+  const columnCount = Math.max(
+    1,
+    Math.floor(useWindowDimensions().width / MIN_COLUMN_WIDTH_POINTS),
+  );
   return (
     <FlashList
       // A new key returns the list to its top when the zones change.
@@ -36,5 +39,5 @@ export function QrCodeGrid({ selection, onReplace }: QrCodeGridProps): ReactElem
 }
 
 const styles = StyleSheet.create({
-  content: { paddingHorizontal: spacing.lg - CARD_MARGIN, paddingBottom: spacing.sm },
+  content: { paddingHorizontal: spacing.lg - CARD_MARGIN_POINTS, paddingBottom: spacing.sm },
 });

@@ -2,16 +2,16 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { createThemedStyles, radius, size, spacing } from '../../styles/theme';
-import { BANNER_HEIGHT } from '../ui/Banner';
+import { BANNER_HEIGHT_POINTS } from '../ui/Banner';
 import { Icon } from '../ui/Icon';
 import { Fill, Row } from '../ui/Row';
 import { TapGuard } from '../ui/TapGuard';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
 
-export const BANNER_GAP = 6;
+export const BANNER_GAP_POINTS = 6;
 /** The height that a collapsed BannerStack covers at the bottom of its parent. */
-export const BANNER_STACK_HEIGHT = BANNER_HEIGHT + 2 * BANNER_GAP;
+export const BANNER_STACK_HEIGHT_POINTS = BANNER_HEIGHT_POINTS + 2 * BANNER_GAP_POINTS;
 
 /** Shows the first of `banners`, beside a button that counts and reveals the others. */
 export function BannerStack({ banners }: { banners: ReactElement[] }): ReactElement {
@@ -59,13 +59,13 @@ const useStyles = createThemedStyles((colors) => ({
     right: 0,
     bottom: 0,
     maxHeight: '100%',
-    gap: BANNER_GAP,
+    gap: BANNER_GAP_POINTS,
     paddingHorizontal: spacing.lg,
-    paddingVertical: BANNER_GAP,
+    paddingVertical: BANNER_GAP_POINTS,
     backgroundColor: colors.background,
   },
-  otherBanners: { gap: BANNER_GAP },
-  firstRow: { alignItems: 'stretch', gap: BANNER_GAP },
+  otherBanners: { gap: BANNER_GAP_POINTS },
+  firstRow: { alignItems: 'stretch', gap: BANNER_GAP_POINTS },
   expandButton: {
     width: size.minTouchTarget,
     alignItems: 'center',

@@ -9,7 +9,7 @@ import { Button } from '../ui/Button';
 import { EmptyState } from '../ui/EmptyState';
 import { Logo } from '../ui/Logo';
 import { Row } from '../ui/Row';
-import { BANNER_STACK_HEIGHT } from './BannerStack';
+import { BANNER_STACK_HEIGHT_POINTS } from './BannerStack';
 import { MapSurface } from './MapSurface';
 
 export function EmptyMap(): ReactElement {
@@ -52,7 +52,7 @@ export function EmptyMap(): ReactElement {
 
 const useStyles = createThemedStyles((colors) => ({
   surface: { marginVertical: spacing.md },
-  surfaceAboveBanner: { marginBottom: BANNER_STACK_HEIGHT },
+  surfaceAboveBanner: { marginBottom: BANNER_STACK_HEIGHT_POINTS },
   tableOutline: {
     width: 60,
     height: 60,

@@ -7,7 +7,7 @@ import { spacing, useColors } from '../../styles/theme';
 import { Dot } from '../ui/Badge';
 import { Row } from '../ui/Row';
 import { Text } from '../ui/Text';
-import { BANNER_STACK_HEIGHT } from './BannerStack';
+import { BANNER_STACK_HEIGHT_POINTS } from './BannerStack';
 
 // The legend has a fixed height.
 const MAX_FONT_SCALE = 1.3;
@@ -59,7 +59,7 @@ function LegendEntry({ zoneId, status }: MapLegendProps & { status: DisplayStatu
 }
 
 const styles = StyleSheet.create({
-  legend: { justifyContent: 'space-evenly', gap: spacing.xs, height: BANNER_STACK_HEIGHT },
+  legend: { justifyContent: 'space-evenly', gap: spacing.xs, height: BANNER_STACK_HEIGHT_POINTS },
   entry: { alignItems: 'center', minWidth: 64 },
   count: { gap: 6 },
 });

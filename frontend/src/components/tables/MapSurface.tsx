@@ -8,7 +8,7 @@ import type { MapViewport } from '../../hooks/mapViewport';
 import { createThemedStyles, radius, spacing, useColors } from '../../styles/theme';
 import { Fill } from '../ui/Row';
 
-const DOT_SPACING = 20;
+const DOT_SPACING_POINTS = 20;
 
 /** The dotted card on which tables are drawn. */
 export function MapSurface({ children, style, ...viewProps }: ViewProps): ReactElement {
@@ -21,11 +21,16 @@ export function MapSurface({ children, style, ...viewProps }: ViewProps): ReactE
         <Defs>
           <Pattern
             id={patternId}
-            width={DOT_SPACING}
-            height={DOT_SPACING}
+            width={DOT_SPACING_POINTS}
+            height={DOT_SPACING_POINTS}
             patternUnits="userSpaceOnUse"
           >
-            <Circle cx={DOT_SPACING / 2} cy={DOT_SPACING / 2} r={1} fill={colors.border} />
+            <Circle
+              cx={DOT_SPACING_POINTS / 2}
+              cy={DOT_SPACING_POINTS / 2}
+              r={1}
+              fill={colors.border}
+            />
           </Pattern>
         </Defs>
         <Rect width="100%" height="100%" fill={`url(#${patternId})`} />

@@ -24,9 +24,9 @@ const ICONS_BY_STATUS: Partial<Record<DisplayStatus, IconName>> = {
   openCall: 'notifications',
 };
 const MAX_LARGE_TOTAL_LENGTH = 8;
-const MIN_SPACIOUS_SIDE = 140;
-const RING_WIDTH = 8;
-const STATUS_ICON_SIZE = 26;
+const MIN_SPACIOUS_SIDE_POINTS = 140;
+const RING_WIDTH_POINTS = 8;
+const STATUS_ICON_SIZE_POINTS = 26;
 
 interface MapTableProps extends Omit<MapLayout, 'contentSize'> {
   table: Table;
@@ -60,7 +60,7 @@ export const MapTable = memo(function MapTable({
     height: table.h * scale,
     borderRadius: isRound ? radius.pill : radius.card,
   };
-  const isSpacious = Math.min(frameStyle.width, frameStyle.height) >= MIN_SPACIOUS_SIDE;
+  const isSpacious = Math.min(frameStyle.width, frameStyle.height) >= MIN_SPACIOUS_SIDE_POINTS;
   const compactTotalPreset = total.length > MAX_LARGE_TOTAL_LENGTH ? 'badge' : 'label';
 
   return (
@@ -71,9 +71,13 @@ export const MapTable = memo(function MapTable({
       style={[styles.table, shapeStyles.table, shapeStyles[status], frameStyle]}
     >
       {isTarget && (
-        <View style={[styles.targetRing, { borderRadius: frameStyle.borderRadius + RING_WIDTH }]} />
+        <View
+          style={[styles.targetRing, { borderRadius: frameStyle.borderRadius + RING_WIDTH_POINTS }]}
+        />
       )}
-      {status === 'openCall' && <CallRing borderRadius={frameStyle.borderRadius + RING_WIDTH} />}
+      {status === 'openCall' && (
+        <CallRing borderRadius={frameStyle.borderRadius + RING_WIDTH_POINTS} />
+      )}
       <TableLabel label={table.label} color={color} isSpacious={isSpacious} />
       {table.tab && (
         <>
@@ -130,14 +134,14 @@ const useStyles = createThemedStyles((colors) => ({
   detailText: { flexShrink: 1, letterSpacing: -0.2 },
   ring: {
     position: 'absolute',
-    inset: -RING_WIDTH,
-    borderWidth: RING_WIDTH + 1,
+    inset: -RING_WIDTH_POINTS,
+    borderWidth: RING_WIDTH_POINTS + 1,
     borderColor: colors.openCall,
     pointerEvents: 'none',
   },
   targetRing: {
     position: 'absolute',
-    inset: -RING_WIDTH,
+    inset: -RING_WIDTH_POINTS,
     borderWidth: 3,
     borderColor: colors.accent,
     pointerEvents: 'none',
@@ -146,8 +150,8 @@ const useStyles = createThemedStyles((colors) => ({
     position: 'absolute',
     top: -6,
     right: -6,
-    width: STATUS_ICON_SIZE,
-    height: STATUS_ICON_SIZE,
+    width: STATUS_ICON_SIZE_POINTS,
+    height: STATUS_ICON_SIZE_POINTS,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radius.pill,
@@ -156,7 +160,7 @@ const useStyles = createThemedStyles((colors) => ({
     backgroundColor: colors.surface,
   },
   // Centers the icon on the circle's edge at any table size.
-  roundStatusIcon: { top: '14%', right: '14%', margin: -STATUS_ICON_SIZE / 2 },
+  roundStatusIcon: { top: '14%', right: '14%', margin: -STATUS_ICON_SIZE_POINTS / 2 },
   flag: {
     position: 'absolute',
     bottom: -spacing.md,

@@ -16,9 +16,9 @@ import { Dot } from '../ui/Badge';
 import { Chip, ChipBar } from '../ui/Chip';
 
 // This much of the bar stays visible after the selected chip.
-const TRAILING_WIDTH = 68;
+const TRAILING_WIDTH_POINTS = 68;
 // In a short window, the bar leaves its padding to the map.
-const MAX_SHORT_WINDOW_HEIGHT = 700;
+const MAX_SHORT_WINDOW_HEIGHT_POINTS = 700;
 
 interface ZoneChipsProps {
   selectedZoneId: string | undefined;
@@ -47,7 +47,7 @@ export function ZoneChips({
 
   function scrollToChip({ x, width }: LayoutRectangle): void {
     chipBar.current?.scrollTo({
-      x: Math.max(0, x + width + TRAILING_WIDTH - windowWidth),
+      x: Math.max(0, x + width + TRAILING_WIDTH_POINTS - windowWidth),
       animated,
     });
   }
@@ -55,7 +55,7 @@ export function ZoneChips({
   // A single zone offers no choice, so the map takes the bar's height.
   if (zones.length === 1 && !onEditSelected) return <View style={styles.spacer} />;
   return (
-    <ChipBar ref={chipBar} isCompact={windowHeight <= MAX_SHORT_WINDOW_HEIGHT}>
+    <ChipBar ref={chipBar} isCompact={windowHeight <= MAX_SHORT_WINDOW_HEIGHT_POINTS}>
       {zones.map(({ id, name }) => {
         const isCalling = callingZoneIds.includes(id);
         const isEditable = onEditSelected !== undefined && id === selectedZoneId;

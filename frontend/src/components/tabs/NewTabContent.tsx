@@ -9,13 +9,13 @@ import { useMeasuredSize } from '../../hooks/layout';
 import { useTileActions, useTileColumnCount } from '../../hooks/menuTiles';
 import { createThemedStyles, radius, spacing } from '../../styles/theme';
 import { MenuSectionHeading } from '../orders/MenuSectionHeading';
-import { MenuTileRow, TILE_ROW_HEIGHT } from '../orders/MenuTileRow';
+import { MenuTileRow, TILE_ROW_HEIGHT_POINTS } from '../orders/MenuTileRow';
 import { ListRow } from '../ui/ListRow';
 import { Fill } from '../ui/Row';
 import { DraftCard, type DraftCardProps } from './DraftCard';
 
 // The heading of the tiles, and a draft of one line.
-const RESERVED_HEIGHT = 140;
+const RESERVED_HEIGHT_POINTS = 140;
 
 interface NewTabContentProps extends DraftCardProps {
   header: ReactElement;
@@ -41,7 +41,7 @@ export function NewTabContent({
   const popularItems = useMemo(() => listPopularItems(menu), [menu]);
   const rowCount = Math.max(
     1,
-    Math.floor((size.height - RESERVED_HEIGHT) / (TILE_ROW_HEIGHT * fontScale)),
+    Math.floor((size.height - RESERVED_HEIGHT_POINTS) / (TILE_ROW_HEIGHT_POINTS * fontScale)),
   );
   const tileRows = splitIntoChunks(popularItems, columnCount).slice(0, rowCount);
   const hasTiles = tileRows.length > 0;

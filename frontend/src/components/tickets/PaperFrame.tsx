@@ -3,11 +3,11 @@ import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { fixedColors, spacing, useColors } from '../../styles/theme';
 
-export const MAX_PAPER_WIDTH = 420;
+export const MAX_PAPER_WIDTH_POINTS = 420;
 const TOOTH_COUNT = 24;
-const TOOTH_HEIGHT = 7;
-const EDGE_WIDTH = 2 * TOOTH_HEIGHT * TOOTH_COUNT;
-const TOOTH_PATH = `l${TOOTH_HEIGHT} ${TOOTH_HEIGHT} ${TOOTH_HEIGHT} -${TOOTH_HEIGHT}`;
+const TOOTH_HEIGHT_POINTS = 7;
+const EDGE_WIDTH = 2 * TOOTH_HEIGHT_POINTS * TOOTH_COUNT;
+const TOOTH_PATH = `l${TOOTH_HEIGHT_POINTS} ${TOOTH_HEIGHT_POINTS} ${TOOTH_HEIGHT_POINTS} -${TOOTH_HEIGHT_POINTS}`;
 const EDGE_PATH = `M0 0${TOOTH_PATH.repeat(TOOTH_COUNT)}`;
 
 /** Receipt paper with a torn edge. It is white in both color schemes: use `fixedColors.ink` on it. */
@@ -18,8 +18,8 @@ export function PaperFrame({ children }: { children: ReactNode }): ReactElement 
       <View style={[styles.paper, { borderColor }]}>{children}</View>
       <Svg
         width="100%"
-        height={TOOTH_HEIGHT}
-        viewBox={`0 0 ${EDGE_WIDTH} ${TOOTH_HEIGHT}`}
+        height={TOOTH_HEIGHT_POINTS}
+        viewBox={`0 0 ${EDGE_WIDTH} ${TOOTH_HEIGHT_POINTS}`}
         preserveAspectRatio="none"
         aria-hidden
       >
@@ -30,7 +30,7 @@ export function PaperFrame({ children }: { children: ReactNode }): ReactElement 
 }
 
 const styles = StyleSheet.create({
-  frame: { width: '100%', maxWidth: MAX_PAPER_WIDTH, alignSelf: 'center' },
+  frame: { width: '100%', maxWidth: MAX_PAPER_WIDTH_POINTS, alignSelf: 'center' },
   paper: {
     paddingHorizontal: 18,
     paddingTop: 20,

@@ -8,7 +8,7 @@ import { Icon, type IconName } from './Icon';
 import { Fill, Row } from './Row';
 import { Text } from './Text';
 
-export const BANNER_HEIGHT = 56;
+export const BANNER_HEIGHT_POINTS = 56;
 
 interface BannerProps {
   tone: Tone;
@@ -19,7 +19,7 @@ interface BannerProps {
     ButtonProps,
     'label' | 'accessibilityLabel' | 'isLoading' | 'onPress' | 'unavailableReason'
   >;
-  /** Shrinks the title and the message to one line each, so that the height is BANNER_HEIGHT. */
+  /** Shrinks the title and the message to one line each, so that the height is BANNER_HEIGHT_POINTS. */
   hasFixedHeight?: boolean;
   style?: StyleProp<ViewStyle>;
   /** Further actions, below the message. */
@@ -67,7 +67,7 @@ export function Banner({
 const styles = StyleSheet.create({
   banner: { justifyContent: 'center', borderRadius: radius.card },
   row: {
-    minHeight: BANNER_HEIGHT,
+    minHeight: BANNER_HEIGHT_POINTS,
     gap: 10,
     paddingLeft: spacing.md,
     paddingRight: spacing.sm,

@@ -22,7 +22,7 @@ import { Touchable } from './Touchable';
 import { CanFocusContext, OpenSheetContext } from './keyboardContexts';
 import { UnsavedInputContext } from './unsavedInput';
 
-const CLOSING_SWIPE_DISTANCE = 24;
+const CLOSING_SWIPE_DISTANCE_POINTS = 24;
 
 interface BottomSheetProps {
   onClose(): void;
@@ -79,7 +79,7 @@ export function BottomSheet({ onClose, children }: BottomSheetProps): ReactEleme
   }
 
   const swipeDown = Gesture.Pan()
-    .activeOffsetY(CLOSING_SWIPE_DISTANCE)
+    .activeOffsetY(CLOSING_SWIPE_DISTANCE_POINTS)
     .runOnJS(true)
     .onStart(() => requestClose());
 

@@ -11,9 +11,9 @@ import { Text } from './Text';
 import { keepDetailsUnbroken } from './lineBreaks';
 
 // The average character width of each preset. That of compactTitle is after it has shrunk to fit.
-const CHARACTER_WIDTHS = { title: 12, compactTitle: 7.6, caption: 7 };
+const CHARACTER_WIDTHS_POINTS = { title: 12, compactTitle: 7.6, caption: 7 };
 // Fits two lines of compactTitle above a caption, or a title above two lines of compactCaption.
-const TEXT_HEIGHT = size.headerHeight - spacing.xs;
+const TEXT_HEIGHT_POINTS = size.headerHeight - spacing.xs;
 
 export interface HeaderProps {
   title: string;
@@ -30,13 +30,13 @@ export function Header({ title, subtitle, onBack, actions, children }: HeaderPro
   const insets = useSafeAreaInsets();
   const fontScale = Math.min(useWindowDimensions().fontScale, MAX_HEADER_FONT_SCALE);
   const { size: textSize, onLayout } = useMeasuredSize();
-  const exceedsLine = (text: string, preset: keyof typeof CHARACTER_WIDTHS): boolean =>
-    text.length * CHARACTER_WIDTHS[preset] * fontScale > textSize.width;
+  const exceedsLine = (text: string, preset: keyof typeof CHARACTER_WIDTHS_POINTS): boolean =>
+    text.length * CHARACTER_WIDTHS_POINTS[preset] * fontScale > textSize.width;
   const isTitleLong = exceedsLine(title, 'title');
   const isSubtitleLong = exceedsLine(subtitle ?? '', 'caption');
   // At most one of the texts wraps, so that the call pill never changes the header's height.
   const isTitleWrapping = exceedsLine(title, 'compactTitle');
-  const minHeight = TEXT_HEIGHT * fontScale + 2 * spacing.xs;
+  const minHeight = TEXT_HEIGHT_POINTS * fontScale + 2 * spacing.xs;
   return (
     <View style={[styles.header, { paddingTop: insets.top }]}>
       <Row gap="md" style={{ minHeight }}>

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import Svg, { Path } from 'react-native-svg';
-import { LOGO_HEIGHT, LOGO_PATH, LOGO_WIDTH } from '../../styles/logo';
+import { LOGO_HEIGHT_SVG_UNITS, LOGO_PATH, LOGO_WIDTH_SVG_UNITS } from '../../styles/logo';
 import { useColors, type ColorName } from '../../styles/theme';
 
 interface LogoProps {
@@ -12,8 +12,8 @@ export function Logo({ width, color = 'accent' }: LogoProps): ReactElement {
   return (
     <Svg
       width={width}
-      height={(width * LOGO_HEIGHT) / LOGO_WIDTH}
-      viewBox={`0 0 ${LOGO_WIDTH} ${LOGO_HEIGHT}`}
+      height={(width * LOGO_HEIGHT_SVG_UNITS) / LOGO_WIDTH_SVG_UNITS}
+      viewBox={`0 0 ${LOGO_WIDTH_SVG_UNITS} ${LOGO_HEIGHT_SVG_UNITS}`}
       aria-hidden
     >
       <Path d={LOGO_PATH} fillRule="evenodd" fill={useColors()[color]} />

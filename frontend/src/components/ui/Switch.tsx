@@ -5,7 +5,7 @@ import type { IconName } from './Icon';
 import { ListRow } from './ListRow';
 import { Touchable } from './Touchable';
 
-const THUMB_TRAVEL = 20;
+const THUMB_TRAVEL_POINTS = 20;
 
 interface SwitchProps {
   accessibilityLabel: string;
@@ -17,7 +17,9 @@ export function Switch({ accessibilityLabel, isOn, onChange }: SwitchProps): Rea
   const styles = useStyles();
   const thumbPosition = useAnimatedStyle(() => ({
     transform: [
-      { translateX: withTiming(isOn ? THUMB_TRAVEL : 0, { duration: ANIMATION_DURATION_MS }) },
+      {
+        translateX: withTiming(isOn ? THUMB_TRAVEL_POINTS : 0, { duration: ANIMATION_DURATION_MS }),
+      },
     ],
   }));
   return (

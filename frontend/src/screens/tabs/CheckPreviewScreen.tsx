@@ -7,7 +7,7 @@ import { CheckDestinationRow } from '../../components/checks/CheckDestinationRow
 import { CheckPaper } from '../../components/checks/CheckPaper';
 import { AppScreen } from '../../components/shell/AppScreen';
 import { TabScreenLoader } from '../../components/tabs/TabScreenLoader';
-import { MAX_PAPER_WIDTH } from '../../components/tickets/PaperFrame';
+import { MAX_PAPER_WIDTH_POINTS } from '../../components/tickets/PaperFrame';
 import { Button } from '../../components/ui/Button';
 import { Chip, ChipBar } from '../../components/ui/Chip';
 import { EmptyState } from '../../components/ui/EmptyState';
@@ -121,6 +121,6 @@ function CheckPreview({ tab }: { tab: Tab }): ReactElement {
 
 const useStyles = createThemedStyles((colors) => ({
   backdrop: { backgroundColor: colors.surfaceMuted },
-  chips: { width: '100%', maxWidth: MAX_PAPER_WIDTH + 2 * spacing.lg, alignSelf: 'center' },
+  chips: { width: '100%', maxWidth: MAX_PAPER_WIDTH_POINTS + 2 * spacing.lg, alignSelf: 'center' },
   content: { paddingHorizontal: spacing.lg, paddingBottom: spacing.xl },
 }));
