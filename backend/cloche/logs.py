@@ -59,7 +59,10 @@ def _log_request(response: Response) -> Response:
 
 @contextmanager
 def log_failure(operation_name: str) -> Iterator[None]:
-    """Wrap a step that follows the commit, so that its failure does not fail the request."""
+    """Wrap a step that follows the commit, so that its failure does not fail the request.
+
+    The step must not use `db_session`, which a lost connection leaves unusable until a rollback.
+    """
     try:
         yield
     except Exception:

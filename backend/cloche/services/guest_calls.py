@@ -1,5 +1,6 @@
 """The writes of a guest: calling a waiter, and adding a request to the call."""
 
+from collections.abc import Sequence
 from uuid import UUID
 
 from sqlalchemy import select
@@ -17,7 +18,6 @@ from cloche.models import (
     Language,
     Member,
     MemberStatus,
-    Restaurant,
     Tab,
     WaiterCall,
     get_current_time,
@@ -50,6 +50,7 @@ def call_waiter(table: DiningTable) -> None:
         call = _create_call(tab)
     else:
         call.repeat_count += 1
+    recipient_ids = _list_active_member_ids(restaurant.id)
     commit_and_publish_changes(ChangeSet(restaurant, tables=[table]))
 
     if call.repeat_count == 0:
@@ -57,7 +58,7 @@ def call_waiter(table: DiningTable) -> None:
             room = get_restaurant_room(restaurant.id)
             emit_event("call.opened", CallResponse.model_validate(call), room)
     with log_failure("sending the call push"):
-        _push_to_active_members(restaurant, table.label)
+        _send_push(recipient_ids, restaurant.language, table.label)
 
 
 def set_guest_request(table: DiningTable, guest_request: GuestRequest | None) -> None:
@@ -94,9 +95,12 @@ def _create_call(tab: Tab) -> WaiterCall:
     return call
 
 
-def _push_to_active_members(restaurant: Restaurant, table_label: str) -> None:
-    query = select_records(Member, restaurant.id).filter_by(status=MemberStatus.ACTIVE)
-    member_ids = db_session.scalars(query.with_only_columns(Member.id)).all()
-    template = PUSH_TEMPLATES[restaurant.language]
+def _list_active_member_ids(restaurant_id: UUID) -> Sequence[UUID]:
+    query = select_records(Member, restaurant_id).filter_by(status=MemberStatus.ACTIVE)
+    return db_session.scalars(query.with_only_columns(Member.id)).all()
+
+
+def _send_push(member_ids: Sequence[UUID], language: Language, table_label: str) -> None:
+    template = PUSH_TEMPLATES[language]
     title = template.title.format(label=table_label)
     get_dependencies().push_sender.send(member_ids, title, template.body)
