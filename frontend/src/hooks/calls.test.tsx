@@ -67,15 +67,21 @@ describe('Attend', () => {
     expect(screen.getByText('Leo already took T4')).toBeOnTheScreen();
   });
 
-  it('offers the call again after a failure', async () => {
-    network.setHandler('POST /calls/call-4/attend', () =>
-      createErrorResponse(500, 'internal_error'),
-    );
+  describe('after a failure', () => {
+    beforeEach(async () => {
+      network.setHandler('POST /calls/call-4/attend', () =>
+        createErrorResponse(500, 'internal_error'),
+      );
+      await pressControl('Attend T4');
+    });
 
-    await pressControl('Attend T4');
+    it('shows the error', () => {
+      expect(screen.getByText('Something went wrong. Try again.')).toBeOnTheScreen();
+    });
 
-    expect(screen.getByText('Something went wrong. Try again.')).toBeOnTheScreen();
-    expect(screen.getByRole('button', { name: 'Attend T4' })).toBeOnTheScreen();
+    it('offers the call again', () => {
+      expect(screen.getByRole('button', { name: 'Attend T4' })).toBeOnTheScreen();
+    });
   });
 
   it('explains that it needs a connection', async () => {

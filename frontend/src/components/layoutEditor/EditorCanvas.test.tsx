@@ -108,18 +108,28 @@ describe('a failed save', () => {
   });
 });
 
-it('reverts a drag that would hide another table', async () => {
-  await firePan('move-table-1', 220, 0);
+describe('a drag that would hide another table', () => {
+  beforeEach(() => firePan('move-table-1', 220, 0));
 
-  expect(getTableStyle()).toMatchObject(INITIAL_STYLE);
-  expect(screen.getByText('T1 was put back. T2 is already there.')).toBeOnTheScreen();
+  it('is reverted', () => {
+    expect(getTableStyle()).toMatchObject(INITIAL_STYLE);
+  });
+
+  it('shows a message that names the other table', () => {
+    expect(screen.getByText('T1 was put back. T2 is already there.')).toBeOnTheScreen();
+  });
 });
 
-it('discards a drag that the system cancels', async () => {
-  await firePan('move-table-1', 0, 200, State.CANCELLED);
+describe('a drag that the system cancels', () => {
+  beforeEach(() => firePan('move-table-1', 0, 200, State.CANCELLED));
 
-  expect(getTableStyle()).toMatchObject(INITIAL_STYLE);
-  expect(network.listRequestBodies(UPDATE_ROUTE)).toEqual([]);
+  it('is reverted', () => {
+    expect(getTableStyle()).toMatchObject(INITIAL_STYLE);
+  });
+
+  it('is not saved', () => {
+    expect(network.listRequestBodies(UPDATE_ROUTE)).toEqual([]);
+  });
 });
 
 it('saves nothing when a drag ends at its start', async () => {

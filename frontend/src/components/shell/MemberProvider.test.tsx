@@ -1,18 +1,11 @@
 import { act, screen } from '@testing-library/react-native';
-import { AppState, type AppStateStatus } from 'react-native';
+import { changeAppState } from '../../../test/appState';
 import { buildSnapshot, buildTable } from '../../../test/factories';
 import { advanceTime, renderScreen } from '../../../test/renderApp';
 import { createAppServices } from '../../sync/appServices';
 import { SNAPSHOT_QUERY_KEY } from '../../sync/queries';
 
 const RENAMED_TABLE = buildTable({ label: 'T9', revision: 2 });
-
-beforeEach(() => jest.mocked(AppState.addEventListener).mockClear());
-
-function changeAppState(appState: AppStateStatus): void {
-  const subscriptions = jest.mocked(AppState.addEventListener).mock.calls;
-  act(() => subscriptions.forEach(([, listener]) => listener(appState)));
-}
 
 it('refetches the tables when the app returns from the background', async () => {
   const { network } = await renderScreen('Home', undefined);

@@ -10,6 +10,7 @@ import {
 import type { FakeServer } from '../../../test/fakes/FakeServer';
 import { advanceTime, pressControl, renderScreen } from '../../../test/renderApp';
 import { acceptRounds, buildServerTicket, ROUNDS_ROUTE } from '../../../test/tickets';
+import { waitForDelay } from '../../adapters/timers';
 import { REQUEST_TIMEOUT_MS } from '../../api/client';
 import type { Tab, Ticket } from '../../api/types';
 import { toastStore } from '../../stores/toastStore';
@@ -18,6 +19,11 @@ import { MAX_RETRY_DELAY_MS } from '../../sync/outboxProcessor';
 const CLOSE_ROUTE = 'POST /tabs/tab-1/close';
 const CHECK_WARNING = 'The check has not been printed';
 const PRINTED_CHECK: Partial<Tab> = { status: 'checkPrinted', checkPrintedAt: SERVICE_TIME };
+const FAILED_CHECK = buildServerTicket({
+  kind: 'check',
+  status: 'failed',
+  createdAt: SERVICE_TIME,
+});
 const RESPONSE_DELAY_MS = 1000;
 
 async function renderTab(
@@ -38,9 +44,7 @@ it('warns if no check was requested', async () => {
 });
 
 it('warns if the check failed to print', async () => {
-  await renderTab(PRINTED_CHECK, [
-    buildServerTicket({ kind: 'check', status: 'failed', createdAt: SERVICE_TIME }),
-  ]);
+  await renderTab(PRINTED_CHECK, [FAILED_CHECK]);
 
   await pressControl('Close tab');
 
@@ -48,9 +52,7 @@ it('warns if the check failed to print', async () => {
 });
 
 it('warns while the dismissal of a failed check has not reached the server', async () => {
-  await renderTab(PRINTED_CHECK, [
-    buildServerTicket({ kind: 'check', status: 'failed', createdAt: SERVICE_TIME }),
-  ]);
+  await renderTab(PRINTED_CHECK, [FAILED_CHECK]);
   await pressControl('Not needed');
 
   await pressControl('Close tab');
@@ -97,7 +99,7 @@ it('shows one toast if the event of the close precedes its response', async () =
   const freeTable = buildTable({ revision: 2 });
   server.setHandler('GET /tabs/tab-1', () => buildTab({ status: 'closed' }));
   server.setHandler(CLOSE_ROUTE, async () => {
-    await new Promise((resolve) => setTimeout(resolve, RESPONSE_DELAY_MS));
+    await waitForDelay(RESPONSE_DELAY_MS);
     return { tables: [freeTable], tickets: [] };
   });
   const messages = new Set<string>();
@@ -123,31 +125,43 @@ describe('with a draft', () => {
     await pressControl('Close tab');
   });
 
-  it('closes at the total of the sent lines after Discard', async () => {
-    await pressControl('Discard');
-    await pressControl('Close T1 · $22.00');
+  describe('after Discard', () => {
+    beforeEach(async () => {
+      await pressControl('Discard');
+      await pressControl('Close T1 · $22.00');
+    });
 
-    expect(server.listRequestBodies(ROUNDS_ROUTE)).toEqual([]);
-    expect(server.listRequestBodies(CLOSE_ROUTE)).toHaveLength(1);
+    it('sends no round', () => {
+      expect(server.listRequestBodies(ROUNDS_ROUTE)).toEqual([]);
+    });
+
+    it('closes at the total of the sent lines', () => {
+      expect(server.listRequestBodies(CLOSE_ROUTE)).toHaveLength(1);
+    });
   });
 
-  it('closes only after the server has the pending round', async () => {
-    await pressControl('Send and continue');
-    await pressControl('Close T1 · $44.00');
-    expect(server.listRequestBodies(CLOSE_ROUTE)).toEqual([]);
+  describe('after Send and continue', () => {
+    beforeEach(async () => {
+      await pressControl('Send and continue');
+      await pressControl('Close T1 · $44.00');
+    });
 
-    acceptRounds(server);
-    await advanceTime(MAX_RETRY_DELAY_MS);
+    it('does not close while the round is pending', () => {
+      expect(server.listRequestBodies(CLOSE_ROUTE)).toEqual([]);
+    });
 
-    expect(server.listRequestBodies(CLOSE_ROUTE)).toHaveLength(1);
-  });
+    it('closes once the server has the round', async () => {
+      acceptRounds(server);
 
-  it('shows an error if the pending round exceeds the timeout', async () => {
-    await pressControl('Send and continue');
-    await pressControl('Close T1 · $44.00');
+      await advanceTime(MAX_RETRY_DELAY_MS);
 
-    await advanceTime(REQUEST_TIMEOUT_MS);
+      expect(server.listRequestBodies(CLOSE_ROUTE)).toHaveLength(1);
+    });
 
-    expect(screen.getByText(/^No answer from the server/)).toBeOnTheScreen();
+    it('shows an error if the pending round exceeds the timeout', async () => {
+      await advanceTime(REQUEST_TIMEOUT_MS);
+
+      expect(screen.getByText(/^No answer from the server/)).toBeOnTheScreen();
+    });
   });
 });

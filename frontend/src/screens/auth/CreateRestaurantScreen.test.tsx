@@ -11,7 +11,10 @@ jest.mock('expo-localization', () => {
   };
 });
 
-it("creates a restaurant with the phone's currency and time zone", async () => {
+it.each([
+  ['currency', 'EUR'],
+  ['timeZone', 'Europe/Dublin'],
+])("creates a restaurant with the phone's %s", async (fieldName, expectedValue) => {
   const adapters = createFakeAdapters({
     account: buildAccount({ member: null, restaurant: null }),
   });
@@ -21,6 +24,6 @@ it("creates a restaurant with the phone's currency and time zone", async () => {
   await pressControl('Create restaurant');
 
   expect(adapters.network.listRequestBodies('POST /restaurants')).toMatchObject([
-    { currency: 'EUR', timeZone: 'Europe/Dublin' },
+    { [fieldName]: expectedValue },
   ]);
 });

@@ -11,15 +11,20 @@ async function renderCallAlerts(phoneState: Partial<FakeAlertsState> = {}): Prom
   return adapters;
 }
 
-it('plays a test alert', async () => {
+it('plays the sound of a test alert', async () => {
   const { alerts } = await renderCallAlerts();
 
   await pressControl('Play a test alert');
 
-  expect(alerts.state).toMatchObject({
-    notifications: [{ title: 'Test alert' }],
-    soundSources: ['app'],
-  });
+  expect(alerts.state.soundSources).toEqual(['app']);
+});
+
+it('shows the notification of a test alert', async () => {
+  const { alerts } = await renderCallAlerts();
+
+  await pressControl('Play a test alert');
+
+  expect(alerts.state.notifications).toMatchObject([{ title: 'Test alert' }]);
 });
 
 it('links to the system settings when notifications are denied', async () => {

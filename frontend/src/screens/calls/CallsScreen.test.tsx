@@ -60,18 +60,24 @@ it('opens the tab of a calling table', async () => {
   expect(screen.getByRole('heading', { name: 'T4' })).toBeOnTheScreen();
 });
 
-it('moves an attended call to the last hour', async () => {
-  const { network } = await renderCalls([buildCallingTable(4)]);
-  acceptAttendRequest(network, 4);
-  network.setHandler('GET /calls/attended', () => ({
-    calls: [buildAttendedCall({ attendedBy: 'member-1' })],
-  }));
+describe('a call that this member attends', () => {
+  beforeEach(async () => {
+    const { network } = await renderCalls([buildCallingTable(4)]);
+    acceptAttendRequest(network, 4);
+    network.setHandler('GET /calls/attended', () => ({
+      calls: [buildAttendedCall({ attendedBy: 'member-1' })],
+    }));
+    await pressControl('Attend T4');
+    await advanceTime(ATTEND_CONFIRMATION_MS);
+  });
 
-  await pressControl('Attend T4');
-  await advanceTime(ATTEND_CONFIRMATION_MS);
+  it('is listed as attended by "You"', () => {
+    expect(screen.getByText('You')).toBeOnTheScreen();
+  });
 
-  expect(screen.getByText('You')).toBeOnTheScreen();
-  expect(screen.getByText(/after 1:05$/)).toBeOnTheScreen();
+  it('is listed with its response time', () => {
+    expect(screen.getByText(/after 1:05$/)).toBeOnTheScreen();
+  });
 });
 
 it('loads the attended calls on Try again after a failure', async () => {

@@ -1,22 +1,25 @@
-import { act, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { buildLine, buildTab, SERVICE_TIME } from '../../../test/factories';
-import { advanceTime, pressControl, renderScreen } from '../../../test/renderApp';
+import { navigateToScreen, pressControl, renderScreen } from '../../../test/renderApp';
 import type { Line } from '../../api/types';
-import { navigationRef } from '../../navigation/MemberNavigator';
 
 async function renderClosedTab(lines: Line[]): Promise<void> {
   const { network } = await renderScreen('Home', undefined);
   network.setHandler('GET /tabs/tab-1', () =>
     buildTab({ status: 'closed', closedAt: SERVICE_TIME, lines }),
   );
-  act(() => navigationRef.navigate('ClosedTab', { tabId: 'tab-1' }));
-  await advanceTime();
+  await navigateToScreen('ClosedTab', { tabId: 'tab-1' });
 }
 
-it('shows the lines without controls that change them', async () => {
+it('shows the lines', async () => {
   await renderClosedTab([buildLine()]);
 
   expect(screen.getByText('Soup')).toBeOnTheScreen();
+});
+
+it('has no control that changes a line', async () => {
+  await renderClosedTab([buildLine()]);
+
   expect(screen.queryByRole('button', { name: /Soup|Repeat/ })).not.toBeOnTheScreen();
 });
 
@@ -36,9 +39,14 @@ it('opens the check', async () => {
   expect(screen.getByText('Check for T1')).toBeOnTheScreen();
 });
 
-it('offers no check for a tab without an order', async () => {
-  await renderClosedTab([]);
+describe('a tab without lines', () => {
+  beforeEach(() => renderClosedTab([]));
 
-  expect(screen.getByText('No order')).toBeOnTheScreen();
-  expect(screen.queryByText('Print the check again')).not.toBeOnTheScreen();
+  it('shows "No order"', () => {
+    expect(screen.getByText('No order')).toBeOnTheScreen();
+  });
+
+  it('offers no check', () => {
+    expect(screen.queryByText('Print the check again')).not.toBeOnTheScreen();
+  });
 });

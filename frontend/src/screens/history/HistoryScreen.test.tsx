@@ -101,8 +101,11 @@ describe('for a manager', () => {
     await pressControl('History');
   });
 
-  it('shows the total and its service fee', () => {
+  it('shows the total', () => {
     expect(screen.getByText('$110.00')).toBeOnTheScreen();
+  });
+
+  it('shows the service fee that the total includes', () => {
     expect(screen.getByText('Closed tabs, with $10.00 service fee')).toBeOnTheScreen();
   });
 

@@ -50,11 +50,16 @@ it('applies the file only after its preview is confirmed', async () => {
   expect(queryStrings).toEqual(['?dryRun=true', '?dryRun=false']);
 });
 
-it('names the row and the value of a problem', async () => {
-  await previewFile({ rows: [SKIPPED_ROW] });
+describe('a skipped row', () => {
+  beforeEach(() => previewFile({ rows: [SKIPPED_ROW] }));
 
-  expect(screen.getByText('Row 3 · Starters')).toBeOnTheScreen();
-  expect(screen.getByText(/^“1.234” could mean thousands or decimals/)).toBeOnTheScreen();
+  it('shows its position in the file', () => {
+    expect(screen.getByText('Row 3 · Starters')).toBeOnTheScreen();
+  });
+
+  it('names its invalid value', () => {
+    expect(screen.getByText(/^“1.234” could mean thousands or decimals/)).toBeOnTheScreen();
+  });
 });
 
 it('shows what an update changes', async () => {
@@ -81,10 +86,15 @@ it('explains why the server rejected the file', async () => {
   expect(screen.getByText(/needs the headings Category, Name and Price/)).toBeOnTheScreen();
 });
 
-it('rejects an oversized file without uploading it', async () => {
-  const queryStrings = await previewFile({ rows: [] }, MAX_UPLOAD_BYTES + 1);
+it('explains that an oversized file is too large', async () => {
+  await previewFile({ rows: [] }, MAX_UPLOAD_BYTES + 1);
 
   expect(screen.getByText(/^This file is too large/)).toBeOnTheScreen();
+});
+
+it('does not upload an oversized file', async () => {
+  const queryStrings = await previewFile({ rows: [] }, MAX_UPLOAD_BYTES + 1);
+
   expect(queryStrings).toEqual([]);
 });
 

@@ -18,16 +18,22 @@ it.each(['12,50', '12.50'])('saves the price %s as 1250 cents', async (price) =>
   ]);
 });
 
-it('clears the name and keeps the kitchen setting for the next item', async () => {
-  const { network } = await renderScreen('MenuItemEditor', {});
-  network.setHandler('POST /menu/items', () => buildMenuItem());
-  await enterItem('Lemonade', '5');
-  await pressControl('Print to kitchen');
+describe('Save and add another', () => {
+  beforeEach(async () => {
+    const { network } = await renderScreen('MenuItemEditor', {});
+    network.setHandler('POST /menu/items', () => buildMenuItem());
+    await enterItem('Lemonade', '5');
+    await pressControl('Print to kitchen');
+    await pressControl('Save and add another');
+  });
 
-  await pressControl('Save and add another');
+  it('clears the name', () => {
+    expect(screen.getByLabelText('Name')).toHaveDisplayValue('');
+  });
 
-  expect(screen.getByLabelText('Name')).toHaveDisplayValue('');
-  expect(screen.getByRole('switch', { name: 'Print to kitchen' })).not.toBeChecked();
+  it('keeps the kitchen setting', () => {
+    expect(screen.getByRole('switch', { name: 'Print to kitchen' })).not.toBeChecked();
+  });
 });
 
 it('creates a new category once when saving the item is retried', async () => {
@@ -84,15 +90,21 @@ it('sends only the changed fields of an existing item', async () => {
   expect(network.listRequestBodies('PATCH /menu/items/soup')).toEqual([{ priceCents: 1100 }]);
 });
 
-it('keeps the input when the server is unreachable', async () => {
-  const { network } = await renderScreen('MenuItemEditor', {});
-  await enterItem('Burrata', '18');
-  network.isReachable = false;
+describe('a save while the server is unreachable', () => {
+  beforeEach(async () => {
+    const { network } = await renderScreen('MenuItemEditor', {});
+    await enterItem('Burrata', '18');
+    network.isReachable = false;
+    await pressControl('Save and add another');
+  });
 
-  await pressControl('Save and add another');
+  it('shows the error', () => {
+    expect(screen.getByText(/^No answer from the server/)).toBeOnTheScreen();
+  });
 
-  expect(screen.getByText(/^No answer from the server/)).toBeOnTheScreen();
-  expect(screen.getByLabelText('Name')).toHaveDisplayValue('Burrata');
+  it('keeps the input', () => {
+    expect(screen.getByLabelText('Name')).toHaveDisplayValue('Burrata');
+  });
 });
 
 it('asks before it discards unsaved input', async () => {

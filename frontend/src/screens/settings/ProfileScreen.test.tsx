@@ -77,12 +77,18 @@ describe('for a waiter with a draft', () => {
     expect(countStoredDrafts()).toBe(0);
   });
 
-  it('keeps the draft if the deletion fails', async () => {
-    adapters.network.isReachable = false;
+  describe('if the deletion fails', () => {
+    beforeEach(async () => {
+      adapters.network.isReachable = false;
+      await deleteAccount();
+    });
 
-    await deleteAccount();
+    it('shows the error', () => {
+      expect(screen.getByText(/^No answer from the server/)).toBeOnTheScreen();
+    });
 
-    expect(screen.getByText(/^No answer from the server/)).toBeOnTheScreen();
-    expect(countStoredDrafts()).toBe(1);
+    it('keeps the draft', () => {
+      expect(countStoredDrafts()).toBe(1);
+    });
   });
 });

@@ -35,16 +35,22 @@ it('invites with the address, name and role', async () => {
   ]);
 });
 
-it('keeps a refused address in its field with the reason', async () => {
-  const server = await renderStaff();
-  server.setHandler('POST /members', () => createErrorResponse(409, 'already_on_staff', 'email'));
+describe('an invitation that the server refuses', () => {
+  beforeEach(async () => {
+    const server = await renderStaff();
+    server.setHandler('POST /members', () => createErrorResponse(409, 'already_on_staff', 'email'));
+    await pressControl('Invite someone');
+    await enterText('E-mail', LEO.email);
+    await pressControl('Send invitation');
+  });
 
-  await pressControl('Invite someone');
-  await enterText('E-mail', LEO.email);
-  await pressControl('Send invitation');
+  it('shows the reason', () => {
+    expect(screen.getByText('This person is already on your staff list.')).toBeOnTheScreen();
+  });
 
-  expect(screen.getByText('This person is already on your staff list.')).toBeOnTheScreen();
-  expect(screen.getByLabelText('E-mail')).toHaveDisplayValue(LEO.email);
+  it('keeps the address in its field', () => {
+    expect(screen.getByLabelText('E-mail')).toHaveDisplayValue(LEO.email);
+  });
 });
 
 it('explains that an invitation needs a connection', async () => {

@@ -84,28 +84,35 @@ describe('adding tables', () => {
 });
 
 describe('the selected table', () => {
+  async function renameFirstTable(label: string): Promise<void> {
+    await pressControl('T1, free');
+    await pressControl('Rename');
+    await enterText('Label', label);
+    await pressControl('Save');
+  }
+
   it('is renamed', async () => {
     await renderEditor([buildTable()]);
-    await pressControl('T1, free');
 
-    await pressControl('Rename');
-    await enterText('Label', 'Window');
-    await pressControl('Save');
+    await renameFirstTable('Window');
 
     expect(screen.getByRole('radio', { name: 'Window, free' })).toBeOnTheScreen();
   });
 
-  it('keeps a typed label that is already in use', async () => {
-    const network = await renderEditor([buildTable()]);
-    network.setHandler(UPDATE_ROUTE, () => createErrorResponse(422, 'label_taken', 'label'));
-    await pressControl('T1, free');
+  describe('renamed to a label that is in use', () => {
+    beforeEach(async () => {
+      const network = await renderEditor([buildTable()]);
+      network.setHandler(UPDATE_ROUTE, () => createErrorResponse(422, 'label_taken', 'label'));
+      await renameFirstTable('T2');
+    });
 
-    await pressControl('Rename');
-    await enterText('Label', 'T2');
-    await pressControl('Save');
+    it('shows the error', () => {
+      expect(screen.getByText('Another table has this label.')).toBeOnTheScreen();
+    });
 
-    expect(screen.getByText('Another table has this label.')).toBeOnTheScreen();
-    expect(screen.getByLabelText('Label')).toHaveDisplayValue('T2');
+    it('keeps the typed label', () => {
+      expect(screen.getByLabelText('Label')).toHaveDisplayValue('T2');
+    });
   });
 
   it('changes its shape', async () => {
@@ -117,15 +124,21 @@ describe('the selected table', () => {
     expect(network.listRequestBodies(UPDATE_ROUTE)).toEqual([{ shape: 'round' }]);
   });
 
-  it('stays selected in the zone that it moves to', async () => {
-    await renderEditor([buildTable()]);
-    await pressControl('T1, free');
+  describe('moved to another zone', () => {
+    beforeEach(async () => {
+      await renderEditor([buildTable()]);
+      await pressControl('T1, free');
+      await pressControl('Change zone');
+      await pressControl('Move to Terrace');
+    });
 
-    await pressControl('Change zone');
-    await pressControl('Move to Terrace');
+    it('switches the editor to that zone', () => {
+      expect(screen.getByRole('radio', { name: 'Terrace, Edit zone' })).toBeChecked();
+    });
 
-    expect(screen.getByRole('radio', { name: 'Terrace, Edit zone' })).toBeChecked();
-    expect(screen.getByRole('button', { name: 'Rename' })).toBeOnTheScreen();
+    it('stays selected', () => {
+      expect(screen.getByRole('button', { name: 'Rename' })).toBeOnTheScreen();
+    });
   });
 
   it('is deleted after a confirmation', async () => {

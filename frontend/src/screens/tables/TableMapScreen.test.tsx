@@ -74,15 +74,17 @@ describe('after a cold start without the server', () => {
     expect(screen.getByLabelText('T1, free')).toBeOnTheScreen();
   });
 
-  it('shows the offline notice only after its delay', async () => {
+  it('shows no offline notice before its delay', () => {
     expect(screen.queryByText(/^Offline/)).not.toBeOnTheScreen();
+  });
 
+  it('shows the offline notice after its delay', async () => {
     await advanceTime(OFFLINE_NOTICE_DELAY_MS);
 
     expect(screen.getByText(/^Offline/)).toBeOnTheScreen();
   });
 
-  it('says so in the header, which no banner covers', async () => {
+  it('shows the offline state in the header, which no banner covers', async () => {
     await advanceTime(OFFLINE_NOTICE_DELAY_MS);
 
     expect(screen.getByText(/ · offline$/i)).toBeOnTheScreen();

@@ -15,6 +15,7 @@ import {
   renderApp,
   renderScreen,
 } from '../../../test/renderApp';
+import { ACCEPTANCE_TIMEOUT_MS } from '../../domain/printSchedule';
 
 const CHECK_ROUTE = 'POST /tabs/tab-1/check';
 const OPEN_TAB = buildTab({ lines: [buildLine()] });
@@ -42,15 +43,24 @@ it('offers no check without a sent line', async () => {
   expect(screen.getByText('Nothing to pay yet')).toBeOnTheScreen();
 });
 
-it('prints the selected layout while offline', async () => {
-  const { network, printerDriver } = await renderCheck();
-  network.isReachable = false;
+it('prints the selected layout', async () => {
+  const { printerDriver } = await renderCheck();
 
   await pressControl('By seat');
   await pressControl('Print check');
-  await advanceTime();
+  await advanceTime(ACCEPTANCE_TIMEOUT_MS);
 
   expect(printerDriver.printedTickets).toMatchObject([{ content: { check: { isBySeat: true } } }]);
+});
+
+it('prints while offline', async () => {
+  const { network, printerDriver } = await renderCheck();
+  network.isReachable = false;
+
+  await pressControl('Print check');
+  await advanceTime();
+
+  expect(printerDriver.printedTickets).toMatchObject([{ kind: 'check' }]);
 });
 
 it('records a check that the print dialog printed', async () => {
@@ -133,12 +143,19 @@ it('shares the check as a PDF', async () => {
   );
 });
 
-it('prints the check of a closed tab as a reprint, without a write', async () => {
-  const { network, printerDriver } = await renderCheck({ tab: CLOSED_TAB });
+it('prints the check of a closed tab as a reprint', async () => {
+  const { printerDriver } = await renderCheck({ tab: CLOSED_TAB });
 
   await pressControl('Print again');
 
   expect(printerDriver.printedTickets).toMatchObject([{ kind: 'check', isReprint: true }]);
+});
+
+it('records no check for a closed tab', async () => {
+  const { network } = await renderCheck({ tab: CLOSED_TAB });
+
+  await pressControl('Print again');
+
   expect(network.listRequestBodies(CHECK_ROUTE)).toEqual([]);
 });
 

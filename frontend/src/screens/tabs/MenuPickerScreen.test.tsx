@@ -34,7 +34,7 @@ it('adds one item for each tap on a tile', async () => {
   expect(screen.getByLabelText('Review round, 2 items, $20.00')).toBeOnTheScreen();
 });
 
-it('edits the last item in the bar', async () => {
+it('removes the last item through the bar', async () => {
   await renderPicker();
   await pressSoup();
 
@@ -81,16 +81,22 @@ it('hides an inactive item', async () => {
   expect(screen.getByText('The menu is empty')).toBeOnTheScreen();
 });
 
-it("keeps a custom item's input when its price is invalid", async () => {
-  await renderPicker();
-  await pressControl('Custom item');
-  await enterText('Name', 'Corkage');
-  await enterText('Price', '1,250');
+describe('a custom item with an invalid price', () => {
+  beforeEach(async () => {
+    await renderPicker();
+    await pressControl('Custom item');
+    await enterText('Name', 'Corkage');
+    await enterText('Price', '1,250');
+    await pressControl('Add to the round');
+  });
 
-  await pressControl('Add to the round');
+  it('shows the error', () => {
+    expect(screen.getByText(/^Enter a price/)).toBeOnTheScreen();
+  });
 
-  expect(screen.getByText(/^Enter a price/)).toBeOnTheScreen();
-  expect(screen.getByDisplayValue('Corkage')).toBeOnTheScreen();
+  it('keeps its input', () => {
+    expect(screen.getByDisplayValue('Corkage')).toBeOnTheScreen();
+  });
 });
 
 describe('the search', () => {
@@ -179,7 +185,7 @@ describe('the search', () => {
     expect(screen.getByLabelText('Name')).toHaveDisplayValue('Sou');
   });
 
-  it("takes the last line's height while the keyboard is open on a small phone", async () => {
+  it("hides the last line's controls while the keyboard is open on a small phone", async () => {
     jest
       .spyOn(Dimensions, 'get')
       .mockReturnValue({ width: 360, height: 640, scale: 2, fontScale: 1 });

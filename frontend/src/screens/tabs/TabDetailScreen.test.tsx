@@ -54,7 +54,7 @@ it('repeats one line from its sheet', async () => {
   expect(screen.getByLabelText('Edit 2× Soup')).toBeOnTheScreen();
 });
 
-it('takes a repeated round back on Undo', async () => {
+it('removes a repeated round on Undo', async () => {
   await renderTab();
   await pressControl('Repeat round 1');
 

@@ -16,7 +16,7 @@ beforeEach(async () => {
   await pressControl('Show tickets');
 });
 
-it("lists every ticket behind the map's one banner", () => {
+it("lists every ticket that the map's banner summarizes", () => {
   expect(screen.getAllByText(/^T1 · Round \d$/)).toHaveLength(3);
 });
 
