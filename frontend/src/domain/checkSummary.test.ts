@@ -59,11 +59,14 @@ it('uses the fee of the tab after the restaurant changed its own', () => {
   );
 });
 
-it('uses the language and the time zone of the restaurant', () => {
+it('uses the language of the restaurant', () => {
+  const restaurant = buildRestaurant({ language: 'fr' });
+
+  expect(summarizeLines([buildLine()], { restaurant }).party).toBe('Table T1 · 3 couverts');
+});
+
+it('uses the time zone of the restaurant', () => {
   const restaurant = buildRestaurant({ language: 'fr', timeZone: 'Europe/Paris' });
 
-  expect(summarizeLines([buildLine()], { restaurant })).toMatchObject({
-    party: 'Table T1 · 3 couverts',
-    dateTime: expect.stringContaining('21:00'),
-  });
+  expect(summarizeLines([buildLine()], { restaurant }).dateTime).toContain('21:00');
 });

@@ -20,21 +20,25 @@ it.each([
   expect(findLineProblem(menu, buildDraftLine())).toBe(expectedProblem);
 });
 
-it('flags a line whose choice has left the menu', () => {
+it('flags a line whose choice was removed from the menu', () => {
   expect(findLineProblem(buildMenu(), buildDraftLine({ options: [CUP] }))).toBe('optionsChanged');
 });
 
-it('reprices an item and its options', () => {
-  const menu = buildMenu([buildMenuItem({ priceCents: 1100 })], {
-    optionGroups: [buildOptionGroup()],
-  });
+it('reprices an item', () => {
+  const menu = buildMenu([buildMenuItem({ priceCents: 1100 })]);
+
+  expect(repriceDraftLine(menu, buildDraftLine()).basePriceCents).toBe(1100);
+});
+
+it("reprices an item's options", () => {
+  const menu = buildMenu([buildMenuItem()], { optionGroups: [buildOptionGroup()] });
 
   const line = repriceDraftLine(menu, buildDraftLine({ options: [{ ...CUP, priceCents: 50 }] }));
 
-  expect(line).toMatchObject({ basePriceCents: 1100, options: [CUP] });
+  expect(line.options).toEqual([CUP]);
 });
 
-it('puts custom items after the menu categories', () => {
+it('sorts custom items after the menu categories', () => {
   const lines = prepareRoundLines(buildMenu(), [
     buildDraftLine({ menuItemId: null }),
     buildDraftLine(),

@@ -24,7 +24,7 @@ it.each([{ note: 'Hot' }, { seat: 2 }, { options: [BOWL] }, { menuItemId: 'salad
   },
 );
 
-it('keeps custom items with different prices apart', () => {
+it('does not combine custom items with different prices', () => {
   const [first, second] = [
     buildDraftLine({ menuItemId: null }),
     buildDraftLine({ menuItemId: null, basePriceCents: 1 }),

@@ -53,7 +53,7 @@ it('skips a rejected round', () => {
   );
 });
 
-it("keeps a pending round off another waiter's tab on the same table", () => {
+it("does not apply a pending round to another waiter's tab on the same table", () => {
   const otherTab = buildTab({ id: 'tab-2' });
 
   expect(applyEntries(otherTab, [OPENING, buildRoundEntry()])?.tab).toBe(otherTab);
@@ -89,7 +89,7 @@ it('reopens a tab with a printed check for a pending round', () => {
   ).toBe('open');
 });
 
-it("keeps another waiter's allergy note beside a pending one", () => {
+it("merges another waiter's allergy note with a pending one", () => {
   const changes = { allergyNote: 'gluten', expectedAllergyNote: '' };
   const update: OutboxEntry = { ...buildRoundEntry(), kind: 'updateTab', changes };
 

@@ -22,7 +22,7 @@ describe('listBestMatches', () => {
     buildMenuItem({ id: name, name }),
   );
 
-  it('puts the start of a name before the start of a word, and that before other matches', () => {
+  it('ranks a name prefix, then a word prefix, then other matches', () => {
     const matches = listBestMatches(buildMenu(items), 'TA');
 
     expect(matches.map((item) => item.name)).toEqual([
@@ -33,7 +33,7 @@ describe('listBestMatches', () => {
     ]);
   });
 
-  it('puts a popular item first among equal matches', () => {
+  it('ranks a popular item first among equal matches', () => {
     const [firstMatch] = listBestMatches(
       buildMenu(items, { popularItemIds: ['Pasta', 'Tartare'] }),
       'ta',
@@ -42,21 +42,20 @@ describe('listBestMatches', () => {
     expect(firstMatch?.name).toBe('Tartare');
   });
 
-  it('leaves an inactive item out', () => {
+  it('omits an inactive item', () => {
     expect(listBestMatches(buildMenu([buildMenuItem({ active: false })]), 'soup')).toEqual([]);
   });
 });
 
-it('fills the popular items up with the first ones of the menu', () => {
+it('pads the popular items with the first items of the menu', () => {
   const items = listPopularItems(buildMenu(ITEMS, { popularItemIds: ['Soup'] }));
 
   expect(items.map((item) => item.name)).toEqual(['Soup', 'Crème brûlée', 'Bœuf bourguignon']);
 });
 
-it('leaves inactive and deleted items out of the popular ones', () => {
-  const menu = buildMenu([buildMenuItem({ active: false })], {
-    popularItemIds: ['deleted', 'soup'],
-  });
-
-  expect(listPopularItems(menu)).toEqual([]);
+it.each([
+  ['an inactive', [buildMenuItem({ active: false })]],
+  ['a deleted', []],
+])('omits %s item from the popular items', (_state, items) => {
+  expect(listPopularItems(buildMenu(items, { popularItemIds: ['soup'] }))).toEqual([]);
 });

@@ -36,16 +36,18 @@ describe('moveFrame', () => {
 });
 
 describe('resizeFrame', () => {
-  it('snaps the corner to a neighbor on one axis and to the grid on the other', () => {
+  it('snaps each axis of the corner to its own target', () => {
     expect(resizeFrame(FRAME, { x: 259, y: 24 }, TARGETS)).toEqual({
       frame: { ...FRAME, w: 363, h: 120 },
       guides: { x: 363, y: null },
     });
   });
 
-  it('keeps the size within its limits', () => {
-    const { frame } = resizeFrame(FRAME, { x: -90, y: 5000 }, TARGETS);
+  it('stops at the minimum size', () => {
+    expect(resizeFrame(FRAME, { x: -90, y: 0 }, TARGETS).frame.w).toBe(MIN_TABLE_SIZE_MAP_UNITS);
+  });
 
-    expect([frame.w, frame.h]).toEqual([MIN_TABLE_SIZE_MAP_UNITS, MAX_TABLE_SIZE_MAP_UNITS]);
+  it('stops at the maximum size', () => {
+    expect(resizeFrame(FRAME, { x: 0, y: 5000 }, TARGETS).frame.h).toBe(MAX_TABLE_SIZE_MAP_UNITS);
   });
 });

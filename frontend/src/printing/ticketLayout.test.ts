@@ -74,10 +74,18 @@ it('marks a reprint at the top', () => {
   expect(firstLine?.trim()).toBe('REPRINT');
 });
 
-it("uses the restaurant's language and time zone", () => {
-  const restaurant = buildRestaurant({ language: 'fr', timeZone: 'Europe/Paris' });
+it("uses the restaurant's language", () => {
+  const restaurant = buildRestaurant({ language: 'fr' });
 
   expect(printTicket(buildPrintableTicket(), restaurant)).toContain(
-    'Envoi 1                    21:00',
+    'Envoi 1                    20:00',
+  );
+});
+
+it("uses the restaurant's time zone", () => {
+  const restaurant = buildRestaurant({ timeZone: 'Europe/Paris' });
+
+  expect(printTicket(buildPrintableTicket(), restaurant)).toContain(
+    'Round 1                  9:00 PM',
   );
 });

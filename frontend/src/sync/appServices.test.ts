@@ -24,7 +24,7 @@ it("deletes the restaurant's cached data at sign-out", async () => {
   expect(createAppServices(adapters).queryClient.getQueryData(SNAPSHOT_QUERY_KEY)).toBeUndefined();
 });
 
-it("keeps one user's outbox from the next user of the phone", () => {
+it("does not expose one user's outbox to the next user of the phone", () => {
   const { storage } = createFakeAdapters();
   createOrdersStore(storage, buildMember()).setState({ outbox: [buildRoundEntry()] });
 

@@ -78,27 +78,43 @@ it.each([
   },
 );
 
-it('plays one sound for two calls that arrive together', async () => {
-  adapters.alerts.store.setState({ isAppActive: false });
-  storeServerTable(adapters.network, buildCallingTable(4));
-  storeServerTable(adapters.network, buildCallingTable(5));
+describe('two calls that arrive together', () => {
+  beforeEach(async () => {
+    adapters.alerts.store.setState({ isAppActive: false });
+    storeServerTable(adapters.network, buildCallingTable(4));
+    storeServerTable(adapters.network, buildCallingTable(5));
+    await sendPush();
+  });
 
-  await sendPush();
+  it('have one notification each', () => {
+    expect(adapters.alerts.state.notifications).toMatchObject([{ id: 'call-4' }, { id: 'call-5' }]);
+  });
 
-  expect(adapters.alerts.state).toMatchObject({
-    notifications: [{ id: 'call-4' }, { id: 'call-5' }],
-    soundSources: ['notification'],
+  it('play one sound', () => {
+    expect(adapters.alerts.state.soundSources).toEqual(['notification']);
   });
 });
 
-it('plays the sound when the notification fails', async () => {
-  const warn = jest.spyOn(console, 'warn').mockImplementationOnce(() => undefined);
-  jest.spyOn(adapters.alerts.notifier, 'showNotification').mockRejectedValue(new Error('failure'));
+describe('a call whose notification fails', () => {
+  let logWarning: jest.SpyInstance;
 
-  await publishTable(CALLING_TABLE);
+  beforeEach(async () => {
+    logWarning = jest.spyOn(console, 'warn').mockImplementationOnce(() => undefined);
+    jest
+      .spyOn(adapters.alerts.notifier, 'showNotification')
+      .mockRejectedValue(new Error('failure'));
+    await publishTable(CALLING_TABLE);
+  });
 
-  expect(countSounds()).toBe(1);
-  expect(warn).toHaveBeenCalledTimes(1);
+  afterEach(() => logWarning.mockRestore());
+
+  it('plays the sound', () => {
+    expect(countSounds()).toBe(1);
+  });
+
+  it('logs a warning', () => {
+    expect(logWarning).toHaveBeenCalledTimes(1);
+  });
 });
 
 describe('a push whose refetch fails', () => {
@@ -142,25 +158,30 @@ describe('an open call', () => {
     expect(countSounds()).toBe(2);
   });
 
-  it('updates its notification silently when the guest adds a request', async () => {
-    await publishTable(buildCallingTable(4, { request: 'water' }));
+  describe.each([
+    {
+      change: 'the guest adds a request',
+      table: buildCallingTable(4, { request: 'water' }),
+      expectedNotification: { body: 'Main room · asks for water' },
+    },
+    {
+      change: 'the table label changes',
+      table: { ...CALLING_TABLE, label: 'P2' },
+      expectedNotification: { title: 'P2 is calling' },
+    },
+  ])('when $change', ({ table, expectedNotification }) => {
+    beforeEach(() => publishTable(table));
 
-    expect(adapters.alerts.state).toMatchObject({
-      notifications: [{ body: 'Main room · asks for water' }],
-      soundSources: ['app'],
+    it('updates its notification', () => {
+      expect(adapters.alerts.state.notifications).toMatchObject([expectedNotification]);
+    });
+
+    it('plays no second sound', () => {
+      expect(adapters.alerts.state.soundSources).toEqual(['app']);
     });
   });
 
-  it('updates its notification silently when the table label changes', async () => {
-    await publishTable({ ...CALLING_TABLE, label: 'P2' });
-
-    expect(adapters.alerts.state).toMatchObject({
-      notifications: [{ title: 'P2 is calling' }],
-      soundSources: ['app'],
-    });
-  });
-
-  it('loses its notification when it is attended', async () => {
+  it('has no notification after it is attended', async () => {
     await publishTable(ATTENDED_TABLE);
 
     expect(adapters.alerts.state.notifications).toEqual([]);
@@ -182,12 +203,19 @@ describe('an open call', () => {
     expect(countSounds()).toBe(1);
   });
 
-  it('has no notification or repeat after sign-out', async () => {
-    stopServices();
+  describe('after sign-out', () => {
+    beforeEach(async () => {
+      stopServices();
+      await jest.advanceTimersByTimeAsync(ALERT_REPEAT_INTERVAL_MS);
+    });
 
-    await jest.advanceTimersByTimeAsync(ALERT_REPEAT_INTERVAL_MS);
+    it('has no notification', () => {
+      expect(adapters.alerts.state.notifications).toEqual([]);
+    });
 
-    expect(adapters.alerts.state).toMatchObject({ notifications: [], soundSources: ['app'] });
+    it('does not repeat', () => {
+      expect(adapters.alerts.state.soundSources).toEqual(['app']);
+    });
   });
 
   describe('at the next launch', () => {

@@ -32,12 +32,16 @@ async function publishChange(tab: Tab, table: Partial<Table>): Promise<void> {
   await jest.advanceTimersByTimeAsync(1);
 }
 
-it('moves the draft of a merged tab to its successor, without seats', async () => {
+it('moves the draft of a merged tab to its successor', async () => {
   await publishChange(MERGED_TAB, { revision: 2 });
 
-  expect(ordersStore.getState().drafts).toMatchObject([
-    { tab: { id: 'tab-3' }, lines: [{ seat: null }] },
-  ]);
+  expect(ordersStore.getState().drafts).toMatchObject([{ tab: { id: 'tab-3' } }]);
+});
+
+it("clears the seats of a merged tab's draft", async () => {
+  await publishChange(MERGED_TAB, { revision: 2 });
+
+  expect(ordersStore.getState().drafts).toMatchObject([{ lines: [{ seat: null }] }]);
 });
 
 it('moves the draft of a tab that was moved before the merge', async () => {

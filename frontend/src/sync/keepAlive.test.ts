@@ -15,7 +15,13 @@ async function startPhone(phoneState: Partial<FakeAlertsState>): Promise<FakeAle
 it('runs the foreground service by default on Android', async () => {
   const alerts = await startPhone({ platform: 'android' });
 
-  expect(alerts.state).toMatchObject({ isServiceRunning: true, isKeepAwakeActive: false });
+  expect(alerts.state.isServiceRunning).toBe(true);
+});
+
+it('does not keep the screen awake by default on Android', async () => {
+  const alerts = await startPhone({ platform: 'android' });
+
+  expect(alerts.state.isKeepAwakeActive).toBe(false);
 });
 
 it('keeps the screen awake by default on iOS', async () => {

@@ -74,7 +74,7 @@ it('caps the retry delay after a long outage', async () => {
   expect(services.ordersStore.getState().outbox).toEqual([]);
 });
 
-it("holds back a tab's entry while an earlier one is pending", async () => {
+it("defers a tab's entry while an earlier one is pending", async () => {
   const { server, services, entry } = await enqueueRound(() => new Promise(() => {}));
 
   enqueueEntry(services, buildRoundEntry());

@@ -52,14 +52,21 @@ it('removes the job once the server has its report', async () => {
   expect(phone.services.ordersStore.getState()).toMatchObject({ outbox: [], printJobs: [] });
 });
 
-it('prints a provisional round number when the response is late', async () => {
-  phone.server.setHandler(ROUNDS_ROUTE, () => new Promise(() => {}));
-  await sendRound(phone);
-  expect(phone.printer.printedTickets).toEqual([]);
+describe('a round without a response', () => {
+  beforeEach(async () => {
+    phone.server.setHandler(ROUNDS_ROUTE, () => new Promise(() => {}));
+    await sendRound(phone);
+  });
 
-  await jest.advanceTimersByTimeAsync(ACCEPTANCE_TIMEOUT_MS);
+  it('does not print before the timeout', () => {
+    expect(phone.printer.printedTickets).toEqual([]);
+  });
 
-  expect(phone.printer.printedTickets).toMatchObject([{ round: 1 }]);
+  it('prints with a provisional round number after the timeout', async () => {
+    await jest.advanceTimersByTimeAsync(ACCEPTANCE_TIMEOUT_MS);
+
+    expect(phone.printer.printedTickets).toMatchObject([{ round: 1 }]);
+  });
 });
 
 describe('a round without kitchen items', () => {
@@ -87,7 +94,7 @@ it('prints one job at a time', async () => {
   expect(phone.printer.attemptCount).toBe(1);
 });
 
-it('prints three tickets when three phones send at once to a printer with one connection', async () => {
+it('prints three first copies when three phones share a printer with one connection', async () => {
   const sharedPrinter = new FakeKitchenPrinter();
   sharedPrinter.printDurationMs = 1500;
   const phones = [phone, await startPhone(), await startPhone()];
@@ -153,7 +160,7 @@ it.each([true, false])(
   },
 );
 
-it('leaves nothing to print for a check that the system dialog printed', async () => {
+it('reports a check from the system dialog as printed', async () => {
   printCheck(phone.services, getTab(phone), false, { isAlreadyPrinted: true });
   await jest.advanceTimersByTimeAsync(1);
 

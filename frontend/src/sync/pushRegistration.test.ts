@@ -1,5 +1,6 @@
 import { createFakeAdapters, type FakeAdapters } from '../../test/fakes/adapters';
 import { startServices } from '../../test/services';
+import { waitForDelay } from '../adapters/timers';
 
 function getLastReport({ network }: FakeAdapters): unknown {
   return network.listRequestBodies('PUT /me/push-token').at(-1);
@@ -18,7 +19,7 @@ it('registers after the user accepts the permission prompt', async () => {
   const { notifier, store } = adapters.alerts;
   store.setState({ hasPermission: false });
   notifier.requestPermission = async () => {
-    await new Promise((resolve) => setTimeout(resolve, 2000));
+    await waitForDelay(2000);
     store.setState({ hasPermission: true });
   };
 

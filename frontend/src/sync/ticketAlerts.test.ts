@@ -27,28 +27,28 @@ describe('a ticket that is being retried', () => {
     ticketId = await sendRound(phone);
   });
 
-  async function failWhileLocked(): Promise<void> {
+  async function exhaustRetriesWhileLocked(): Promise<void> {
     phone.adapters.alerts.deactivateApp();
     await jest.advanceTimersByTimeAsync(MAX_RETRY_COUNT * RETRY_INTERVAL_MS);
   }
 
   it('notifies a locked phone of its failure and the cause', async () => {
-    await failWhileLocked();
+    await exhaustRetriesWhileLocked();
 
     expect(phone.adapters.alerts.state.notifications).toMatchObject([
       { title: 'T1 · Round 7 did not print', body: 'The printer is out of paper' },
     ]);
   });
 
-  it('rings once for its failure', async () => {
-    await failWhileLocked();
+  it('plays one sound for its failure', async () => {
+    await exhaustRetriesWhileLocked();
 
     await jest.advanceTimersByTimeAsync(ALERT_TIMEOUT_MS);
 
     expect(phone.adapters.alerts.state.soundSources).toEqual(['notification']);
   });
 
-  it('raises no notification while the app is on screen', async () => {
+  it('raises no notification while the app is active', async () => {
     await jest.advanceTimersByTimeAsync(ALERT_TIMEOUT_MS);
 
     expect(phone.adapters.alerts.state.notifications).toEqual([]);
@@ -63,8 +63,8 @@ describe('a ticket that is being retried', () => {
     expect(phone.adapters.alerts.state.soundSources).toEqual([]);
   });
 
-  it('loses its notification when another phone prints it', async () => {
-    await failWhileLocked();
+  it('has no notification after another phone prints it', async () => {
+    await exhaustRetriesWhileLocked();
 
     const ticket = buildServerTicket({ id: ticketId, status: 'printed', revision: 9 });
     phone.server.emitEvent('ticket.changed', ticket);
@@ -73,8 +73,8 @@ describe('a ticket that is being retried', () => {
     expect(phone.adapters.alerts.state.notifications).toEqual([]);
   });
 
-  it('loses its notification when the app returns to the screen', async () => {
-    await failWhileLocked();
+  it('has no notification after the app becomes active', async () => {
+    await exhaustRetriesWhileLocked();
 
     phone.adapters.alerts.activateApp();
     await jest.advanceTimersByTimeAsync(1);

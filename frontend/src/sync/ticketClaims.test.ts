@@ -76,16 +76,23 @@ describe('a phone with a printer', () => {
     expect(phone.server.listRequestBodies(CLAIM_ROUTE)).toEqual([]);
   });
 
-  it('delays its claim after a failed attempt', async () => {
-    acceptRounds(phone.server);
-    phone.printer.setFailure('unreachable');
-    await sendRound(phone);
+  describe('after a failed print attempt', () => {
+    beforeEach(async () => {
+      acceptRounds(phone.server);
+      phone.printer.setFailure('unreachable');
+      await sendRound(phone);
+      await publishTicket(phone);
+    });
 
-    await publishTicket(phone);
-    expect(phone.server.listRequestBodies(CLAIM_ROUTE)).toHaveLength(0);
+    it('does not claim a ticket before the delay', () => {
+      expect(phone.server.listRequestBodies(CLAIM_ROUTE)).toHaveLength(0);
+    });
 
-    await jest.advanceTimersByTimeAsync(CLAIM_DELAY_MS);
-    expect(phone.server.listRequestBodies(CLAIM_ROUTE)).toHaveLength(1);
+    it('claims a ticket after the delay', async () => {
+      await jest.advanceTimersByTimeAsync(CLAIM_DELAY_MS);
+
+      expect(phone.server.listRequestBodies(CLAIM_ROUTE)).toHaveLength(1);
+    });
   });
 });
 
@@ -102,9 +109,14 @@ describe('a phone without a printer', () => {
     expect(phone.server.listRequestBodies(ROUNDS_ROUTE)[0]).not.toHaveProperty('printingDeviceId');
   });
 
+  it('shows no problem for an unclaimed ticket before the timeout', async () => {
+    await publishTicket(phone);
+
+    expect(listProblems(phone)).toEqual([]);
+  });
+
   it('shows a ticket that no phone claims within the timeout', async () => {
     await publishTicket(phone);
-    expect(listProblems(phone)).toEqual([]);
 
     await jest.advanceTimersByTimeAsync(PENDING_TIMEOUT_MS);
 

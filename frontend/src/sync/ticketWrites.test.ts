@@ -138,19 +138,21 @@ describe('a round that was rejected before it printed', () => {
   });
 });
 
-it("prints a delayed round with its tab's current table and allergy note", async () => {
-  phone = await startPhone();
-  acceptRounds(phone.server);
-  phone.printer.setFailure('unreachable');
-  await sendRound(phone);
-  const changes = { tableLabel: 'T9', allergyNote: 'nuts' };
+it.each([{ tableLabel: 'T9' }, { allergyNote: 'nuts' }])(
+  "prints a delayed round with its tab's later change %j",
+  async (changes) => {
+    phone = await startPhone();
+    acceptRounds(phone.server);
+    phone.printer.setFailure('unreachable');
+    await sendRound(phone);
 
-  phone.server.emitEvent('table.changed', buildTable({ tab: buildTab(changes), revision: 9 }));
-  phone.printer.setFailure(null);
-  await jest.advanceTimersByTimeAsync(RETRY_INTERVAL_MS);
+    phone.server.emitEvent('table.changed', buildTable({ tab: buildTab(changes), revision: 9 }));
+    phone.printer.setFailure(null);
+    await jest.advanceTimersByTimeAsync(RETRY_INTERVAL_MS);
 
-  expect(phone.printer.printedTickets).toMatchObject([{ content: changes }]);
-});
+    expect(phone.printer.printedTickets).toMatchObject([{ content: changes }]);
+  },
+);
 
 it('clears the seats of a rejected round that is put on another occupied table', async () => {
   phone = await startPhone();

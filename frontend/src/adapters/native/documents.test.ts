@@ -16,7 +16,7 @@ it('reports an incomplete print as cancelled', async () => {
   expect(await systemDocumentExporter.printDocument(CHECK)).toBe('cancelled');
 });
 
-it('knows that a document printed only on iOS', async () => {
+it('reports the outcome as printed only on iOS', async () => {
   AppState.currentState = 'active';
 
   const outcome = systemDocumentExporter.printDocument(CHECK);
@@ -25,16 +25,27 @@ it('knows that a document printed only on iOS', async () => {
   expect(await outcome).toBe(Platform.select({ ios: 'printed', android: 'unknown' }));
 });
 
-it('resolves on Android only when the app is back on screen', async () => {
-  jest.replaceProperty(Platform, 'OS', 'android');
-  AppState.currentState = 'background';
-  const onResolve = jest.fn();
-  void systemDocumentExporter.printDocument(CHECK).then(onResolve);
-  await jest.runAllTimersAsync();
-  expect(onResolve).not.toHaveBeenCalled();
+describe('on Android', () => {
+  let onResolve: jest.Mock;
 
-  jest.mocked(AppState.addEventListener).mock.lastCall?.[1]('active');
-  await jest.runAllTimersAsync();
+  beforeEach(async () => {
+    jest.replaceProperty(Platform, 'OS', 'android');
+    AppState.currentState = 'background';
+    onResolve = jest.fn();
+    void systemDocumentExporter.printDocument(CHECK).then(onResolve);
+    await jest.runAllTimersAsync();
+  });
 
-  expect(onResolve).toHaveBeenCalled();
+  afterEach(() => jest.restoreAllMocks());
+
+  it('does not resolve while the app is in the background', () => {
+    expect(onResolve).not.toHaveBeenCalled();
+  });
+
+  it('resolves when the app becomes active', async () => {
+    jest.mocked(AppState.addEventListener).mock.lastCall?.[1]('active');
+    await jest.runAllTimersAsync();
+
+    expect(onResolve).toHaveBeenCalled();
+  });
 });

@@ -20,25 +20,40 @@ function getDisplayedNotification(): Notification | undefined {
 }
 
 it.each([
-  { isSilent: false, channelId: CALL_CHANNEL_ID, ios: { sound: 'default' } },
-  {
-    isSilent: true,
-    channelId: SILENT_CALL_CHANNEL_ID,
-    ios: { foregroundPresentationOptions: { banner: false } },
-  },
-])('uses the channel $channelId if isSilent is $isSilent', async ({ isSilent, channelId, ios }) => {
+  { isSilent: false, channelId: CALL_CHANNEL_ID },
+  { isSilent: true, channelId: SILENT_CALL_CHANNEL_ID },
+])('uses the channel $channelId if isSilent is $isSilent', async ({ isSilent, channelId }) => {
   await createSystemNotifier().showNotification(notification, { isSilent });
 
-  expect(getDisplayedNotification()).toMatchObject({ android: { channelId }, ios });
+  expect(getDisplayedNotification()).toMatchObject({ android: { channelId } });
 });
 
-it("schedules a ticket's notification on its own channel, without an exact alarm", async () => {
-  await createSystemNotifier().scheduleNotification({ ...notification, id: 'ticket:1' }, 1000);
+it.each([
+  { isSilent: false, ios: { sound: 'default' } },
+  { isSilent: true, ios: { foregroundPresentationOptions: { banner: false } } },
+])('sets the iOS presentation for isSilent $isSilent', async ({ isSilent, ios }) => {
+  await createSystemNotifier().showNotification(notification, { isSilent });
 
-  expect(jest.mocked(notifee.createTriggerNotification).mock.lastCall).toMatchObject([
-    { android: { channelId: TICKET_CHANNEL_ID } },
-    { timestamp: 1000, alarmManager: false },
-  ]);
+  expect(getDisplayedNotification()).toMatchObject({ ios });
+});
+
+describe("a ticket's scheduled notification", () => {
+  beforeEach(() =>
+    createSystemNotifier().scheduleNotification({ ...notification, id: 'ticket:1' }, 1000),
+  );
+
+  it('uses the ticket channel', () => {
+    expect(jest.mocked(notifee.createTriggerNotification).mock.lastCall?.[0]).toMatchObject({
+      android: { channelId: TICKET_CHANNEL_ID },
+    });
+  });
+
+  it('has a trigger that needs no exact alarm', () => {
+    expect(jest.mocked(notifee.createTriggerNotification).mock.lastCall?.[1]).toMatchObject({
+      timestamp: 1000,
+      alarmManager: false,
+    });
+  });
 });
 
 it('escapes markup only on Android, which parses it', async () => {

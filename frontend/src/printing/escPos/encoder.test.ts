@@ -27,7 +27,7 @@ function encodeTicket(ticket: PrintableTicket, paperWidthMm: PaperWidthMm = 58):
   return encodeTicketRows(buildTicketRows(ticket, buildRestaurant()), paperWidthMm);
 }
 
-it('initializes, selects code page 850, feeds and cuts', () => {
+it('encodes a row between the initialization and cut commands', () => {
   const bytes = encodeTicketRows([createTextRow('2× Soup')], 58);
 
   expect(Buffer.from(bytes).toString('hex')).toMatch(
@@ -35,8 +35,12 @@ it('initializes, selects code page 850, feeds and cuts', () => {
   );
 });
 
-it('decodes "Pão, crème ← 2×" to its accents and no command', () => {
-  expect(printRows([createTextRow('Pão, crème ← 2×')])).toEqual(['Pão, crème < 2×']);
+it('prints the accents and signs of code page 850', () => {
+  expect(printRows([createTextRow('Pão, crème 2×')])).toEqual(['Pão, crème 2×']);
+});
+
+it('replaces "←", which encodes to the escape byte', () => {
+  expect(printRows([createTextRow('crème ← 2×')])).toEqual(['crème < 2×']);
 });
 
 it('prints a cut command in a note as text', () => {
@@ -143,7 +147,7 @@ describe('with arbitrary Unicode', () => {
     );
   });
 
-  it('produces one cut and no unknown command from any field', () => {
+  it('lets no field inject a command', () => {
     fc.assert(
       fc.property(ticketArbitrary, paperWidthArbitrary, (ticket, paperWidthMm) => {
         expect(decodeTickets(encodeTicket(ticket, paperWidthMm))).toHaveLength(1);

@@ -212,15 +212,24 @@ describe('connection', () => {
 });
 
 describe('printer status', () => {
-  it.each([
+  describe.each([
     ['paperOut', { offlineStatus: PAPER_END_STATUS }],
     ['paperOut', { paperStatus: PAPER_SENSOR_EMPTY_STATUS }],
     ['coverOpen', { offlineStatus: COVER_OPEN_STATUS }],
-  ])('fails with %s for %j before it sends the ticket', async (failureCause, status) => {
-    Object.assign(radio.peripheral.printer, status);
+  ])('%s, reported as %j', (failureCause, status) => {
+    beforeEach(() => {
+      Object.assign(radio.peripheral.printer, status);
+    });
 
-    expect(await printTicket()).toMatchObject({ failureCause, mayHavePrinted: false });
-    expect(getPrintedTickets()).toEqual([]);
+    it('fails the job', async () => {
+      expect(await printTicket()).toMatchObject({ failureCause, mayHavePrinted: false });
+    });
+
+    it('prevents sending the ticket', async () => {
+      await printTicket();
+
+      expect(getPrintedTickets()).toEqual([]);
+    });
   });
 
   it.each([
