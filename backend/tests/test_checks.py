@@ -12,14 +12,6 @@ from tests.api import (
     send_line,
 )
 
-DISMISSAL = {"status": "failed", "isDismissed": True}
-PRINTED = {"status": "printed"}
-
-
-def report_check(client, check_response, report):
-    [ticket] = check_response.json["tickets"]
-    return client.patch(f"/tickets/{ticket['id']}", json=report)
-
 
 @pytest.fixture
 def line(waiter_client, tab, menu_item):
@@ -78,45 +70,5 @@ def test_replayed_check_leaves_a_reopened_tab_open(waiter_client, tab, menu_item
     send_line(waiter_client, tab, menu_item)
 
     response = print_check(waiter_client, tab, id=check_id)
-
-    assert get_changed_tab(response)["status"] == "open"
-
-
-def test_dismissing_an_unprinted_check_reopens_the_tab(waiter_client, tab, line):
-    response = report_check(waiter_client, print_check(waiter_client, tab), DISMISSAL)
-
-    assert get_changed_tab(response)["status"] == "open"
-
-
-def test_late_dismissal_of_a_printed_check_changes_nothing(waiter_client, tab, line):
-    check = print_check(waiter_client, tab, ticketReport=PRINTED)
-
-    response = report_check(waiter_client, check, DISMISSAL)
-
-    assert get_changed_tab(response)["status"] == "checkPrinted"
-
-
-def test_dismissing_an_earlier_check_keeps_the_later_one(waiter_client, tab, line):
-    earlier_check = print_check(waiter_client, tab)
-    print_check(waiter_client, tab)
-
-    response = report_check(waiter_client, earlier_check, DISMISSAL)
-
-    assert get_changed_tab(response)["status"] == "checkPrinted"
-
-
-def test_dismissing_the_check_of_a_closed_tab_leaves_it_closed(waiter_client, tab, line):
-    check = print_check(waiter_client, tab)
-    close_tab(waiter_client, tab)
-
-    report_check(waiter_client, check, DISMISSAL)
-
-    assert fetch_tab(waiter_client, tab)["status"] == "closed"
-
-
-def test_undoing_a_printed_check_reopens_the_tab(waiter_client, tab, line):
-    check = print_check(waiter_client, tab, ticketReport=PRINTED)
-
-    response = report_check(waiter_client, check, PRINTED | {"isUndone": True})
 
     assert get_changed_tab(response)["status"] == "open"

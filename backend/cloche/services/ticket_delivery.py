@@ -3,19 +3,12 @@
 from uuid import UUID
 
 from cloche.errors import ConflictError, ErrorCode
-from cloche.models import (
-    KitchenTicket,
-    Member,
-    Tab,
-    TabStatus,
-    TicketKind,
-    TicketStatus,
-    get_current_time,
-)
-from cloche.schemas.tickets import TicketContent, TicketReport
+from cloche.models import KitchenTicket, Member, TicketKind, TicketStatus, get_current_time
+from cloche.schemas.tickets import TicketReport
 from cloche.services.changes import ChangeSet
+from cloche.services.check_withdrawal import withdraw_check
 from cloche.services.records import get_record
-from cloche.services.tabs import invalidate_check, resolve_tab
+from cloche.services.tabs import resolve_tab
 
 
 def get_ticket(member: Member, ticket_id: UUID) -> KitchenTicket:
@@ -39,7 +32,7 @@ def report_ticket(member: Member, ticket_id: UUID, report: TicketReport) -> Chan
         ticket.printing_device_id = None
     is_abandoned = report.is_dismissed and ticket.status != TicketStatus.PRINTED
     if ticket.kind == TicketKind.CHECK and (is_abandoned or report.is_undone):
-        _withdraw_check(member, ticket)
+        withdraw_check(member, ticket)
     apply_report(member, ticket, report)
     return build_ticket_change_set(member, ticket)
 
@@ -76,11 +69,3 @@ def _check_claimable(member: Member, ticket: KitchenTicket) -> None:
 
 def _is_resolved(ticket: KitchenTicket) -> bool:
     return ticket.status == TicketStatus.PRINTED or ticket.dismissed_by is not None
-
-
-def _withdraw_check(member: Member, ticket: KitchenTicket) -> None:
-    """Return the tab to open, unless it is closed or has a later check."""
-    tab = get_record(Tab, member.restaurant_id, ticket.tab_id)
-    check_time = TicketContent.model_validate(ticket.content).occurred_at
-    if tab.status == TabStatus.CHECK_PRINTED and tab.check_printed_at == check_time:
-        invalidate_check(tab)
