@@ -1,12 +1,17 @@
+import logging
 from typing import cast
 
 from flask import g
 from pydantic_core import from_json
-from sqlalchemy import URL, Engine, create_engine, make_url
+from sqlalchemy import URL, Engine, create_engine, event, make_url
+from sqlalchemy.engine import ExceptionContext
+from sqlalchemy.exc import DBAPIError, OperationalError
 from sqlalchemy.orm import Session
 from werkzeug.local import LocalProxy
 
 from cloche.dependencies import get_dependencies
+
+logger = logging.getLogger(__name__)
 
 CONNECTION_TIMEOUT_SECONDS = 5
 SESSION_PARAMETERS = {
@@ -24,7 +29,7 @@ def create_database_engine(database_url: str | URL) -> Engine:
     # SQLAlchemy maps a plain postgresql:// URL to psycopg 3.
     url = make_url(database_url).set(drivername="postgresql+psycopg2")
     options = " ".join(f"-c {name}={value}" for name, value in SESSION_PARAMETERS.items())
-    return create_engine(
+    engine = create_engine(
         url,
         hide_parameters=True,
         json_deserializer=from_json,
@@ -39,6 +44,15 @@ def create_database_engine(database_url: str | URL) -> Engine:
             "options": options,
         },
     )
+    event.listen(engine, "handle_error", _convert_disconnect_error)
+    return engine
+
+
+def _convert_disconnect_error(context: ExceptionContext) -> OperationalError | None:
+    """Report every lost connection as OperationalError. psycopg2 also uses other classes."""
+    if context.is_disconnect and isinstance(context.sqlalchemy_exception, DBAPIError):
+        return OperationalError(None, None, context.original_exception, connection_invalidated=True)
+    return None
 
 
 def _get_session() -> Session:
@@ -48,8 +62,13 @@ def _get_session() -> Session:
 
 
 def close_session(_error: BaseException | None = None) -> None:
-    if "db_session" in g:
+    if "db_session" not in g:
+        return
+    try:
         g.pop("db_session").close()
+    except OperationalError as error:
+        # PostgreSQL rolls back the transaction of a lost connection, so the response is valid.
+        logger.warning("the final rollback failed: %s", error.args[0])
 
 
 db_session = cast(Session, LocalProxy(_get_session))

@@ -1,5 +1,6 @@
 """Requests that several test modules make."""
 
+import re
 from concurrent.futures import ThreadPoolExecutor
 from threading import Barrier
 from uuid import uuid4
@@ -85,6 +86,10 @@ def fetch_table(client, table):
 
 def get_changed_tab(response):
     return response.json["tables"][0]["tab"]
+
+
+def read_mailed_code(mail_sender):
+    return re.search(r"\d{6}", mail_sender.sent_mails[-1].text)[0]
 
 
 def list_event_payloads(socket, event_name):

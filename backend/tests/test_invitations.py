@@ -1,4 +1,3 @@
-import re
 from datetime import timedelta
 from unittest.mock import Mock
 
@@ -9,7 +8,7 @@ from cloche.limits import MAX_MEMBER_COUNT
 from cloche.models import InvitationMail, Language, MemberRole, get_current_time
 from cloche.tasks import delete_expired_credentials, deliver_invitation_mail
 from tests import factories
-from tests.api import list_event_payloads, run_concurrently
+from tests.api import list_event_payloads, read_mailed_code, run_concurrently
 
 EMAIL = "zoe@bistro.example"
 
@@ -184,7 +183,7 @@ def test_cleanup_task_deletes_only_mail_records_older_than_a_day(restaurant):
 def test_sign_in_accepts_the_invitation(anonymous_client, create_client, restaurant, mail_sender):
     factories.create_invitation(restaurant, email=EMAIL)
     anonymous_client.post("/auth/codes", json={"email": EMAIL})
-    code = re.search(r"\d{6}", mail_sender.sent_mails[0].text)[0]
+    code = read_mailed_code(mail_sender)
 
     response = anonymous_client.post("/auth/sessions", json={"email": EMAIL, "code": code})
 

@@ -1,11 +1,10 @@
-import re
 from datetime import timedelta
 
 import pytest
 
 from cloche.models import Language, SignInCode, get_current_time
 from tests import factories
-from tests.api import run_concurrently
+from tests.api import read_mailed_code, run_concurrently
 
 EMAIL = "ana@bistro.example"
 
@@ -14,7 +13,7 @@ EMAIL = "ana@bistro.example"
 def receive_code(anonymous_client, mail_sender):
     def request_and_read_code(email=EMAIL):
         request_code(anonymous_client, email)
-        return re.search(r"\d{6}", mail_sender.sent_mails[-1].text).group()
+        return read_mailed_code(mail_sender)
 
     return request_and_read_code
 

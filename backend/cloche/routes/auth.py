@@ -33,8 +33,8 @@ def create_session(body: CreateSessionRequest) -> SessionResponse:
     code_service.consume_code(body.email, body.code)
     user = session_service.get_or_create_user(body.email)
     token = session_service.create_session(user.id)
-    db_session.commit()
     accept_oldest_invitation(user.id, user.email)
+    db_session.commit()
     return SessionResponse(token=token)
 
 
@@ -44,8 +44,12 @@ def create_session(body: CreateSessionRequest) -> SessionResponse:
 def delete_session() -> OkResponse:
     """Sign out: revoke the token, disconnect its sockets and clear the push token."""
     account = get_current_account()
-    session_service.delete_session(account.session_id)
-    if account.member is not None:
+    change_set = None
+    if account.member is not None and account.member.has_alerts_enabled:
         lock_restaurant(account.member.restaurant_id)
-        commit_and_publish_changes(clear_push_token(account.member))
+        change_set = clear_push_token(account.member)
+    # Commits both changes, because a revoked token cannot retry the request.
+    session_service.delete_session(account.session_id)
+    if change_set is not None:
+        commit_and_publish_changes(change_set)
     return OkResponse(ok=True)

@@ -2,7 +2,7 @@
 
 import logging
 
-from flask import request
+from flask import current_app, request
 from flask_socketio import SocketIO, join_room
 
 from cloche.adapters.sockets import get_member_room, get_restaurant_room
@@ -32,7 +32,10 @@ def _handle_connect(auth: object = None) -> bool:
 
 
 def _handle_disconnect(_reason: str) -> None:
-    unregister_socket(_get_socket_id())
+    # disconnect_sockets calls this handler during a request. A new context has its own
+    # `db_session`, so that a failure here does not leave the request's session unusable.
+    with current_app.app_context():
+        unregister_socket(_get_socket_id())
 
 
 def _handle_error(error: BaseException) -> bool:

@@ -52,8 +52,11 @@ def remove_member(member: Member) -> None:
     check_not_last_manager(member)
     member.deleted_at = get_current_time()
     member.push_token = None
+    # The update's row lock keeps a new socket from registering after the list is read.
+    db_session.flush()
+    socket_ids = list_socket_ids(SocketConnection.member_id == member.id)
     commit_member_change(member)
-    disconnect_sockets(list_socket_ids(SocketConnection.member_id == member.id))
+    disconnect_sockets(socket_ids)
 
 
 def commit_member_change(member: Member) -> None:

@@ -67,6 +67,7 @@ def authenticate_token(token: str) -> Account | None:
 
 
 def delete_session(session_id: UUID) -> None:
+    """Delete the session, commit, and disconnect its sockets."""
     # The row lock keeps a new socket from registering after the list is read.
     db_session.get(UserSession, session_id, with_for_update=True)
     socket_ids = list_socket_ids(SocketConnection.session_id == session_id)
