@@ -79,9 +79,16 @@ def move_lines(client, tab, target_tab, *lines, **fields):
     return merge_tab(client, tab, target_tab, lines=selections, **fields)
 
 
+def fetch_tables(client):
+    return client.get("/tables").json["tables"]
+
+
 def fetch_table(client, table):
-    tables = client.get("/tables").json["tables"]
-    return next(candidate for candidate in tables if candidate["id"] == str(table.id))
+    return next(candidate for candidate in fetch_tables(client) if candidate["id"] == str(table.id))
+
+
+def fetch_unprinted_tickets(client):
+    return client.get("/tables").json["unprintedTickets"]
 
 
 def get_changed_tab(response):

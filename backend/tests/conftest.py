@@ -107,6 +107,13 @@ def waiter_client(create_client, waiter):
 
 
 @pytest.fixture
+def foreign_client(create_client):
+    """The client of a manager of another restaurant."""
+    member = factories.create_member(factories.create_restaurant(), role=MemberRole.MANAGER)
+    return create_client(factories.create_token(member.user_id))
+
+
+@pytest.fixture
 def waiter_socket(connect_socket, waiter):
     return connect_socket(factories.create_token(waiter.user_id))
 

@@ -1,11 +1,13 @@
 """Each factory commits one record. Keyword arguments override its column values."""
 
 import secrets
+from datetime import timedelta
 
 from sqlalchemy import select, update
 from sqlalchemy.orm import sessionmaker
 
 from cloche.models import (
+    CallStatus,
     DiningTable,
     Language,
     Member,
@@ -176,3 +178,8 @@ def create_closed_tab(table, member, **overrides):
 def create_call(tab, **overrides):
     defaults = {"restaurant_id": tab.restaurant_id, "table_id": tab.table_id, "tab_id": tab.id}
     return insert_record(WaiterCall, defaults, overrides)
+
+
+def create_attended_call(tab, age=timedelta(0), **overrides):
+    defaults = {"status": CallStatus.ATTENDED, "attended_at": get_current_time() - age}
+    return create_call(tab, **defaults | overrides)

@@ -160,13 +160,13 @@ class TabStateMachine(RuleBasedStateMachine):
 
     @invariant()
     def check_table_is_free_exactly_without_an_open_tab(self):
-        tables = self.client.get("/tables").json["tables"]
+        tables = api.fetch_tables(self.client)
         occupied_table_ids = [table["id"] for table in tables if table["status"] != "free"]
         assert sorted(occupied_table_ids) == sorted(tab["tableId"] for tab in self.list_open_tabs())
 
     @invariant()
     def check_free_tables_have_no_open_call(self):
-        tables = self.client.get("/tables").json["tables"]
+        tables = api.fetch_tables(self.client)
         assert not any(table["openCall"] for table in tables if table["status"] == "free")
 
     def send_tab_write(self, tab, action, **fields):

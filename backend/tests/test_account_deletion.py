@@ -3,7 +3,13 @@ from sqlalchemy import select
 
 from cloche.models import Base, DiningTable, Member, MemberRole, User, get_current_time
 from tests import factories
-from tests.api import fetch_tab, list_event_payloads, run_concurrently, send_line
+from tests.api import (
+    fetch_tab,
+    fetch_unprinted_tickets,
+    list_event_payloads,
+    run_concurrently,
+    send_line,
+)
 
 
 def list_tables_containing(text):
@@ -66,7 +72,7 @@ def test_tickets_of_other_members_keep_their_name(manager_client, waiter_client,
 
     waiter_client.delete("/me")
 
-    tickets = manager_client.get("/tables").json["unprintedTickets"]
+    tickets = fetch_unprinted_tickets(manager_client)
     assert [ticket["content"]["waiterName"] for ticket in tickets] == ["Ana", "Former staff"]
 
 
@@ -115,13 +121,13 @@ def test_one_manager_remains_after_concurrent_deletions(create_client, manager_c
     assert sorted(status_codes) == [200, 409]
 
 
-def test_only_member_can_delete_the_account(manager_client):
+def test_sole_member_can_delete_the_account(manager_client):
     manager_client.delete("/me")
 
     assert factories.list_records(User) == []
 
 
-def test_deleting_the_only_member_revokes_the_invitations(manager_client, restaurant):
+def test_deleting_the_sole_member_revokes_the_invitations(manager_client, restaurant):
     factories.create_invitation(restaurant)
 
     manager_client.delete("/me")
@@ -130,7 +136,7 @@ def test_deleting_the_only_member_revokes_the_invitations(manager_client, restau
 
 
 @pytest.mark.usefixtures("table")
-def test_deleting_the_only_member_deletes_the_tables(manager_client):
+def test_deleting_the_sole_member_deletes_the_tables(manager_client):
     manager_client.delete("/me")
 
     assert factories.list_records(DiningTable, deleted_at=None) == []

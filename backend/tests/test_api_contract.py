@@ -39,7 +39,7 @@ def record_ids(create_record_ids, restaurant):
 
 
 def replace_ids(values, record_ids):
-    """Use the IDs of real records, so that a generated request gets past the 404."""
+    """Use the IDs of real records, so that a generated request does not return 404."""
     if not isinstance(values, dict):
         return values
     return {name: record_ids.get(to_snake(name), value) for name, value in values.items()}

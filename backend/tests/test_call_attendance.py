@@ -2,7 +2,7 @@ from datetime import timedelta
 
 import pytest
 
-from cloche.models import CallStatus, WaiterCall, get_current_time
+from cloche.models import CallStatus, WaiterCall
 from tests import factories
 from tests.api import list_event_payloads, run_concurrently
 
@@ -18,13 +18,6 @@ def attend_call(client, call):
 
 def fetch_attended_calls(client):
     return client.get("/calls/attended").json["calls"]
-
-
-def create_attended_call(tab, member, age_minutes):
-    attended_at = get_current_time() - timedelta(minutes=age_minutes)
-    return factories.create_call(
-        tab, status=CallStatus.ATTENDED, attended_by=member.id, attended_at=attended_at
-    )
 
 
 def test_attend_records_the_member(waiter_client, waiter, call):
@@ -95,8 +88,8 @@ def test_attended_call_names_its_table_and_member(waiter_client, manager_client,
 
 
 def test_attended_calls_are_newest_first(waiter_client, waiter, tab):
-    older_call = create_attended_call(tab, waiter, age_minutes=59)
-    newer_call = create_attended_call(tab, waiter, age_minutes=1)
+    older_call = factories.create_attended_call(tab, timedelta(minutes=59), attended_by=waiter.id)
+    newer_call = factories.create_attended_call(tab, timedelta(minutes=1), attended_by=waiter.id)
 
     calls = fetch_attended_calls(waiter_client)
 
@@ -104,7 +97,7 @@ def test_attended_calls_are_newest_first(waiter_client, waiter, tab):
 
 
 def test_attended_calls_exclude_those_older_than_an_hour(waiter_client, waiter, tab):
-    create_attended_call(tab, waiter, age_minutes=61)
+    factories.create_attended_call(tab, timedelta(minutes=61), attended_by=waiter.id)
 
     assert fetch_attended_calls(waiter_client) == []
 
@@ -113,8 +106,7 @@ def test_attended_calls_exclude_open_ones(waiter_client, call):
     assert fetch_attended_calls(waiter_client) == []
 
 
-def test_attended_calls_exclude_other_restaurants(create_client, waiter, tab):
-    create_attended_call(tab, waiter, age_minutes=1)
-    foreign_member = factories.create_member(factories.create_restaurant())
+def test_attended_calls_exclude_other_restaurants(foreign_client, waiter, tab):
+    factories.create_attended_call(tab, timedelta(minutes=1), attended_by=waiter.id)
 
-    assert fetch_attended_calls(create_client(factories.create_token(foreign_member.user_id))) == []
+    assert fetch_attended_calls(foreign_client) == []

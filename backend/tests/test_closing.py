@@ -7,6 +7,7 @@ from tests.api import (
     close_tab,
     fetch_expected_tab,
     fetch_tab,
+    fetch_unprinted_tickets,
     get_changed_tab,
     merge_tab,
     move_tab,
@@ -42,7 +43,7 @@ def test_failed_ticket_outlives_its_tab(waiter_client, tab, menu_item):
 
     close_tab(waiter_client, tab)
 
-    [ticket] = waiter_client.get("/tables").json["unprintedTickets"]
+    [ticket] = fetch_unprinted_tickets(waiter_client)
     assert ticket["status"] == "failed"
 
 

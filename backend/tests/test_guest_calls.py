@@ -17,10 +17,6 @@ def call_concurrently(app, table):
     return run_concurrently(*[lambda: call_waiter(app.test_client(), table)] * 20)
 
 
-def set_request(client, table, guest_request):
-    return client.patch("/public/call", json={"token": table.call_token, "request": guest_request})
-
-
 def test_call_creates_open_call_on_the_tab(anonymous_client, table, tab):
     call_waiter(anonymous_client, table)
 
@@ -74,12 +70,20 @@ def test_push_uses_restaurant_language(
     assert push_sender.sent_pushes[0].title == expected_title
 
 
-def test_push_failure_keeps_the_call(anonymous_client, push_sender, table, tab):
+def test_push_failure_does_not_fail_the_request(anonymous_client, push_sender, table, tab):
     push_sender.is_failing = True
 
     response = call_waiter(anonymous_client, table)
 
-    assert (response.status_code, len(factories.list_records(WaiterCall))) == (200, 1)
+    assert response.status_code == 200
+
+
+def test_push_failure_keeps_the_call(anonymous_client, push_sender, table, tab):
+    push_sender.is_failing = True
+
+    call_waiter(anonymous_client, table)
+
+    assert len(factories.list_records(WaiterCall)) == 1
 
 
 def test_push_failure_is_logged_without_token(anonymous_client, push_sender, caplog, table, tab):
@@ -128,7 +132,7 @@ def test_repeat_in_cooldown_sends_no_push(anonymous_client, push_sender, table, 
 
 
 def test_cooldown_continues_after_call_is_attended(anonymous_client, table, tab):
-    factories.create_call(tab, status=CallStatus.ATTENDED, attended_at=get_current_time())
+    factories.create_attended_call(tab)
     set_last_push_age(tab, seconds=30)
 
     assert call_waiter(anonymous_client, table).json["code"] == "already_called"
@@ -152,13 +156,22 @@ def test_repeat_after_cooldown_pushes_the_open_call_again(
     assert len(push_sender.sent_pushes) == 2
 
 
-def test_repeat_after_cooldown_creates_no_second_record(anonymous_client, table, tab):
+def test_repeat_after_cooldown_is_accepted(anonymous_client, table, tab):
     factories.create_call(tab)
     set_last_push_age(tab, seconds=60)
 
     response = call_waiter(anonymous_client, table)
 
-    assert (response.status_code, len(factories.list_records(WaiterCall))) == (200, 1)
+    assert response.status_code == 200
+
+
+def test_repeat_after_cooldown_creates_no_second_record(anonymous_client, table, tab):
+    factories.create_call(tab)
+    set_last_push_age(tab, seconds=60)
+
+    call_waiter(anonymous_client, table)
+
+    assert len(factories.list_records(WaiterCall)) == 1
 
 
 def test_repeat_after_cooldown_publishes_its_count(anonymous_client, waiter_socket, table, tab):
@@ -180,7 +193,7 @@ def test_repeat_after_cooldown_restarts_the_cooldown(anonymous_client, table, ta
 
 
 def test_call_after_attended_call_creates_second_record(anonymous_client, table, tab):
-    factories.create_call(tab, status=CallStatus.ATTENDED, attended_at=get_current_time())
+    factories.create_attended_call(tab)
     set_last_push_age(tab, seconds=60)
 
     call_waiter(anonymous_client, table)
@@ -204,41 +217,3 @@ def test_one_of_20_simultaneous_calls_is_accepted(app, table, tab):
     responses = call_concurrently(app, table)
 
     assert Counter(response.status_code for response in responses) == {200: 1, 409: 19}
-
-
-def test_request_reaches_the_waiters(anonymous_client, waiter_socket, table, tab):
-    factories.create_call(tab)
-
-    set_request(anonymous_client, table, "water")
-
-    [changed_table] = list_event_payloads(waiter_socket, "table.changed")
-    assert changed_table["openCall"]["request"] == "water"
-
-
-def test_request_sends_no_push(anonymous_client, push_sender, table, tab):
-    factories.create_call(tab)
-
-    set_request(anonymous_client, table, "check")
-
-    assert push_sender.sent_pushes == []
-
-
-@pytest.mark.parametrize("guest_request", ["menu", None])
-def test_request_replaces_the_previous_one(anonymous_client, table, tab, guest_request):
-    factories.create_call(tab, request="water")
-
-    response = set_request(anonymous_client, table, guest_request)
-
-    assert response.json["call"]["request"] == guest_request
-
-
-def test_request_without_open_call_is_refused(anonymous_client, table, tab):
-    response = set_request(anonymous_client, table, "water")
-
-    assert (response.status_code, response.json["code"]) == (409, "table_changed")
-
-
-def test_request_must_be_a_preset(anonymous_client, table, tab):
-    factories.create_call(tab)
-
-    assert set_request(anonymous_client, table, "champagne").status_code == 422

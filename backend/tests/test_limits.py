@@ -13,7 +13,7 @@ from tests.factories import open_session
 def insert_copies(model, record, overrides):
     values = record.get_column_values()
     with open_session.begin() as session:
-        session.execute(insert(model), [values | {"id": uuid4()} | item for item in overrides])
+        session.execute(insert(model), [values | {"id": uuid4()} | row for row in overrides])
 
 
 def send_lines(client, tab, menu_item, line_count):

@@ -16,7 +16,7 @@ def test_cancelled_line_records_who_cancelled_it_and_why(manager_client, line):
     assert (cancelled_line["cancelledByName"], cancelled_line["cancelReason"]) == ("Ana", "Cold")
 
 
-def test_cancelled_quantity_leaves_the_total(waiter_client, line):
+def test_cancelled_quantity_is_excluded_from_the_total(waiter_client, line):
     response = cancel_line(waiter_client, line, qty=1)
 
     assert get_changed_tab(response)["totals"]["subtotalCents"] == 2000

@@ -97,14 +97,23 @@ def test_call_stays_while_the_source_has_lines(waiter_client, table, tab, target
     assert fetch_table(waiter_client, table)["openCall"]["id"] == str(call.id)
 
 
+def test_replayed_line_move_succeeds(waiter_client, tab, target_tab, line):
+    fields = {"id": uuid4(), "expectedTab": fetch_expected_tab(waiter_client, tab)}
+    move_lines(waiter_client, tab, target_tab, line | {"qty": 1}, **fields)
+
+    response = move_lines(waiter_client, tab, target_tab, line | {"qty": 1}, **fields)
+
+    assert response.status_code == 200
+
+
 def test_replayed_line_move_changes_nothing(waiter_client, tab, target_tab, line):
     fields = {"id": uuid4(), "expectedTab": fetch_expected_tab(waiter_client, tab)}
     move_lines(waiter_client, tab, target_tab, line | {"qty": 1}, **fields)
     expected_snapshot = waiter_client.get("/tables").json
 
-    response = move_lines(waiter_client, tab, target_tab, line | {"qty": 1}, **fields)
+    move_lines(waiter_client, tab, target_tab, line | {"qty": 1}, **fields)
 
-    assert (response.status_code, waiter_client.get("/tables").json) == (200, expected_snapshot)
+    assert waiter_client.get("/tables").json == expected_snapshot
 
 
 def test_line_of_another_tab_returns_table_changed(waiter_client, tab, target_tab, menu_item):

@@ -1,10 +1,11 @@
-"""A connection to PostgreSQL that is lost during a request."""
+"""A connection to PostgreSQL that is lost during or between requests."""
 
 from contextlib import contextmanager
 
 import pytest
-from sqlalchemy import event
+from sqlalchemy import event, text
 
+from cloche.database import create_database_engine
 from cloche.models import Member, UserSession
 from tests import factories
 from tests.api import call_waiter, list_event_payloads, read_mailed_code
@@ -159,3 +160,18 @@ def test_loss_during_authentication_refuses_the_socket(
         socket = connect_socket(token)
 
     assert not socket.is_connected()
+
+
+def test_request_succeeds_after_the_database_dropped_its_connections(waiter_client, database_url):
+    other_engine = create_database_engine(database_url)
+    with other_engine.connect() as connection:
+        connection.execute(
+            text(
+                "SELECT pg_terminate_backend(pid, 5000) FROM pg_stat_activity "
+                "WHERE datname = current_database() AND usename = current_user "
+                "AND pid <> pg_backend_pid()"
+            )
+        )
+    other_engine.dispose()
+
+    assert waiter_client.get("/tables").status_code == 200

@@ -113,7 +113,7 @@ def test_last_active_manager_cannot_be_removed_or_demoted(
     ("change_member", "expected_error_status"),
     [(demote_member, 403), (remove_member, 403), (leave_restaurant, 409)],
 )
-def test_one_manager_remains_after_concurrent_changes(
+def test_second_of_two_concurrent_manager_changes_is_refused(
     change_member, expected_error_status, create_client, manager_client, manager, second_manager
 ):
     second_client = create_client(factories.create_token(second_manager.user_id))
@@ -124,6 +124,19 @@ def test_one_manager_remains_after_concurrent_changes(
     )
 
     assert sorted(status_codes) == [200, expected_error_status]
+
+
+@pytest.mark.parametrize("change_member", [demote_member, remove_member, leave_restaurant])
+def test_one_manager_remains_after_concurrent_changes(
+    change_member, create_client, manager_client, manager, second_manager
+):
+    second_client = create_client(factories.create_token(second_manager.user_id))
+
+    run_concurrently(
+        lambda: change_member(manager_client, second_manager),
+        lambda: change_member(second_client, manager),
+    )
+
     assert len(factories.list_records(Member, role=MemberRole.MANAGER, deleted_at=None)) == 1
 
 

@@ -15,7 +15,7 @@ def test_new_item_appears_in_its_new_category(manager_client):
     assert manager_client.get("/menu").json["categories"] == [category | {"items": [item]}]
 
 
-def test_deleted_item_leaves_the_menu(manager_client, menu_item):
+def test_deleted_item_is_omitted_from_the_menu(manager_client, menu_item):
     manager_client.delete(f"/menu/items/{menu_item.id}")
 
     assert fetch_items(manager_client) == []

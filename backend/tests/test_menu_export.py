@@ -2,7 +2,7 @@ import csv
 
 import pytest
 
-from cloche.models import Language, MemberRole
+from cloche.models import Language
 from tests import factories
 from tests.menu_files import fetch_prices, import_file, list_actions
 
@@ -54,11 +54,9 @@ def test_no_cell_starts_a_formula(manager_client, restaurant, name, delimiter):
 
 
 @pytest.mark.parametrize("name", FORMULA_NAMES)
-def test_import_restores_an_escaped_name(manager_client, create_client, restaurant, name):
+def test_import_restores_an_escaped_name(manager_client, foreign_client, restaurant, name):
     factories.create_menu_item(restaurant, name=name)
-    other_manager = factories.create_member(factories.create_restaurant(), role=MemberRole.MANAGER)
-    other_client = create_client(factories.create_token(other_manager.user_id))
 
-    import_file(other_client, export_menu(manager_client))
+    import_file(foreign_client, export_menu(manager_client))
 
-    assert fetch_prices(other_client) == fetch_prices(manager_client)
+    assert fetch_prices(foreign_client) == fetch_prices(manager_client)

@@ -29,7 +29,7 @@ def test_renamed_choice_keeps_its_id(manager_client, group):
     assert replace_choices(manager_client, group, [choice]).json["choices"] == [choice]
 
 
-def test_omitted_choice_leaves_the_group(manager_client, group):
+def test_omitted_choice_is_removed_from_the_group(manager_client, group):
     factories.create_option_choice(group)
 
     response = replace_choices(manager_client, group, [{"name": "Bacon"}])

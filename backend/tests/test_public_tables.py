@@ -3,14 +3,9 @@ from unittest.mock import Mock
 
 import pytest
 
-from cloche.models import CallStatus, WaiterCall, get_current_time
+from cloche.models import WaiterCall, get_current_time
 from tests import factories
 from tests.api import call_waiter, fetch_public_table, send_line
-
-
-def create_attended_call(tab, age_seconds):
-    attended_at = get_current_time() - timedelta(seconds=age_seconds)
-    return factories.create_call(tab, status=CallStatus.ATTENDED, attended_at=attended_at)
 
 
 def test_public_table_reveals_nothing_of_the_tab(
@@ -28,7 +23,7 @@ def test_public_table_reveals_nothing_of_the_tab(
 
 
 def test_public_call_reveals_nothing_of_the_staff(anonymous_client, table, tab):
-    create_attended_call(tab, age_seconds=0)
+    factories.create_attended_call(tab)
 
     call = fetch_public_table(anonymous_client, table).json["call"]
 
@@ -47,20 +42,20 @@ def test_elapsed_time_and_remaining_cooldown_add_up_to_60_seconds(anonymous_clie
 
 
 def test_attended_call_is_omitted_after_2_minutes(anonymous_client, table, tab):
-    create_attended_call(tab, age_seconds=121)
+    factories.create_attended_call(tab, timedelta(seconds=121))
 
     assert fetch_public_table(anonymous_client, table).json["call"] is None
 
 
 def test_open_call_takes_precedence_over_attended_call(anonymous_client, table, tab):
     factories.create_call(tab)
-    create_attended_call(tab, age_seconds=0)
+    factories.create_attended_call(tab)
 
     assert fetch_public_table(anonymous_client, table).json["call"]["status"] == "open"
 
 
 def test_call_of_previous_tab_is_omitted(anonymous_client, table, waiter):
-    create_attended_call(factories.create_closed_tab(table, waiter), age_seconds=0)
+    factories.create_attended_call(factories.create_closed_tab(table, waiter))
     factories.create_tab(table, waiter)
 
     assert fetch_public_table(anonymous_client, table).json["call"] is None

@@ -1,6 +1,7 @@
 import pytest
 
 from tests import factories
+from tests.api import fetch_tables
 
 
 @pytest.fixture
@@ -11,7 +12,7 @@ def new_user_client(create_client):
 def test_new_restaurant_has_no_tables(new_user_client):
     new_user_client.post("/restaurants", json={"name": "Test Bistro"})
 
-    assert new_user_client.get("/tables").json["tables"] == []
+    assert fetch_tables(new_user_client) == []
 
 
 def test_creator_becomes_the_manager(new_user_client):

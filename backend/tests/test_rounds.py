@@ -36,7 +36,7 @@ def test_20_concurrent_rounds_get_20_distinct_numbers(create_client, waiter, tab
     assert sorted(round_numbers) == list(range(1, 21))
 
 
-def test_concurrently_replayed_round_is_stored_once(create_client, waiter, tab, menu_item):
+def test_every_concurrent_replay_of_a_round_succeeds(create_client, waiter, tab, menu_item):
     token = factories.create_token(waiter.user_id)
     line, round_id = build_line(menu_item), uuid4()
 
@@ -45,6 +45,14 @@ def test_concurrently_replayed_round_is_stored_once(create_client, waiter, tab, 
     )
 
     assert {response.status_code for response in responses} == {200}
+
+
+def test_concurrently_replayed_round_is_stored_once(create_client, waiter, tab, menu_item):
+    token = factories.create_token(waiter.user_id)
+    line, round_id = build_line(menu_item), uuid4()
+
+    run_concurrently(*[lambda: send_round(create_client(token), tab, line, id=round_id)] * 5)
+
     assert len(factories.list_records(TabLine)) == len(factories.list_records(KitchenTicket)) == 1
 
 
@@ -113,7 +121,7 @@ def test_stored_ticket_equals_the_one_in_the_response(waiter_client, tab, menu_i
     assert waiter_client.get(f"/tickets/{ticket['id']}").json == ticket
 
 
-def test_custom_item_carries_its_own_name_and_price(waiter_client, tab):
+def test_custom_item_has_its_own_name_and_price(waiter_client, tab):
     custom_line = {"id": uuid4(), "qty": 1, "customItem": {"name": "Corkage", "priceCents": 1500}}
 
     [line] = get_changed_tab(send_round(waiter_client, tab, custom_line))["lines"]

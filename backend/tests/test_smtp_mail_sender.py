@@ -90,7 +90,7 @@ def test_send_fails_when_the_server_is_unreachable(unused_port):
         create_sender(unused_port).send(MAIL)
 
 
-def test_refused_recipient_stays_out_of_the_error(smtp_server):
+def test_refused_recipient_is_omitted_from_the_error(smtp_server):
     smtp_server.handler.handle_RCPT = AsyncMock(return_value="550 No such user")
 
     with pytest.raises(RecipientRefusedError) as error_info:

@@ -7,7 +7,7 @@ import pytest
 
 from cloche.adapters.snapshot_cache import SnapshotCache
 from tests import factories
-from tests.api import fetch_table, open_tab, run_concurrently
+from tests.api import fetch_table, fetch_tables, open_tab, run_concurrently
 
 
 @pytest.fixture(autouse=True)
@@ -42,13 +42,10 @@ def test_new_display_name_invalidates_the_snapshot(waiter_client, table, tab):
     assert fetch_table(waiter_client, table)["tab"]["openedByName"] == "Leon"
 
 
-def test_restaurants_with_equal_revisions_share_no_snapshot(waiter_client, create_client, table):
-    foreign_member = factories.create_member(factories.create_restaurant())
-    foreign_client = create_client(factories.create_token(foreign_member.user_id))
-
+def test_restaurants_with_equal_revisions_share_no_snapshot(waiter_client, foreign_client, table):
     fetch_table(waiter_client, table)
 
-    assert foreign_client.get("/tables").json["tables"] == []
+    assert fetch_tables(foreign_client) == []
 
 
 def test_concurrent_requests_read_the_snapshot_once(snapshot_cache):

@@ -10,7 +10,8 @@ from tests.api import (
     close_tab,
     fetch_expected_tab,
     fetch_tab,
-    fetch_table,
+    fetch_tables,
+    fetch_unprinted_tickets,
     get_changed_tab,
     merge_tab,
     print_check,
@@ -33,8 +34,15 @@ def test_merge_closes_the_source_with_a_successor(waiter_client, tab, target_tab
 
     merge_tab(waiter_client, tab, target_tab)
 
-    source = fetch_tab(waiter_client, tab)
-    assert (source["totalCents"], source["successorTabId"]) == (0, str(target_tab.id))
+    assert fetch_tab(waiter_client, tab)["successorTabId"] == str(target_tab.id)
+
+
+def test_merged_source_stores_a_total_of_zero(waiter_client, tab, target_tab, menu_item):
+    send_line(waiter_client, tab, menu_item)
+
+    merge_tab(waiter_client, tab, target_tab)
+
+    assert fetch_tab(waiter_client, tab)["totalCents"] == 0
 
 
 def test_merged_lines_arrive_as_rounds_with_their_origin(waiter_client, tab, target_tab, menu_item):
@@ -100,7 +108,7 @@ def test_merge_prints_no_round_ticket(waiter_client, tab, target_tab, menu_item)
 
     merge_tab(waiter_client, tab, target_tab)
 
-    tickets = waiter_client.get("/tables").json["unprintedTickets"]
+    tickets = fetch_unprinted_tickets(waiter_client)
     assert [ticket["kind"] for ticket in tickets] == ["transfer"]
 
 
@@ -164,9 +172,9 @@ def test_merge_conflicts_if_the_target_has_another_tab(
 
 
 def test_concurrent_opposite_merges_lose_no_line(
-    waiter_client, manager_client, table, target_table, tab, target_tab, menu_item
+    waiter_client, manager_client, tab, target_tab, menu_item
 ):
-    line_ids = {send_line(waiter_client, each, menu_item)["id"] for each in (tab, target_tab)}
+    line_ids = {send_line(waiter_client, source, menu_item)["id"] for source in (tab, target_tab)}
     expected_source = fetch_expected_tab(waiter_client, tab)
     expected_target = fetch_expected_tab(waiter_client, target_tab)
 
@@ -175,9 +183,20 @@ def test_concurrent_opposite_merges_lose_no_line(
         lambda: merge_tab(manager_client, target_tab, tab, expectedTab=expected_target),
     )
 
-    tabs = (fetch_table(waiter_client, each)["tab"] for each in (table, target_table))
-    [remaining_tab] = filter(None, tabs)
+    [remaining_tab] = [table["tab"] for table in fetch_tables(waiter_client) if table["tab"]]
     assert {line["id"] for line in remaining_tab["lines"]} == line_ids
+
+
+def test_merge_past_the_line_limit_is_rejected(
+    waiter_client, tab, target_tab, menu_item, monkeypatch
+):
+    monkeypatch.setattr("cloche.services.rounds.MAX_LINES_PER_TAB", 1)
+    send_line(waiter_client, tab, menu_item, seat=1)
+    send_line(waiter_client, target_tab, menu_item)
+
+    response = merge_tab(waiter_client, tab, target_tab)
+
+    assert response.json["code"] == "limit_exceeded"
 
 
 def test_merge_past_the_line_limit_changes_nothing(
@@ -188,7 +207,6 @@ def test_merge_past_the_line_limit_changes_nothing(
     send_line(waiter_client, target_tab, menu_item)
     expected_snapshot = waiter_client.get("/tables").json
 
-    response = merge_tab(waiter_client, tab, target_tab)
+    merge_tab(waiter_client, tab, target_tab)
 
-    assert response.json["code"] == "limit_exceeded"
     assert waiter_client.get("/tables").json == expected_snapshot

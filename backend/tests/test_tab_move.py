@@ -8,6 +8,7 @@ from tests.api import (
     fetch_expected_tab,
     fetch_tab,
     fetch_table,
+    fetch_unprinted_tickets,
     get_changed_tab,
     list_event_payloads,
     move_tab,
@@ -67,7 +68,7 @@ def test_move_without_kitchen_lines_prints_nothing(waiter_client, restaurant, ta
 
     move_tab(waiter_client, tab, target_table)
 
-    assert waiter_client.get("/tables").json["unprintedTickets"] == []
+    assert fetch_unprinted_tickets(waiter_client) == []
 
 
 def test_move_publishes_both_tables(waiter_client, waiter_socket, tab, target_table):
@@ -114,7 +115,7 @@ def test_move_conflicts_with_an_earlier_round(waiter_client, tab, target_table, 
     assert (response.status_code, response.json["code"]) == (409, "table_changed")
 
 
-def test_two_tabs_moved_to_the_same_free_table_do_not_merge(
+def test_one_of_two_concurrent_moves_to_a_table_succeeds(
     waiter_client, manager_client, restaurant, manager, tab, target_table
 ):
     other_tab = factories.create_tab(factories.create_table(restaurant), manager)
@@ -125,6 +126,18 @@ def test_two_tabs_moved_to_the_same_free_table_do_not_merge(
     )
 
     assert sorted(response.status_code for response in responses) == [200, 409]
+
+
+def test_two_tabs_moved_to_the_same_free_table_do_not_merge(
+    waiter_client, manager_client, restaurant, manager, tab, target_table
+):
+    other_tab = factories.create_tab(factories.create_table(restaurant), manager)
+
+    run_concurrently(
+        lambda: move_tab(waiter_client, tab, target_table),
+        lambda: move_tab(manager_client, other_tab, target_table),
+    )
+
     assert len(factories.list_records(Tab, closed_at=None)) == 2
 
 

@@ -4,7 +4,7 @@ import pytest
 
 from cloche.limits import MAX_TABLE_COUNT
 from tests import factories
-from tests.api import fetch_tab, list_event_payloads, open_tab, run_concurrently
+from tests.api import fetch_tab, fetch_tables, list_event_payloads, open_tab, run_concurrently
 
 
 def create_batch(client, labels, **fields):
@@ -17,10 +17,6 @@ def update_table(client, table, **fields):
 
 def delete_table(client, table):
     return client.delete(f"/tables/{table.id}")
-
-
-def fetch_tables(client):
-    return client.get("/tables").json["tables"]
 
 
 def has_overlap(first, second):
@@ -76,10 +72,14 @@ def test_batch_uses_the_requested_zone_and_shape(manager_client, restaurant):
 @pytest.mark.parametrize(
     ("labels", "expected_code"), [(["T2", "t1"], "label_taken"), (["T2", "t2"], "invalid_input")]
 )
-def test_batch_with_a_conflicting_label_adds_nothing(manager_client, table, labels, expected_code):
-    response = create_batch(manager_client, labels)
+def test_batch_with_a_conflicting_label_is_rejected(manager_client, table, labels, expected_code):
+    assert create_batch(manager_client, labels).json["code"] == expected_code
 
-    assert response.json["code"] == expected_code
+
+@pytest.mark.parametrize("labels", [["T2", "t1"], ["T2", "t2"]])
+def test_batch_with_a_conflicting_label_adds_nothing(manager_client, table, labels):
+    create_batch(manager_client, labels)
+
     assert len(fetch_tables(manager_client)) == 1
 
 
@@ -129,7 +129,7 @@ def test_zone_change_moves_the_table_to_a_free_position(manager_client, restaura
     assert (moved_table["zoneId"], moved_table["x"], moved_table["y"]) == (str(zone.id), 120, 0)
 
 
-def test_deleted_table_leaves_the_snapshot(manager_client, table):
+def test_deleted_table_is_omitted_from_the_snapshot(manager_client, table):
     delete_table(manager_client, table)
 
     assert fetch_tables(manager_client) == []
@@ -163,7 +163,7 @@ def test_label_of_a_deleted_table_can_be_used_again(manager_client, table):
     assert manager_client.post("/tables", json={"label": "T1"}).status_code == 200
 
 
-def test_closed_tab_of_a_deleted_table_still_opens(manager_client, table, waiter):
+def test_closed_tab_of_a_deleted_table_is_still_readable(manager_client, table, waiter):
     closed_tab = factories.create_closed_tab(table, waiter)
 
     delete_table(manager_client, table)

@@ -8,10 +8,12 @@ from tests import factories
 from tests.api import get_changed_tab, open_tab, run_concurrently
 
 
-def test_opened_table_is_occupied_with_a_total_of_zero(waiter_client, table):
-    [opened_table] = open_tab(waiter_client, table, guests=3).json["tables"]
+def test_opened_table_is_occupied(waiter_client, table):
+    assert open_tab(waiter_client, table).json["tables"][0]["status"] == "occupied"
 
-    assert (opened_table["status"], opened_table["tab"]["totals"]["totalCents"]) == ("occupied", 0)
+
+def test_new_tab_has_a_total_of_zero(waiter_client, table):
+    assert get_changed_tab(open_tab(waiter_client, table))["totals"]["totalCents"] == 0
 
 
 def test_one_of_two_concurrent_openings_succeeds(waiter_client, manager_client, table):

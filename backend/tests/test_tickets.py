@@ -4,6 +4,7 @@ from tests import factories
 from tests.api import (
     build_line,
     cancel_line,
+    fetch_unprinted_tickets,
     get_changed_tab,
     run_concurrently,
     send_line,
@@ -24,16 +25,12 @@ def claim_ticket(client, ticket, device_id):
     return client.post(f"/tickets/{ticket['id']}/claim", json={"deviceId": device_id})
 
 
-def list_unprinted_tickets(client):
-    return client.get("/tables").json["unprintedTickets"]
-
-
 def list_line_names(response):
     return [line["name"] for line in response.json["tickets"][0]["content"]["lines"]]
 
 
 def test_new_ticket_is_listed_as_unprinted(waiter_client, ticket):
-    assert list_unprinted_tickets(waiter_client) == [ticket]
+    assert fetch_unprinted_tickets(waiter_client) == [ticket]
 
 
 def test_ticket_has_only_kitchen_lines(waiter_client, restaurant, tab, menu_item):
@@ -53,7 +50,7 @@ def test_ticket_lines_are_in_menu_category_order(waiter_client, restaurant, tab,
     assert list_line_names(response) == ["Soup", "Sorbet"]
 
 
-def test_ticket_carries_the_allergy_note(waiter_client, waiter, table, menu_item):
+def test_ticket_includes_the_allergy_note(waiter_client, waiter, table, menu_item):
     tab = factories.create_tab(table, waiter, allergy_note="nuts")
 
     response = send_round(waiter_client, tab, build_line(menu_item))
@@ -66,13 +63,13 @@ def test_round_without_kitchen_lines_leaves_nothing_to_print(waiter_client, rest
 
     send_round(waiter_client, tab, build_line(drink))
 
-    assert list_unprinted_tickets(waiter_client) == []
+    assert fetch_unprinted_tickets(waiter_client) == []
 
 
 def test_round_printed_offline_leaves_nothing_to_print(waiter_client, tab, menu_item):
     send_round(waiter_client, tab, build_line(menu_item), ticketReport={"status": "printed"})
 
-    assert list_unprinted_tickets(waiter_client) == []
+    assert fetch_unprinted_tickets(waiter_client) == []
 
 
 def test_report_updates_the_ticket_status_of_the_round(waiter_client, ticket):

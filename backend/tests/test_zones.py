@@ -45,13 +45,15 @@ def test_rename_can_change_the_case_of_the_name(manager_client, zone):
     assert fetch_zone_names(manager_client) == ["Main room", "TERRACE"]
 
 
-def test_deleted_zone_leaves_the_snapshot(manager_client, zone):
+def test_deleted_zone_is_omitted_from_the_snapshot(manager_client, zone):
     manager_client.delete(f"/zones/{zone.id}")
 
     assert fetch_zone_names(manager_client) == ["Main room"]
 
 
-def test_tables_of_a_deleted_zone_move_to_the_first_zone(manager_client, restaurant, table, zone):
+def test_tables_of_a_deleted_zone_move_to_a_free_position_in_the_first_zone(
+    manager_client, restaurant, table, zone
+):
     factories.create_table(restaurant, zone_id=zone.id)
 
     [moved_table] = manager_client.delete(f"/zones/{zone.id}").json["tables"]
