@@ -40,7 +40,7 @@ export function applyEntryToTab(tab: Tab, entry: OutboxEntry, member: Member): T
     case 'printCheck':
       return markCheckPrinted(tab, entry);
     case 'reportTicket':
-      return entry.report.isUndone ? invalidateCheck(tab) : tab;
+      return entry.report.isUndone ? withdrawCheck(tab, entry.occurredAt) : tab;
     case 'openTab':
       return tab;
   }
@@ -123,6 +123,13 @@ function cancelLine(tab: Tab, entry: EntryOfKind<'cancelLine'>, member: Member):
 function markCheckPrinted(tab: Tab, entry: EntryOfKind<'printCheck'>): Tab {
   if (tab.totals.totalCents !== entry.expectedTab.totalCents) return tab;
   return { ...tab, status: 'checkPrinted', checkPrintedAt: entry.occurredAt };
+}
+
+/** Keeps a check that another phone printed after `undoneAt`. */
+function withdrawCheck(tab: Tab, undoneAt: string): Tab {
+  const hasLaterCheck =
+    tab.checkPrintedAt !== null && Date.parse(tab.checkPrintedAt) > Date.parse(undoneAt);
+  return hasLaterCheck ? tab : invalidateCheck(tab);
 }
 
 /** Updates the totals, which also invalidates a printed check. */
