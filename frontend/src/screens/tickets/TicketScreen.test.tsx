@@ -88,3 +88,15 @@ it("offers a retry when a closed tab's ticket does not load", async () => {
 
   expect(screen.getByRole('button', { name: 'Try again' })).toBeOnTheScreen();
 });
+
+it('confirms that the kitchen was told while offline', async () => {
+  const rounds = [buildRound({ ticketStatus: 'failed' })];
+  const tab = buildTab({ lines: [buildLine()], rounds });
+  const { network } = await renderTab([buildServerTicket({ status: 'failed' })], tab);
+  network.isReachable = false;
+
+  await pressControl('Show ticket');
+  await pressControl('Told the kitchen');
+
+  expect(screen.getByText('Kitchen told')).toBeOnTheScreen();
+});

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView } from 'react-native';
 import { AppScreen } from '../../components/shell/AppScreen';
 import { TicketPaper } from '../../components/tickets/TicketPaper';
 import { formatTicketTitle } from '../../components/tickets/ticketTitle';
@@ -12,14 +12,18 @@ import { joinDetails } from '../../domain/formatters';
 import type { QueuedTicket } from '../../domain/printJobs';
 import { getTicketCode } from '../../domain/tickets';
 import { useOpenTab } from '../../hooks/floor';
+import { useOrders } from '../../hooks/outbox';
 import { useTicketActions } from '../../hooks/ticketActions';
 import { useTicketQuery, useUnprintedTicket } from '../../hooks/tickets';
 import type { MemberScreenProps, MemberStackParams } from '../../navigation/routes';
-import { spacing } from '../../styles/theme';
+import { findPrintJob } from '../../stores/ordersStore';
+import { useHasLargeText } from '../../styles/fontScale';
+import { createThemedStyles, spacing } from '../../styles/theme';
 
 /** Shows a ticket as it prints, so that the kitchen can also read it from the phone. */
 export function TicketScreen({ route }: MemberScreenProps<'Ticket'>): ReactElement {
   const { t } = useTranslation();
+  const styles = useStyles();
   const { ticketId, tabId } = route.params;
   const query = useTicketQuery(ticketId, tabId);
   return (
@@ -32,7 +36,7 @@ export function TicketScreen({ route }: MemberScreenProps<'Ticket'>): ReactEleme
         {(ticket) => (
           <>
             <TicketStatusBar {...route.params} />
-            <ScrollView contentContainerStyle={styles.content}>
+            <ScrollView style={styles.backdrop} contentContainerStyle={styles.content}>
               <TicketPaper ticket={{ ...ticket, isReprint: false }} />
             </ScrollView>
           </>
@@ -46,11 +50,16 @@ function TicketStatusBar({ ticketId, tabId }: MemberStackParams['Ticket']): Reac
   const { t } = useTranslation();
   const unprintedTicket = useUnprintedTicket(ticketId);
   const round = useOpenTab(tabId)?.rounds.find(({ id }) => id === ticketId);
+  // The round has the outcome only after the phone's report has reached the server.
+  const jobStatus = useOrders((state) => findPrintJob(state, ticketId)?.status);
 
   function getResolvedMessage(): string {
-    if (round?.ticketStatus === 'printed') return t('tickets.status.printed');
-    const name = round?.ticketDismissedByName;
-    return name ? t('tickets.dismissedBy', { name }) : t('tickets.resolved');
+    if (!round) return t('tickets.resolved');
+    if (round.ticketStatus === 'printed' || jobStatus === 'printed')
+      return t('tickets.status.printed');
+    const name = round.ticketDismissedByName;
+    if (name) return t('tickets.dismissedBy', { name });
+    return t(jobStatus === 'dismissed' ? 'tickets.status.dismissed' : 'tickets.resolved');
   }
 
   if (!unprintedTicket) {
@@ -67,6 +76,7 @@ function TicketStatusBar({ ticketId, tabId }: MemberStackParams['Ticket']): Reac
 function TicketFooter({ ticket }: { ticket: QueuedTicket }): ReactElement {
   const { getCopyAction, getDismissAction, getRecoveryAction } = useTicketActions();
   const unprintedTicket = useUnprintedTicket(ticket.id);
+  const hasLargeText = useHasLargeText();
   if (!unprintedTicket) return <Button {...getCopyAction(ticket)} icon="print-outline" />;
 
   const recoveryAction = getRecoveryAction([unprintedTicket]);
@@ -77,9 +87,17 @@ function TicketFooter({ ticket }: { ticket: QueuedTicket }): ReactElement {
       {!(isExtraCopy && isPrinting) && (
         <Button {...getDismissAction([unprintedTicket])} variant="secondary" isExpanded />
       )}
-      <Button {...recoveryAction} icon="print-outline" isLoading={isPrinting} isExpanded />
+      <Button
+        {...recoveryAction}
+        icon={hasLargeText ? undefined : 'print-outline'}
+        isLoading={isPrinting}
+        isExpanded
+      />
     </Row>
   );
 }
 
-const styles = StyleSheet.create({ content: { padding: spacing.lg } });
+const useStyles = createThemedStyles((colors) => ({
+  backdrop: { backgroundColor: colors.surfaceMuted },
+  content: { padding: spacing.lg },
+}));
