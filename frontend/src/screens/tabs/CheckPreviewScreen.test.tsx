@@ -164,3 +164,11 @@ it('offers a retry if a closed tab does not load', async () => {
 
   expect(screen.getByRole('button', { name: 'Try again' })).toBeOnTheScreen();
 });
+
+it('opens the Menu Picker from a check without a sent line', async () => {
+  await renderCheck({ tab: buildTab() });
+
+  await pressControl('Add items');
+
+  expect(screen.getByText('Add to T1')).toBeOnTheScreen();
+});

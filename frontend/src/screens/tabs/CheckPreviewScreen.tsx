@@ -1,4 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
+import { StackActions, useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
@@ -57,7 +57,17 @@ function CheckPreview({ tab }: { tab: Tab }): ReactElement {
           icon="receipt-outline"
           title={t('check.empty.title')}
           message={t('check.empty.message')}
-        />
+        >
+          {tab.status !== 'closed' && (
+            <Button
+              label={t('orders.addItems')}
+              icon="add"
+              onPress={() =>
+                navigation.dispatch(StackActions.replace('MenuPicker', { tabId: tab.id }))
+              }
+            />
+          )}
+        </EmptyState>
       </AppScreen>
     );
   }
