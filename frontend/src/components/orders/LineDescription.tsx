@@ -27,8 +27,13 @@ export function useLineDetails(line: LineDetails): string {
 }
 
 /** A long line needs its row's full width, with the amount or the stepper below it. */
-export function isLineLong(name: string, { note }: LineDetails): boolean {
-  return Math.max(name.length, note?.length ?? 0) > MAX_SHORT_TEXT_LENGTH;
+export function isLineLong(
+  name: string,
+  line: LineDetails & Partial<Pick<Line, 'cancelReason'>>,
+): boolean {
+  return [name, line.note, line.cancelReason].some(
+    (text) => text && text.length > MAX_SHORT_TEXT_LENGTH,
+  );
 }
 
 export function LineDescription({

@@ -1,5 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { size, spacing } from '../../styles/theme';
 import { Chip } from '../ui/Chip';
 import { Row } from '../ui/Row';
 
@@ -18,12 +20,14 @@ export function SeatChips({ guests, selectedSeat, onSelect }: SeatChipsProps): R
   );
   return (
     <Row isWrapping>
-      <Chip
-        label={t('orders.seat.anyShort')}
-        accessibilityLabel={t('orders.seat.any')}
-        isSelected={selectedSeat === null}
-        onPress={() => onSelect(null)}
-      />
+      <View style={styles.anySeat}>
+        <Chip
+          label={t('orders.seat.anyShort')}
+          accessibilityLabel={t('orders.seat.any')}
+          isSelected={selectedSeat === null}
+          onPress={() => onSelect(null)}
+        />
+      </View>
       {seats.map((seat) => (
         <Chip
           key={seat}
@@ -37,3 +41,8 @@ export function SeatChips({ guests, selectedSeat, onSelect }: SeatChipsProps): R
     </Row>
   );
 }
+
+const styles = StyleSheet.create({
+  // As wide as two seats, so that the rows of a large party form columns.
+  anySeat: { minWidth: 2 * size.chipHeight + spacing.sm },
+});

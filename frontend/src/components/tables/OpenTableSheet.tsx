@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import type { Table } from '../../api/types';
 import { MAX_CUSTOMER_NAME_LENGTH, MAX_GUESTS_AT_OPENING } from '../../domain/limits';
 import { useZoneName } from '../../hooks/floor';
+import { useHasLargeText } from '../../styles/fontScale';
 import { createThemedStyles, radius, size } from '../../styles/theme';
 import type { Party } from '../../sync/orderActions';
 import { Button } from '../ui/Button';
@@ -26,6 +27,7 @@ export function OpenTableSheet({ table, onOpen }: OpenTableSheetProps): ReactEle
   const { t } = useTranslation();
   const styles = useStyles();
   const zoneName = useZoneName(table.zoneId);
+  const hasLargeText = useHasLargeText();
   const [customerName, setCustomerName] = useState('');
   // Null while the keypad shows instead of the stepper.
   const [stepperGuests, setStepperGuests] = useState<number | null>(null);
@@ -34,7 +36,8 @@ export function OpenTableSheet({ table, onOpen }: OpenTableSheetProps): ReactEle
     onOpen({ guests, customerName: customerName.trim() || null });
   }
 
-  const hint = (
+  // Enlarged text leaves no width for the hint beside the question.
+  const hint = !hasLargeText && (
     <Text preset="caption" color="textMuted">
       {t('tables.open.hint')}
     </Text>

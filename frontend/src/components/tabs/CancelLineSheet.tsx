@@ -1,5 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 import type { Line } from '../../api/types';
 import { MAX_NOTE_LENGTH } from '../../domain/limits';
 import { useMembership } from '../../hooks/services';
@@ -13,6 +14,8 @@ import { Stepper } from '../ui/Stepper';
 import { TextField } from '../ui/TextField';
 
 const PRESET_REASON_KEYS = ['changedMind', 'mistake', 'soldOut', 'tooSlow'] as const;
+// The confirm button would truncate a longer name, which the title shows in full.
+const MAX_BUTTON_NAME_LENGTH = 26;
 
 interface CancelLineSheetProps {
   line: Line;
@@ -34,6 +37,7 @@ export function CancelLineSheet({
   const [typedReason, setTypedReason] = useState('');
   const reason = presetReason || typedReason.trim();
   const name = line.nameSnapshot;
+  const isNameLong = name.length * useWindowDimensions().fontScale > MAX_BUTTON_NAME_LENGTH;
 
   function changeTypedReason(text: string): void {
     setTypedReason(text);
@@ -44,7 +48,6 @@ export function CancelLineSheet({
     <Button
       label={t('orders.repeat.action')}
       accessibilityLabel={t('orders.repeat.line', { name })}
-      icon="repeat"
       variant="secondary"
       shape="small"
       onPress={onRepeat}
@@ -54,7 +57,11 @@ export function CancelLineSheet({
     <Row>
       <Button label={t('orders.cancel.keep')} variant="secondary" onPress={onClose} />
       <Button
-        label={t('orders.cancel.confirm', { qty, name })}
+        label={
+          isNameLong
+            ? t('orders.cancel.confirmCount', { count: qty })
+            : t('orders.cancel.confirm', { qty, name })
+        }
         variant="danger"
         unavailableReason={!reason && t('orders.cancel.reasonRequired')}
         isExpanded

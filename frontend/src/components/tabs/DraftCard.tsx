@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { View, type StyleProp, type ViewStyle } from 'react-native';
 import type { Menu } from '../../api/types';
 import { findLineProblem } from '../../domain/draftMenuRules';
 import { calculateDraftSubtotal, getUnitPrice, type DraftLine } from '../../domain/drafts';
@@ -22,14 +22,17 @@ export interface DraftCardProps {
   onEditLine(line: DraftLine): void;
 }
 
-export function DraftCard(props: DraftCardProps): ReactElement | null {
+export function DraftCard({
+  style,
+  ...props
+}: DraftCardProps & { style?: StyleProp<ViewStyle> }): ReactElement | null {
   const { t } = useTranslation();
   const styles = useStyles();
   const { formatMoney } = useFormatters();
   const lines = useDraftLines(props.tabId, props.menu);
   if (lines.length === 0) return null;
   return (
-    <View style={styles.card}>
+    <View style={[styles.card, style]}>
       <Row style={styles.header}>
         <Fill>
           <Text preset="label" color="accentText" role="heading">
@@ -79,7 +82,7 @@ function DraftLineControls({
           remark={!details && t('orders.draft.unitPrice', { price })}
         >
           {problemLabel && (
-            <Row>
+            <Row style={styles.problem}>
               <Badge label={problemLabel} tone="danger" icon="alert-circle" />
             </Row>
           )}
@@ -108,6 +111,7 @@ const useStyles = createThemedStyles((colors) => ({
   row: { paddingHorizontal: 14 },
   longRow: { justifyContent: 'flex-end', rowGap: 0, paddingBottom: spacing.sm },
   longDescription: { flexBasis: '100%' },
+  problem: { marginVertical: spacing.xs },
   dividedRow: { borderTopWidth: 1, borderTopColor: colors.accentBorder },
   description: {
     flex: 1,

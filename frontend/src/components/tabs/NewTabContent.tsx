@@ -10,6 +10,7 @@ import { useTileActions, useTileColumnCount } from '../../hooks/menuTiles';
 import { createThemedStyles, radius, spacing } from '../../styles/theme';
 import { MenuSectionHeading } from '../orders/MenuSectionHeading';
 import { MenuTileRow, TILE_ROW_HEIGHT_POINTS } from '../orders/MenuTileRow';
+import { EmptyState } from '../ui/EmptyState';
 import { ListRow } from '../ui/ListRow';
 import { Fill } from '../ui/Row';
 import { DraftCard, type DraftCardProps } from './DraftCard';
@@ -45,22 +46,37 @@ export function NewTabContent({
   );
   const tileRows = splitIntoChunks(popularItems, columnCount).slice(0, rowCount);
   const hasTiles = tileRows.length > 0;
+  const scrollToLastLine = (): void => draftScrollView.current?.scrollToEnd({ animated });
+
+  if (!hasTiles && !hasDraft) {
+    return (
+      <>
+        <View style={styles.draft}>{header}</View>
+        <EmptyState
+          icon="restaurant-outline"
+          title={t('orders.newTab.title')}
+          message={t('orders.newTab.hintWithoutMenu')}
+        />
+      </>
+    );
+  }
 
   return (
     <Fill onLayout={onLayout}>
       <ScrollView
         ref={draftScrollView}
         contentContainerStyle={styles.draft}
-        onContentSizeChange={() => draftScrollView.current?.scrollToEnd({ animated })}
+        onLayout={scrollToLastLine}
+        onContentSizeChange={scrollToLastLine}
       >
         {header}
-        <DraftCard tabId={tabId} menu={menu} onEditLine={onEditLine} />
+        <DraftCard tabId={tabId} menu={menu} onEditLine={onEditLine} style={styles.draftCard} />
         {!hasDraft && (
           <View style={styles.placeholder}>
             <ListRow
               icon="restaurant-outline"
               title={t('orders.newTab.title')}
-              subtitle={t(hasTiles ? 'orders.newTab.hint' : 'orders.newTab.hintWithoutMenu')}
+              subtitle={t('orders.newTab.hint')}
             />
           </View>
         )}
@@ -86,6 +102,8 @@ export function NewTabContent({
 
 const useStyles = createThemedStyles((colors) => ({
   draft: { paddingHorizontal: spacing.lg, paddingTop: spacing.md },
+  // The heading of the tiles has its own top padding.
+  draftCard: { marginBottom: 0 },
   placeholder: {
     paddingVertical: 6,
     borderRadius: radius.card,

@@ -11,8 +11,9 @@ import { spacing } from '../../styles/theme';
 import { RoundPrintBadge } from '../tickets/RoundPrintBadge';
 import { Badge } from '../ui/Badge';
 import { Button } from '../ui/Button';
-import { Row } from '../ui/Row';
+import { Fill, Row } from '../ui/Row';
 import { Text } from '../ui/Text';
+import { keepDetailsUnbroken } from '../ui/lineBreaks';
 
 interface RoundHeaderProps {
   tabId: string;
@@ -30,33 +31,41 @@ export function RoundHeader({ tabId, round, lines, onRepeat }: RoundHeaderProps)
   const source = round.originLabel
     ? t('orders.round.origin', { table: round.originLabel })
     : round.sentByName;
+  const printBadge = <RoundPrintBadge tabId={tabId} round={round} lines={lines} />;
+  const repeatButton = onRepeat && sentLines.length > 0 && (
+    <Button
+      label={t('orders.repeat.action')}
+      accessibilityLabel={t('orders.repeat.round', { round: round.number })}
+      variant="secondary"
+      shape="small"
+      onPress={() => onRepeat(sentLines)}
+    />
+  );
+  // The title's row has the width for one badge at the regular font scale.
+  const areBadgesBelow = hasLargeText || isSyncDelayed;
   return (
     <View style={styles.header}>
-      <Row gap={hasLargeText ? 'xs' : 'sm'} isWrapping={hasLargeText}>
-        <View style={[styles.title, hasLargeText && styles.fullWidthTitle]}>
+      <Row>
+        <Fill style={areBadgesBelow && styles.inlineTitle}>
           <Text preset="label" role="heading">
             {t('orders.round.title', { round: round.number })}
           </Text>
           <Text preset="caption" color="textMuted" style={styles.details}>
-            {joinDetails([formatTime(round.sentAt), source])}
+            {keepDetailsUnbroken(joinDetails([formatTime(round.sentAt), source]))}
           </Text>
-        </View>
-        <Row isSpread style={hasLargeText && styles.fullWidthActions}>
-          <RoundPrintBadge tabId={tabId} round={round} lines={lines} />
-          {onRepeat && sentLines.length > 0 && (
-            <Button
-              label={t('orders.repeat.action')}
-              accessibilityLabel={t('orders.repeat.round', { round: round.number })}
-              variant="secondary"
-              shape="small"
-              onPress={() => onRepeat(sentLines)}
-            />
-          )}
-        </Row>
+        </Fill>
+        {!areBadgesBelow && printBadge}
+        {!hasLargeText && repeatButton}
       </Row>
-      {isSyncDelayed && (
+      {areBadgesBelow && (
         <Row>
-          <Badge label={t('sync.pending')} tone="warning" icon="cloud-upload-outline" />
+          <Row isWrapping style={styles.badges}>
+            {printBadge}
+            {isSyncDelayed && (
+              <Badge label={t('sync.pending')} tone="warning" icon="cloud-upload-outline" />
+            )}
+          </Row>
+          {hasLargeText && repeatButton}
         </Row>
       )}
     </View>
@@ -64,18 +73,13 @@ export function RoundHeader({ tabId, round, lines, onRepeat }: RoundHeaderProps)
 }
 
 const styles = StyleSheet.create({
-  header: { gap: spacing.xs, paddingHorizontal: 14, paddingTop: spacing.sm },
-  // As high as two lines, so that a wider print status does not shift the rows below.
-  title: {
-    flex: 1,
+  header: { gap: spacing.xs, paddingHorizontal: 14, paddingTop: 10 },
+  inlineTitle: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'baseline',
-    alignContent: 'center',
     columnGap: spacing.sm,
-    minHeight: 38,
   },
-  fullWidthTitle: { flexBasis: '100%', minHeight: 0 },
-  fullWidthActions: { flexGrow: 1 },
   details: { flexShrink: 1 },
+  badges: { flex: 1, rowGap: spacing.xs },
 });

@@ -26,20 +26,23 @@ export const SentLineRow = memo(function SentLineRow({
   const amount = useFormatters().formatMoney(line.priceCentsSnapshot * line.qty);
   const details = useLineDetails(line);
   const isLong = isLineLong(line.nameSnapshot, line);
-  const amountText = <Text isTabular>{amount}</Text>;
+  const trailing = (
+    <Row gap="xs" style={isLong && styles.trailingBelow}>
+      <Text isTabular>{amount}</Text>
+      {onPress && <Icon name="ellipsis-vertical" size={16} color="textMuted" />}
+    </Row>
+  );
   const content = (
     <>
       <Thumbnail text={String(line.qty)} size={30} />
       <LineDescription name={line.nameSnapshot} line={line}>
-        {isLong && <View style={styles.amountBelow}>{amountText}</View>}
+        {isLong && trailing}
       </LineDescription>
-      <Row gap="xs">
-        {!isLong && amountText}
-        {onPress && <Icon name="ellipsis-vertical" size={16} color="textMuted" />}
-      </Row>
+      {!isLong && trailing}
     </>
   );
-  if (!onPress) return <View style={styles.row}>{content}</View>;
+  const rowStyle = [styles.row, isLong && styles.longRow];
+  if (!onPress) return <View style={rowStyle}>{content}</View>;
   return (
     <Touchable
       accessibilityLabel={joinDetails([
@@ -49,7 +52,7 @@ export const SentLineRow = memo(function SentLineRow({
         amount,
       ])}
       onPress={() => onPress(line)}
-      style={[styles.row, styles.pressableRow]}
+      style={[rowStyle, styles.pressableRow]}
     >
       {content}
     </Touchable>
@@ -59,19 +62,25 @@ export const SentLineRow = memo(function SentLineRow({
 export function CancelledLineRow({ line }: { line: Line }): ReactElement {
   const { t } = useTranslation();
   const isSyncDelayed = useIsSyncDelayed((entry) => entry.id === line.cancellationId);
+  const isLong = isLineLong(line.nameSnapshot, line);
+  const badges = (
+    <View style={[styles.badges, isLong && styles.trailingBelow]}>
+      <Badge label={t('orders.cancel.status')} tone="danger" />
+      {isSyncDelayed && <Badge label={t('sync.pending')} tone="warning" />}
+    </View>
+  );
   return (
-    <View style={styles.row}>
+    <View style={[styles.row, isLong && styles.longRow]}>
       <Thumbnail text={String(line.qty)} size={30} tone="neutral" />
       <LineDescription
         name={line.nameSnapshot}
         line={line}
         remark={joinDetails([line.cancelReason, line.cancelledByName])}
         isCancelled
-      />
-      <View style={styles.badges}>
-        <Badge label={t('orders.cancel.status')} tone="danger" />
-        {isSyncDelayed && <Badge label={t('sync.pending')} tone="warning" />}
-      </View>
+      >
+        {isLong && badges}
+      </LineDescription>
+      {!isLong && badges}
     </View>
   );
 }
@@ -85,7 +94,8 @@ const styles = StyleSheet.create({
     paddingHorizontal: 14,
     paddingVertical: spacing.sm,
   },
-  amountBelow: { alignItems: 'flex-end', marginTop: 2 },
+  longRow: { alignItems: 'flex-start' },
+  trailingBelow: { alignSelf: 'flex-end', marginTop: spacing.xs },
   pressableRow: { paddingRight: spacing.sm },
   badges: { alignItems: 'flex-end', gap: spacing.xs },
 });

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { calculateDraftSubtotal, type DraftLine } from '../../domain/drafts';
 import { useFormatters } from '../../hooks/formatters';
+import { useHasLargeText } from '../../styles/fontScale';
 import { Button } from '../ui/Button';
 import { ListCard } from '../ui/Card';
 import { ListRow } from '../ui/ListRow';
@@ -22,14 +23,18 @@ export function UnsentDraftSheet({
 }: UnsentDraftSheetProps): ReactElement {
   const { t } = useTranslation();
   const { formatMoney } = useFormatters();
-  const footer = (
-    <Row>
+  const hasLargeText = useHasLargeText();
+  const buttons = (
+    <>
       <Button label={t('check.draft.discard')} variant="dangerSoft" onPress={onDiscard} />
-      <Button label={t('check.draft.send')} isExpanded onPress={onSend} />
-    </Row>
+      <Button label={t('check.draft.send')} isExpanded={!hasLargeText} onPress={onSend} />
+    </>
   );
   return (
-    <SheetContent title={t('check.draft.title')} footer={footer}>
+    <SheetContent
+      title={t('check.draft.title')}
+      footer={hasLargeText ? buttons : <Row>{buttons}</Row>}
+    >
       <Text color="textMuted">{t('check.draft.message')}</Text>
       <ListCard>
         {lines.map((line) => (

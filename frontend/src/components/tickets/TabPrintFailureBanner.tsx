@@ -40,7 +40,7 @@ export function TabPrintFailureBanner({ tab }: { tab: Tab }): ReactElement | nul
       style={styles.banner}
     >
       <View style={styles.divider} />
-      <Row>
+      <Row style={styles.links}>
         <BannerLink
           label={t('tickets.action.showTicket', { count })}
           onPress={() => navigation.dispatch(createShowAction(failures, tab.id))}
@@ -66,8 +66,10 @@ function BannerLink({ label, onPress }: { label: string; onPress(): void }): Rea
 const useStyles = createThemedStyles((colors) => ({
   banner: { marginBottom: spacing.md },
   divider: { height: 1, marginHorizontal: 14, opacity: 0.3, backgroundColor: colors.onOpenCall },
+  links: { gap: 0, paddingHorizontal: spacing.xs },
   link: {
-    flex: 1,
+    flexGrow: 1,
+    flexShrink: 1,
     justifyContent: 'center',
     minHeight: size.minTouchTarget,
     paddingHorizontal: spacing.sm,

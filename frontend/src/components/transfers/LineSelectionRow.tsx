@@ -11,6 +11,7 @@ import { Row } from '../ui/Row';
 import { Stepper } from '../ui/Stepper';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
+import { keepDetailsUnbroken } from '../ui/lineBreaks';
 
 interface LineSelectionRowProps {
   line: Line;
@@ -34,7 +35,13 @@ export function LineSelectionRow({
     qty: selectedQty,
     totalQty: line.qty,
   });
-  const isStepperBelow = hasStepper && isLineLong(line.nameSnapshot, line);
+  const isLong = isLineLong(line.nameSnapshot, line);
+  const isStepperBelow = hasStepper && isLong;
+  const amountText = !hasStepper && (
+    <Text isTabular style={isLong && styles.amountBelow}>
+      {amount}
+    </Text>
+  );
   return (
     <Row isWrapping={isStepperBelow} style={[styles.row, isStepperBelow && styles.longRow]}>
       <Touchable
@@ -42,11 +49,13 @@ export function LineSelectionRow({
         aria-checked={isSelected}
         accessibilityLabel={joinDetails([title, details, line.note, amount])}
         onPress={() => onChange(isSelected ? 0 : line.qty)}
-        style={[styles.checkbox, isStepperBelow && styles.longCheckbox]}
+        style={[styles.checkbox, isLong && styles.longCheckbox]}
       >
         <Checkmark isChecked={isSelected} />
-        <LineDescription name={hasStepper ? partTitle : title} line={line} />
-        {!hasStepper && <Text isTabular>{amount}</Text>}
+        <LineDescription name={hasStepper ? keepDetailsUnbroken(partTitle) : title} line={line}>
+          {isLong && amountText}
+        </LineDescription>
+        {!isLong && amountText}
       </Touchable>
       {hasStepper && (
         <Stepper
@@ -64,7 +73,8 @@ export function LineSelectionRow({
 const styles = StyleSheet.create({
   row: { paddingRight: 14 },
   longRow: { justifyContent: 'flex-end', rowGap: 0, paddingBottom: spacing.sm },
-  longCheckbox: { flexBasis: '100%' },
+  longCheckbox: { flexBasis: '100%', alignItems: 'flex-start' },
+  amountBelow: { alignSelf: 'flex-end', marginTop: spacing.xs },
   checkbox: {
     flex: 1,
     flexDirection: 'row',

@@ -128,7 +128,12 @@ function OrderAssignment({
       </ScrollView>
       <ZoneChips selectedZoneId={zoneId} onSelect={selectZone} />
       <Fill style={styles.map}>
-        <TableMap key={zoneId} zoneId={zoneId} onPressTable={setSheet} />
+        <TableMap
+          key={zoneId}
+          zoneId={zoneId}
+          targetTableId={sheet === 'cancel' ? undefined : sheet?.id}
+          onPressTable={setSheet}
+        />
       </Fill>
       <BottomSheet onClose={closeSheet}>{renderSheet()}</BottomSheet>
     </AppScreen>

@@ -3,7 +3,7 @@ import type { FlashListRef } from '@shopify/flash-list';
 import { useCallback, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useReducedMotion } from 'react-native-reanimated';
-import type { Line } from '../../api/types';
+import type { Line, Tab } from '../../api/types';
 import { CheckStatusCard } from '../../components/checks/CheckStatusCard';
 import { AppScreen } from '../../components/shell/AppScreen';
 import { DraftCard } from '../../components/tabs/DraftCard';
@@ -24,6 +24,7 @@ import { useDraftActions } from '../../hooks/drafts';
 import { useFloor } from '../../hooks/floor';
 import { useTabSheets } from '../../hooks/tabSheets';
 import type { MemberScreenProps } from '../../navigation/routes';
+import { useHasLargeText } from '../../styles/fontScale';
 
 export function TabDetailScreen({ route }: MemberScreenProps<'TabDetail'>): ReactElement {
   return (
@@ -37,8 +38,7 @@ function TabDetail({ tab, menu }: TabScreenData): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const draftActions = useDraftActions(tab.id);
-  const minutes = useElapsedMinutes(tab.openedAt);
-  const hasCallPill = useFloor(({ tables }) => tables.some((table) => table.openCall));
+  const subtitle = useTabSubtitle(tab);
   const sheets = useTabSheets(tab, menu);
   const { openSheet, closeSheet } = sheets;
   const editParty = (): void => openSheet({ kind: 'party' });
@@ -71,11 +71,7 @@ function TabDetail({ tab, menu }: TabScreenData): ReactElement {
   return (
     <AppScreen
       title={joinDetails([tab.tableLabel, tab.customerName])}
-      subtitle={joinDetails([
-        t('common.guestCount', { count: tab.guests }),
-        minutes === 0 ? t('orders.justOpened') : t('common.minutesShort', { minutes }),
-        minutes > 0 && !hasCallPill && t('orders.openedBy', { name: tab.openedByName }),
-      ])}
+      subtitle={subtitle}
       actions={
         <IconButton
           icon="people-outline"
@@ -127,4 +123,17 @@ function TabDetail({ tab, menu }: TabScreenData): ReactElement {
       <TabDetailSheet tab={tab} menu={menu} sheets={sheets} onRepeat={repeatLines} />
     </AppScreen>
   );
+}
+
+/** The call pill and enlarged text each shorten the subtitle, so that it fits on one line. */
+function useTabSubtitle(tab: Tab): string {
+  const { t } = useTranslation();
+  const minutes = useElapsedMinutes(tab.openedAt);
+  const hasCallPill = useFloor(({ tables }) => tables.some((table) => table.openCall));
+  const hasLargeText = useHasLargeText();
+  const guestCount = t('common.guestCount', { count: tab.guests });
+  const elapsedTime = t('common.minutesShort', { minutes });
+  if (hasCallPill || hasLargeText) return joinDetails([guestCount, elapsedTime]);
+  if (minutes === 0) return joinDetails([guestCount, t('orders.justOpened')]);
+  return joinDetails([guestCount, elapsedTime, t('orders.openedBy', { name: tab.openedByName })]);
 }
