@@ -30,8 +30,7 @@ test('a rejected allergy note', async ({ waiterPhone: phone, managerApi }) => {
 test('a rejected cancellation', async ({ waiterPhone: phone, managerApi }) => {
   await disconnectOnTab(phone, 'T1');
   await phone.tapControl(/^2× Soup/);
-  await phone.getField('Another reason').fill(LONGEST_NOTE);
-  await captureScreen(phone.page, 'longest-cancel-line');
+  await phone.tapControl('Entered by mistake');
   await phone.tapControl('Cancel 1× Soup');
   await phone.tapControl('Back');
   await closeTab(managerApi, 'T1');
@@ -52,6 +51,19 @@ test('a rejected check', async ({ waiterPhone: phone, managerApi }) => {
   await phone.reconnectServer();
   await phone.getText('T1 check is outdated').waitFor();
   await captureScreen(phone.page, 'map-rejected-check');
+});
+
+test('a transfer to a table that another waiter opens', async ({
+  waiterPhone: phone,
+  managerApi,
+}) => {
+  await phone.tapTile('T1');
+  await phone.tapControl('Transfer');
+  await phone.tapTile('T2');
+  await managerApi.openTable('T2');
+  await phone.tapControl(/^Move T1 to T2/);
+  await phone.getText('Table changed, refreshed').waitFor();
+  await captureScreen(phone.page, 'transfer-conflict');
 });
 
 test('a tab that another waiter changes', async ({ waiterPhone: phone, managerApi }) => {

@@ -1,11 +1,16 @@
 import { randomUUID } from 'node:crypto';
 import { ApiSession, getData } from '../support/ApiSession';
+import type { Phone } from '../support/Phone';
 import { API_URL } from '../support/environment';
 import { test } from '../support/fixtures';
+import { pairPrinter } from '../support/printer';
 import { createRestaurant, LONGEST_RESTAURANT_NAME } from '../support/restaurants';
 import { captureScreen, LONGEST_NOTE } from '../support/screenshots';
 import { createEmailAddress, signIn } from '../support/signIn';
+import { closeTab } from '../support/tabWrites';
 
+const LOAD_ERROR_TIMEOUT_MS = 60_000;
+const LONGEST_SUBTOTAL_CENTS = 1_122_334;
 const LONGEST_LABEL = 'MEZZANINE8';
 const LONGEST_ITEM_NAME = 'Slow-roasted lamb shoulder with rosemary and pommes Dauphine';
 const LONGEST_CATEGORY_NAME = 'Sharing plates from the wood-fired oven and the robata grill';
@@ -43,7 +48,7 @@ async function createLongestTexts(api: ApiSession): Promise<void> {
       body: {
         categoryId: category.id,
         name: LONGEST_ITEM_NAME,
-        priceCents: 1_122_334 - tab.totals.subtotalCents,
+        priceCents: LONGEST_SUBTOTAL_CENTS - tab.totals.subtotalCents,
         optionGroupIds: [group.id],
       },
     }),
@@ -57,9 +62,17 @@ async function createLongestTexts(api: ApiSession): Promise<void> {
   );
 }
 
+/** Aborts the retries of the pending request to `path`, and waits until that request times out. */
+async function waitForLoadError(phone: Phone, path: string): Promise<void> {
+  await phone.page.route(`${API_URL}${path}`, (route) => route.abort());
+  await phone.getControl('Try again').waitFor({ timeout: LOAD_ERROR_TIMEOUT_MS });
+}
+
 test('ordering with the longest text', async ({ launchPhone, managerApi }) => {
   await createLongestTexts(managerApi);
   const phone = await launchPhone({ session: managerApi });
+  // Without a printer, the new round would fail to print during the captures.
+  await pairPrinter(phone);
   await phone.getTile(LONGEST_LABEL).waitFor();
   await captureScreen(phone.page, 'longest-map');
   await phone.tapControl('Show as a list');
@@ -81,19 +94,57 @@ test('ordering with the longest text', async ({ launchPhone, managerApi }) => {
   await captureScreen(phone.page, 'longest-tab-draft');
 });
 
-for (const [screenName, path] of Object.entries({ map: '/tables', tab: '/menu' })) {
-  test(`the first load of ${path}`, async ({ launchPhone, emailDomain }) => {
-    const phone = await launchPhone();
-    await phone.page.route(`${API_URL}${path}`, () => undefined);
-    await signIn(phone, `leo@${emailDomain}`);
-    if (screenName === 'tab') await phone.tapTile('T1');
-    else await phone.getControl('Tables').waitFor();
-    await captureScreen(phone.page, `${screenName}-loading`);
-    await phone.page.route(`${API_URL}${path}`, (route) => route.abort());
-    await phone.getControl('Try again').waitFor({ timeout: 60_000 });
-    await captureScreen(phone.page, `${screenName}-error`);
-  });
-}
+test('settling a tab with the longest text', async ({ launchPhone, managerApi }) => {
+  await createLongestTexts(managerApi);
+  const phone = await launchPhone({ session: managerApi });
+  await phone.tapTile(LONGEST_LABEL);
+  await phone.tapControl(/^Ticket of round 3: /);
+  await captureScreen(phone.page, 'longest-ticket');
+  await phone.tapControl('Told the kitchen');
+  await phone.tapControl('Back');
+  await phone.tapControl('Close tab');
+  await captureScreen(phone.page, 'longest-close');
+  await phone.tapControl('Cancel');
+  await phone.tapControl(new RegExp(`^1× ${LONGEST_ITEM_NAME}`));
+  await phone.getField('Another reason').fill(LONGEST_NOTE);
+  await captureScreen(phone.page, 'longest-cancel-line');
+  await phone.tapControl('Cancel 1 item');
+  await captureScreen(phone.page, 'longest-tab-cancelled-line');
+});
+
+test('the first load of the map', async ({ launchPhone, emailDomain }) => {
+  const phone = await launchPhone();
+  await phone.page.route(`${API_URL}/tables`, () => undefined);
+  await signIn(phone, `leo@${emailDomain}`);
+  await phone.getControl('Tables').waitFor();
+  await captureScreen(phone.page, 'map-loading');
+  await waitForLoadError(phone, '/tables');
+  await captureScreen(phone.page, 'map-error');
+});
+
+test('the first load of a tab', async ({ launchPhone, emailDomain }) => {
+  const phone = await launchPhone();
+  await phone.page.route(`${API_URL}/menu`, () => undefined);
+  await signIn(phone, `leo@${emailDomain}`);
+  await phone.tapTile('T1');
+  await captureScreen(phone.page, 'tab-loading');
+  await waitForLoadError(phone, '/menu');
+  await captureScreen(phone.page, 'tab-error');
+});
+
+test("the first load of a closed tab's ticket", async ({ managerPhone: phone, managerApi }) => {
+  await closeTab(managerApi, 'T1');
+  await phone.page.route(`${API_URL}/tickets/*`, () => undefined);
+  await phone.tapControl('History');
+  await phone
+    .getControl(/^T1 · /)
+    .first()
+    .click();
+  await phone.tapControl('Ticket of round 2: Printed');
+  await captureScreen(phone.page, 'ticket-loading');
+  await waitForLoadError(phone, '/tickets/*');
+  await captureScreen(phone.page, 'ticket-error');
+});
 
 test('ordering without a menu', async ({ launchPhone }) => {
   const managerApi = await createRestaurant('Test Bistro', ['T1']);

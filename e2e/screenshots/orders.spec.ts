@@ -1,6 +1,8 @@
 import { test } from '../support/fixtures';
 import { captureScreen } from '../support/screenshots';
 
+const OFFLINE_NOTICE = /^Offline\. /;
+
 test('opening a table', async ({ managerPhone: phone }) => {
   await phone.getTile('T2').waitFor();
   await captureScreen(phone.page, 'map');
@@ -30,7 +32,7 @@ test('a map without alerts', async ({ waiterPhone: phone, waiterApi }) => {
   await phone.waitForCache();
   await phone.disconnectServer();
   await phone.tapControl('Show as a map');
-  await phone.getText(/^Offline/).waitFor();
+  await phone.getText(OFFLINE_NOTICE).waitFor();
   await captureScreen(phone.page, 'map-offline');
 });
 
@@ -56,6 +58,8 @@ test('menu picker', async ({ managerPhone: phone }) => {
   await phone.tapControl('For one');
   await phone.tapControl(/^Review round/);
   await captureScreen(phone.page, 'tab-draft');
+  await phone.tapControl(/^Edit 1× Steak frites/);
+  await captureScreen(phone.page, 'draft-line-sheet');
 });
 
 test('menu picker sheets', async ({ managerPhone: phone }) => {
@@ -89,16 +93,19 @@ test('tab sheets', async ({ managerPhone: phone }) => {
   await captureScreen(phone.page, 'party-sheet');
 });
 
-test('offline and rejected work', async ({ managerPhone: phone, waiterApi }) => {
+test('a repeated round', async ({ managerPhone: phone }) => {
+  await phone.tapTile('T1');
+  await phone.tapControl('Repeat round 2');
+  await captureScreen(phone.page, 'tab-repeat-undo');
+});
+
+test('an offline order that the server rejects', async ({ managerPhone: phone, waiterApi }) => {
   await phone.waitForCache();
   await phone.disconnectServer();
   await phone.openTable('T2', 3);
   await phone.tapTile('Soup');
   await phone.tapControl('Send to kitchen');
-  await phone
-    .getText(/^Offline/)
-    .last()
-    .waitFor();
+  await phone.getText(OFFLINE_NOTICE).last().waitFor();
   await captureScreen(phone.page, 'tab-offline');
   await phone.tapControl('Back');
   await captureScreen(phone.page, 'map-offline-order');

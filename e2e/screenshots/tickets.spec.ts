@@ -4,6 +4,9 @@ import { test } from '../support/fixtures';
 import { pairPrinter, setPrinterState } from '../support/printer';
 import { captureScreen } from '../support/screenshots';
 
+// Longer than the three retries of a print job.
+const PRINT_FAILURE_TIMEOUT_MS = 25_000;
+
 async function sendSoupToT1(phone: Phone): Promise<void> {
   await phone.tapTile('T1');
   await phone.addItem('Soup');
@@ -17,7 +20,7 @@ test('a ticket that fails offline', async ({ managerPhone: phone }) => {
   await phone.disconnectServer();
   await sendSoupToT1(phone);
   await captureScreen(phone.page, 'tab-print-pending');
-  await phone.getControl('Reprint').waitFor({ timeout: 25_000 });
+  await phone.getControl('Reprint').waitFor({ timeout: PRINT_FAILURE_TIMEOUT_MS });
   await captureScreen(phone.page, 'tab-print-failed');
   await phone.tapControl('Back');
   await captureScreen(phone.page, 'map-print-failed');
@@ -27,7 +30,7 @@ test('a ticket that fails offline', async ({ managerPhone: phone }) => {
   await captureScreen(phone.page, 'ticket-dismissed');
 });
 
-test('permission denied', async ({ managerPhone: phone }) => {
+test('a ticket without the Bluetooth permission', async ({ managerPhone: phone }) => {
   await pairPrinter(phone);
   await setPrinterState(phone, { hasPermission: false });
   await sendSoupToT1(phone);
@@ -37,11 +40,23 @@ test('permission denied', async ({ managerPhone: phone }) => {
   await captureScreen(phone.page, 'ticket-printed');
 });
 
-test('offline without a printer', async ({ managerPhone: phone }) => {
+test('a ticket with an allergy, options and a note', async ({ managerPhone: phone }) => {
+  await phone.tapTile('T5');
+  await phone.tapControl('Ticket of round 2: Printed');
+  await captureScreen(phone.page, 'ticket-allergy');
+});
+
+test('a cancellation slip', async ({ managerPhone: phone }) => {
   await phone.waitForCache();
   await phone.disconnectServer();
-  await sendSoupToT1(phone);
-  await captureScreen(phone.page, 'tab-offline-no-printer');
+  await phone.tapTile('T1');
+  await phone.tapControl(/^2× Soup/);
+  await phone.tapControl('Entered by mistake');
+  await phone.tapControl('Cancel 1× Soup');
+  await phone.getText('CANCELLED slip did not print').waitFor();
+  await captureScreen(phone.page, 'tab-cancellation-failed');
+  await phone.tapControl('Show ticket');
+  await captureScreen(phone.page, 'ticket-cancellation');
 });
 
 test('many failed tickets', async ({ managerPhone: phone, waiterApi }) => {
@@ -49,16 +64,22 @@ test('many failed tickets', async ({ managerPhone: phone, waiterApi }) => {
     for (const itemName of ['Soup', 'Burrata', 'Sea bass'])
       await waiterApi.sendRound(tableLabel, itemName);
   }
-  for (const { id } of (await getData(waiterApi.client.GET('/tables'))).unprintedTickets) {
-    await waiterApi.client.PATCH('/tickets/{ticket_id}', {
-      params: { path: { ticket_id: id } },
-      body: { status: 'failed', failureCause: 'paperOut' },
-    });
+  const { unprintedTickets } = await getData(waiterApi.client.GET('/tables'));
+  for (const { id } of unprintedTickets) {
+    await getData(
+      waiterApi.client.PATCH('/tickets/{ticket_id}', {
+        params: { path: { ticket_id: id } },
+        body: { status: 'failed', failureCause: 'paperOut' },
+      }),
+    );
   }
   await waiterApi.attendCall('T4');
   await captureScreen(phone.page, 'map-print-failures');
   await phone.tapControl('Show tickets');
   await captureScreen(phone.page, 'print-failures');
+  await phone.tapControl('Reprint all');
+  await captureScreen(phone.page, 'print-failures-reprint');
+  await phone.tapControl('Cancel');
   await phone.tapControl('Told the kitchen');
   await captureScreen(phone.page, 'print-failures-dismiss');
   await phone.tapControl('Clear 6 tickets');
