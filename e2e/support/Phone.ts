@@ -105,6 +105,11 @@ export class Phone {
     );
   }
 
+  async disconnectServerAfterCaching(): Promise<void> {
+    await this.waitForCache();
+    await this.disconnectServer();
+  }
+
   /** Waits until the outbox is empty, after which the phone sends nothing again. */
   async waitForSync(): Promise<void> {
     await this.page.waitForFunction(() =>

@@ -1,6 +1,6 @@
 import type { Locator } from '@playwright/test';
 
-type Box = Record<'x' | 'y' | 'width' | 'height', number>;
+export type Box = Record<'x' | 'y' | 'width' | 'height', number>;
 
 export async function getBox(locator: Locator): Promise<Box> {
   // Hovering waits until the element has stopped moving and nothing covers it.

@@ -10,6 +10,7 @@ import { ApiSession, postDevRoute } from './ApiSession';
 import { GuestPage } from './GuestPage';
 import { Phone } from './Phone';
 import { PREVIEW_URL } from './environment';
+import { createRestaurant } from './restaurants';
 
 interface PhoneOptions extends BrowserContextOptions {
   /** Omit it for a phone that is signed out. */
@@ -26,6 +27,8 @@ interface Fixtures {
   /** Leo, a waiter. */
   waiterApi: ApiSession;
   waiterPhone: Phone;
+  /** The manager of a separate restaurant, which has no tables and no menu. */
+  emptyRestaurantPhone: Phone;
   launchPhone(options?: PhoneOptions): Promise<Phone>;
   /** Opens the link of a table's QR code in `page`, which no phone shares a context with. */
   scanTable(label: string): Promise<GuestPage>;
@@ -44,6 +47,8 @@ export const test = baseTest.extend<Fixtures>({
     provide(await launchPhone({ session: managerApi })),
   waiterPhone: async ({ launchPhone, waiterApi }, provide) =>
     provide(await launchPhone({ session: waiterApi })),
+  emptyRestaurantPhone: async ({ launchPhone }, provide) =>
+    provide(await launchPhone({ session: await createRestaurant('Test Bistro', []) })),
 
   async launchPhone({ browser }, provide) {
     const contexts: BrowserContext[] = [];

@@ -12,22 +12,28 @@ async function printCheck(phone: Phone, tableLabel: string): Promise<void> {
   await phone.getText('Preview').waitFor({ state: 'hidden' });
 }
 
-test('printing the check takes 3 taps', async ({ waiterPhone }) => {
-  await pairPrinter(waiterPhone);
+test.describe('printing the check on a paired printer', () => {
+  test.beforeEach(async ({ waiterPhone }) => {
+    await pairPrinter(waiterPhone);
+    await printCheck(waiterPhone, 'T1');
+  });
 
-  await printCheck(waiterPhone, 'T1');
+  test('prints the totals', async ({ waiterPhone }) => {
+    await expect
+      .poll(() => readPrintedTickets(waiterPhone))
+      .toEqual([expect.stringContaining('Total $68.20\n---\nPer guest (3) $22.73')]);
+  });
 
-  await expect
-    .poll(() => readPrintedTickets(waiterPhone))
-    .toEqual([expect.stringContaining('Total $68.20\n---\nPer guest (3) $22.73')]);
-  expect(waiterPhone.tapCount).toBe(3);
+  test('takes 3 taps', async ({ waiterPhone }) => {
+    await expect.poll(() => readPrintedTickets(waiterPhone)).toHaveLength(1);
+    expect(waiterPhone.tapCount).toBe(3);
+  });
 });
 
 test.describe('a check that is confirmed offline', () => {
   test.beforeEach(async ({ waiterPhone }) => {
     await pairPrinter(waiterPhone);
-    await waiterPhone.waitForCache();
-    await waiterPhone.disconnectServer();
+    await waiterPhone.disconnectServerAfterCaching();
     await printCheck(waiterPhone, 'T1');
   });
 
@@ -48,6 +54,11 @@ test('a phone without a printer uses the print dialog', async ({ waiterPhone }) 
   await printCheck(waiterPhone, 'T1');
 
   await expect((await popupEvent).getByRole('row', { name: 'Total $68.20' })).toBeVisible();
+});
+
+test('the print dialog marks the check as printed', async ({ waiterPhone }) => {
+  await printCheck(waiterPhone, 'T1');
+
   await expect(waiterPhone.getText(/^Check printed at /)).toBeVisible();
 });
 
@@ -67,15 +78,19 @@ test('a phone without a printer can have another phone print', async ({
     .toEqual([expect.stringContaining('Total $68.20')]);
 });
 
-test('a round after the check returns the tab to open', async ({ waiterPhone, waiterApi }) => {
-  await printCheck(waiterPhone, 'T1');
-  await expect.poll(() => waiterApi.fetchTab('T1')).toMatchObject({ status: 'checkPrinted' });
+test(
+  'a round after the check returns the tab to open',
+  { tag: '@acceptance' },
+  async ({ waiterPhone, waiterApi }) => {
+    await printCheck(waiterPhone, 'T1');
+    await expect.poll(() => waiterApi.fetchTab('T1')).toMatchObject({ status: 'checkPrinted' });
 
-  await waiterPhone.addItem('Lemonade');
-  await waiterPhone.tapControl('Send to kitchen');
+    await waiterPhone.addItem('Lemonade');
+    await waiterPhone.tapControl('Send to kitchen');
 
-  await expect.poll(() => waiterApi.fetchTab('T1')).toMatchObject({ status: 'open' });
-});
+    await expect.poll(() => waiterApi.fetchTab('T1')).toMatchObject({ status: 'open' });
+  },
+);
 
 test('Undo after the print dialog returns the tab to open on the server', async ({
   waiterPhone,

@@ -1,4 +1,11 @@
+import type { Phone } from '../support/Phone';
 import { expect, test } from '../support/fixtures';
+
+/** Starts on the Menu Picker. */
+async function sendPickedRound(phone: Phone): Promise<void> {
+  await phone.tapControl(/^Review round/);
+  await phone.tapControl('Send to kitchen');
+}
 
 test.describe('in the Menu Picker', () => {
   test.beforeEach(async ({ waiterPhone }) => {
@@ -6,14 +13,16 @@ test.describe('in the Menu Picker', () => {
     await waiterPhone.tapControl('Add items');
   });
 
-  test('search ignores case and accents', async ({ waiterPhone }) => {
-    await waiterPhone.searchMenu('BRUL');
+  for (const [difference, query] of Object.entries({ case: 'BRÛL', accents: 'brul' })) {
+    test(`search ignores ${difference}`, async ({ waiterPhone }) => {
+      await waiterPhone.searchMenu(query);
 
-    await expect(waiterPhone.getControl(/^[^,]+, \$/)).toHaveCount(1);
-    await expect(waiterPhone.getControl(/^[^,]+, \$/)).toHaveAccessibleName(
-      'Crème brûlée, $8.50, Desserts',
-    );
-  });
+      await expect(waiterPhone.getControl(/^[^,]+, \$/)).toHaveCount(1);
+      await expect(waiterPhone.getControl(/^[^,]+, \$/)).toHaveAccessibleName(
+        'Crème brûlée, $8.50, Desserts',
+      );
+    });
+  }
 
   test('scrolling reaches the last search result', async ({ waiterPhone }) => {
     await waiterPhone.searchMenu('e');
@@ -25,41 +34,40 @@ test.describe('in the Menu Picker', () => {
     }).toPass();
   });
 
-  test('a required option must be chosen', async ({ waiterPhone }) => {
-    await waiterPhone.searchMenu('steak');
-    await waiterPhone.tapTile('Steak frites');
+  test.describe("on an item's sheet", () => {
+    test.beforeEach(async ({ waiterPhone }) => {
+      await waiterPhone.searchMenu('steak');
+      await waiterPhone.tapTile('Steak frites');
+    });
 
-    await waiterPhone.tapControl('Add · $26.00');
+    test('a required option must be chosen', async ({ waiterPhone }) => {
+      await waiterPhone.tapControl('Add · $26.00');
 
-    await expect(waiterPhone.getText('Make a choice for Cooking.')).toBeVisible();
-  });
+      await expect(waiterPhone.getText('Make a choice for Cooking.')).toBeVisible();
+    });
 
-  test('options and the seat are stored on the sent line', async ({ waiterPhone, waiterApi }) => {
-    await waiterPhone.searchMenu('steak');
-    await waiterPhone.tapTile('Steak frites');
+    test('the chosen options are stored on the sent line', async ({ waiterPhone, waiterApi }) => {
+      for (const name of ['Rare', 'Pepper sauce +$2.00', 'Add · $28.00'])
+        await waiterPhone.tapControl(name);
 
-    for (const name of [
-      'Rare',
-      'Pepper sauce +$2.00',
-      'Seat 2',
-      'Add · $28.00',
-      /^Review round/,
-      'Send to kitchen',
-    ]) {
-      await waiterPhone.tapControl(name);
-    }
+      await sendPickedRound(waiterPhone);
 
-    await expect
-      .poll(() => waiterApi.fetchTab('T7'))
-      .toMatchObject({
-        lines: [
-          {
-            priceCentsSnapshot: 2800,
-            seat: 2,
-            options: [{ name: 'Rare' }, { name: 'Pepper sauce' }],
-          },
-        ],
-      });
+      await expect
+        .poll(() => waiterApi.fetchTab('T7'))
+        .toMatchObject({
+          lines: [
+            { priceCentsSnapshot: 2800, options: [{ name: 'Rare' }, { name: 'Pepper sauce' }] },
+          ],
+        });
+    });
+
+    test('the chosen seat is stored on the sent line', async ({ waiterPhone, waiterApi }) => {
+      for (const name of ['Rare', 'Seat 2', 'Add · $26.00']) await waiterPhone.tapControl(name);
+
+      await sendPickedRound(waiterPhone);
+
+      await expect.poll(() => waiterApi.fetchTab('T7')).toMatchObject({ lines: [{ seat: 2 }] });
+    });
   });
 
   test('a suggested note for one of two splits the line', async ({ waiterPhone }) => {
@@ -78,10 +86,9 @@ test.describe('in the Menu Picker', () => {
     await waiterPhone.searchMenu('Corkage');
     await waiterPhone.tapControl('Add a custom item');
     await waiterPhone.getField('Price').fill('12,50');
+    await waiterPhone.tapControl('Add to the round');
 
-    for (const name of ['Add to the round', /^Review round/, 'Send to kitchen']) {
-      await waiterPhone.tapControl(name);
-    }
+    await sendPickedRound(waiterPhone);
 
     await expect
       .poll(() => waiterApi.fetchTab('T7'))
@@ -140,7 +147,7 @@ test.describe('with a draft', () => {
   });
 });
 
-test('Repeat names the items that it left out', async ({ launchPhone, waiterApi }) => {
+test('Repeat names the items that it omitted', async ({ launchPhone, waiterApi }) => {
   await waiterApi.markSoldOut('Burrata');
   const phone = await launchPhone({ session: waiterApi });
   await phone.tapTile('T1');

@@ -1,12 +1,18 @@
+import type { GuestPage } from '../support/GuestPage';
 import { API_URL } from '../support/environment';
 import { expect, test } from '../support/fixtures';
 
 // In the demo restaurant, T1 is occupied and T2 is free.
 
-test('shows the restaurant, the table and one button', async ({ scanTable, page }) => {
+test('identifies the table in its header', async ({ scanTable, page }) => {
   await scanTable('T1');
 
   await expect(page.getByRole('banner')).toHaveText(/Test Bistro\s+Table .T1./);
+});
+
+test('has one button', async ({ scanTable, page }) => {
+  await scanTable('T1');
+
   await expect(page.getByRole('button')).toHaveText(['Call waiter']);
 });
 
@@ -50,9 +56,8 @@ test('a second tap shows the time until the next call', async ({ scanTable, page
   const guest = await scanTable('T1');
   await guest.callWaiter();
 
-  await guest.getButton('Call waiter').click();
+  await guest.repeatCall();
 
-  await expect(guest.getStatusHeading()).toHaveText('Waiter already called');
   await expect(page.getByRole('timer')).toHaveText(/^You can call again in \d+ seconds\.$/);
 });
 
@@ -87,14 +92,22 @@ test('a second tap on the request withdraws it', async ({ scanTable, page }) => 
   await expect(page.getByRole('button', { pressed: true })).toHaveCount(0);
 });
 
-test('a reload keeps the call and its request', async ({ scanTable, page }) => {
+test('a reload keeps the call', async ({ scanTable, page }) => {
+  const guest = await scanTable('T1');
+  await guest.callWaiter();
+
+  await page.reload();
+
+  await expect(guest.getStatusHeading()).toHaveText('A waiter is on the way');
+});
+
+test('a reload keeps the request', async ({ scanTable, page }) => {
   const guest = await scanTable('T1');
   await guest.callWaiter();
   await guest.selectRequest('The check');
 
   await page.reload();
 
-  await expect(guest.getStatusHeading()).toHaveText('A waiter is on the way');
   await expect(page.getByRole('button', { pressed: true })).toHaveText('The check');
 });
 
@@ -108,7 +121,7 @@ test('a reload keeps "already called"', async ({ scanTable, page }) => {
   await expect(guest.getStatusHeading()).toHaveText('Waiter already called');
 });
 
-test('updates by itself when a waiter attends', async ({ scanTable, waiterApi }) => {
+test('updates automatically when a waiter attends', async ({ scanTable, waiterApi }) => {
   const guest = await scanTable('T1');
   await guest.callWaiter();
 
@@ -117,14 +130,23 @@ test('updates by itself when a waiter attends', async ({ scanTable, waiterApi })
   await expect(guest.getStatusHeading()).toHaveText('Your call was answered');
 });
 
-test('a free table is not open and gets no call', async ({ scanTable, waiterApi }) => {
-  const guest = await scanTable('T2');
+test.describe("scanning a free table's QR code", { tag: '@acceptance' }, () => {
+  test('shows "This table is not open"', async ({ scanTable }) => {
+    const guest = await scanTable('T2');
 
-  await expect(guest.getStatusHeading()).toHaveText('This table is not open');
-  expect((await waiterApi.fetchTable('T2')).openCall).toBeNull();
+    await expect(guest.getStatusHeading()).toHaveText('This table is not open');
+  });
+
+  test('creates no call', async ({ scanTable, waiterApi }) => {
+    const guest = await scanTable('T2');
+
+    await guest.getStatusHeading().getByText('not open').waitFor();
+
+    expect((await waiterApi.fetchTable('T2')).openCall).toBeNull();
+  });
 });
 
-test('updates by itself when the table opens', async ({ scanTable, waiterApi }) => {
+test('updates automatically when the table opens', async ({ scanTable, waiterApi }) => {
   const guest = await scanTable('T2');
   await guest.getStatusHeading().waitFor();
 
@@ -179,12 +201,22 @@ test('confirms a call whose response was lost', async ({ scanTable, page }) => {
   await expect(guest.getStatusHeading()).toHaveText('A waiter is on the way');
 });
 
-test('keeps the confirmation while the connection is lost', async ({ scanTable, page }) => {
-  const guest = await scanTable('T1');
-  await guest.callWaiter();
+test.describe('when the connection is lost after a call', () => {
+  let guest: GuestPage;
 
-  await guest.disconnectApi();
+  test.beforeEach(async ({ scanTable }) => {
+    guest = await scanTable('T1');
+    await guest.callWaiter();
+    await guest.disconnectApi();
+  });
 
-  await expect(page.getByRole('alert')).toHaveText('No connection');
-  await expect(guest.getStatusHeading()).toHaveText('A waiter is on the way');
+  test('shows "No connection"', async ({ page }) => {
+    await expect(page.getByRole('alert')).toHaveText('No connection');
+  });
+
+  test('keeps the confirmation', async ({ page }) => {
+    await page.getByRole('alert').getByText('No connection').waitFor();
+
+    await expect(guest.getStatusHeading()).toHaveText('A waiter is on the way');
+  });
 });

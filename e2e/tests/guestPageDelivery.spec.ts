@@ -39,10 +39,16 @@ for (const [locale, callLabel] of Object.entries(CALL_LABELS_BY_LOCALE)) {
   test.describe(locale, () => {
     test.use({ locale });
 
-    test(`confirms "${callLabel}" within 320 px`, async ({ scanTable, page }) => {
+    test(`labels the button "${callLabel}"`, async ({ scanTable }) => {
       const guest = await scanTable('T1');
 
-      await guest.getButton(callLabel).click();
+      await expect(guest.getButton(callLabel)).toBeVisible();
+    });
+
+    test('fits the confirmation within 320 px', async ({ scanTable, page }) => {
+      await scanTable('T1');
+
+      await page.getByRole('button').click();
 
       await expect(page.getByRole('timer')).toBeVisible();
       expect(await getContentWidth(page)).toBe(320);
@@ -69,12 +75,19 @@ test('fits the longest name and label within 320 px', async ({ page }) => {
   expect(await getContentWidth(page)).toBe(320);
 });
 
-test('shows markup in the name and the label as text', async ({ page }) => {
-  const session = await createRestaurant('<i>Tom</i> &amp; Jerry', ['<b>1</b>']);
+test("shows markup in the restaurant's name as text", async ({ page }) => {
+  const session = await createRestaurant('<i>Tom</i> &amp; Jerry', ['T1']);
+
+  await page.goto(await session.fetchCallUrl('T1'));
+
+  await expect(page.getByRole('heading')).toHaveText('<i>Tom</i> &amp; Jerry');
+});
+
+test("shows markup in the table's label as text", async ({ page }) => {
+  const session = await createRestaurant('Test Bistro', ['<b>1</b>']);
 
   await page.goto(await session.fetchCallUrl('<b>1</b>'));
 
-  await expect(page.getByRole('heading')).toHaveText('<i>Tom</i> &amp; Jerry');
   await expect(page.getByText('<b>1</b>')).toBeVisible();
 });
 
@@ -95,7 +108,7 @@ test('makes no third-party request', async ({ scanTable, page }) => {
   expect(new Set(origins)).toEqual(new Set([API_URL]));
 });
 
-test('stores no cookie and nothing in local storage', async ({ scanTable, context }) => {
+test('stores nothing in the browser', async ({ scanTable, context }) => {
   const guest = await scanTable('T1');
 
   await guest.callWaiter();

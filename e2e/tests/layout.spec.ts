@@ -1,24 +1,34 @@
-import { dragElement, getBox, startDrag } from '../support/dragging';
+import type { Phone } from '../support/Phone';
+import { dragElement, getBox, startDrag, type Box } from '../support/dragging';
 import { expect, test } from '../support/fixtures';
 import { createRestaurant } from '../support/restaurants';
 
-test('a dragged table keeps its position after the app reopens', async ({ launchPhone }) => {
-  const session = await createRestaurant('Test Bistro', []);
-  const phone = await launchPhone({ session });
+/** Starts on the empty Table Map, and ends in the editor. */
+async function addTwoTables(phone: Phone): Promise<void> {
   await phone.tapControl('Add table');
   await phone.getControl('Done').waitFor();
   await phone.tapControl('Add table');
+}
 
-  await dragElement(phone.getTile('T2'), 0, 200);
-  await expect.poll(async () => (await session.fetchTable('T2')).y).toBeGreaterThan(150);
-  await phone.tapControl('Done');
-  await expect(phone.getText('Changes save as you go')).toBeHidden();
-  const expectedBox = await getBox(phone.getTile('T2'));
-  await phone.restartApp();
+test(
+  'a dragged table keeps its position after the app reopens',
+  { tag: '@acceptance' },
+  async ({ launchPhone }) => {
+    const session = await createRestaurant('Test Bistro', []);
+    const phone = await launchPhone({ session });
+    await addTwoTables(phone);
+    await dragElement(phone.getTile('T2'), 0, 200);
+    await expect.poll(async () => (await session.fetchTable('T2')).y).toBeGreaterThan(150);
+    await phone.tapControl('Done');
+    await expect(phone.getText('Changes save as you go')).toBeHidden();
+    const expectedBox = await getBox(phone.getTile('T2'));
 
-  await expect.poll(() => getBox(phone.getTile('T2'))).toEqual(expectedBox);
-  expect(expectedBox.y - (await getBox(phone.getTile('T1'))).y).toBeGreaterThan(150);
-});
+    await phone.restartApp();
+
+    await expect.poll(() => getBox(phone.getTile('T2'))).toEqual(expectedBox);
+    expect(expectedBox.y - (await getBox(phone.getTile('T1'))).y).toBeGreaterThan(150);
+  },
+);
 
 test('a table stays where it is dropped when the drop changes the room’s bounds', async ({
   managerPhone: phone,
@@ -47,21 +57,29 @@ test('a resized table reaches a second phone', async ({ managerPhone, waiterPhon
     .toBeGreaterThan(180);
 });
 
-test('a failed save puts the table back and says why', async ({ managerPhone: phone }) => {
-  await phone.tapControl('Edit layout');
-  await phone.tapControl('Bar');
-  const expectedBox = await getBox(phone.getTile('B1'));
-  await phone.disconnectServer();
+test.describe('a drag whose save fails', () => {
+  let initialBox: Box;
 
-  await dragElement(phone.getTile('B1'), 0, 200);
+  test.beforeEach(async ({ managerPhone: phone }) => {
+    await phone.tapControl('Edit layout');
+    await phone.tapControl('Bar');
+    initialBox = await getBox(phone.getTile('B1'));
+    await phone.disconnectServer();
+    await dragElement(phone.getTile('B1'), 0, 200);
+  });
 
-  await expect(phone.getText(/^B1 was put back\. No answer from the server/)).toBeVisible();
-  expect(await getBox(phone.getTile('B1'))).toEqual(expectedBox);
+  test('shows the cause', async ({ managerPhone: phone }) => {
+    await expect(phone.getText(/^B1 was put back\. No answer from the server/)).toBeVisible();
+  });
+
+  test('is reverted', async ({ managerPhone: phone }) => {
+    await phone.getText(/^B1 was put back/).waitFor();
+
+    expect(await getBox(phone.getTile('B1'))).toEqual(initialBox);
+  });
 });
 
-test('the empty map gets 12 tables in 2 taps', async ({ launchPhone }) => {
-  const phone = await launchPhone({ session: await createRestaurant('Test Bistro', []) });
-
+test('the empty map gets 12 tables in 2 taps', async ({ emptyRestaurantPhone: phone }) => {
   await phone.tapControl('Add several at once');
   await phone.tapControl('Add 12 tables');
 

@@ -2,7 +2,6 @@ import { getData, type ApiSession } from '../support/ApiSession';
 import type { Phone } from '../support/Phone';
 import { expect, test } from '../support/fixtures';
 import { getMenuCasePath, importMenuFile, openMenuEditor, previewMenuFile } from '../support/menu';
-import { createRestaurant } from '../support/restaurants';
 
 const LONG_PRESS_MS = 600;
 
@@ -11,27 +10,46 @@ async function enterItem(phone: Phone, name: string, price: string): Promise<voi
   await phone.getField('Price').fill(price);
 }
 
+/** A timer in the page fires after the row's own long-press timer, however slow the host is. */
+async function waitForLongPress(phone: Phone): Promise<void> {
+  await phone.page.evaluate(
+    (delayMs) => new Promise((resolve) => setTimeout(resolve, delayMs)),
+    LONG_PRESS_MS,
+  );
+}
+
 async function fetchCategoryNames(session: ApiSession): Promise<string[]> {
   const { categories } = await getData(session.client.GET('/menu'));
   return categories.map((category) => category.name);
 }
 
-test('the first two items and their category take three taps', async ({ launchPhone }) => {
-  const phone = await launchPhone({ session: await createRestaurant('Test Bistro', []) });
-  await openMenuEditor(phone);
+test.describe('Save and add another on an empty menu', () => {
+  test.beforeEach(async ({ emptyRestaurantPhone: phone }) => {
+    await openMenuEditor(phone);
+    await phone.tapControl('Add item');
+    await enterItem(phone, 'Soup', '10');
+    await phone.tapControl('Save and add another');
+  });
 
-  await phone.tapControl('Add item');
-  await enterItem(phone, 'Soup', '10');
-  await phone.tapControl('Save and add another');
-  await expect(phone.getField('Name')).toBeFocused();
-  await enterItem(phone, 'Burrata', '12,50');
-  await phone.tapControl('Save');
+  test('focuses the name field', async ({ emptyRestaurantPhone: phone }) => {
+    await expect(phone.getField('Name')).toBeFocused();
+  });
 
-  await expect(phone.getControl('Burrata, $12.50')).toBeVisible();
-  await expect(phone.getText('2 items in 1 category').last()).toBeVisible();
+  test('saves the next item in the same new category', async ({ emptyRestaurantPhone: phone }) => {
+    await expect(phone.getField('Name')).toBeFocused();
+
+    await enterItem(phone, 'Burrata', '12,50');
+    await phone.tapControl('Save');
+
+    await expect(phone.getControl('Burrata, $12.50')).toBeVisible();
+    await expect(phone.getText('2 items in 1 category').last()).toBeVisible();
+  });
 });
 
-test('a hidden item leaves a waiter’s open Menu Picker', async ({ managerPhone, waiterPhone }) => {
+test('a hidden item is removed from a waiter’s open Menu Picker', async ({
+  managerPhone,
+  waiterPhone,
+}) => {
   await waiterPhone.tapTile('T1');
   await waiterPhone.tapControl('Add items');
   await waiterPhone.searchMenu('Burrata');
@@ -66,15 +84,16 @@ test('dragging a category saves the new order', async ({ managerPhone: phone, ma
 
   await phone.getText('Mains').last().hover();
   await phone.page.mouse.down();
-  await phone.page.waitForTimeout(LONG_PRESS_MS);
+  await waitForLongPress(phone);
   await phone.page.mouse.move(targetBox.x + targetBox.width / 2, targetBox.y, { steps: 10 });
   await phone.page.mouse.up();
 
   await expect.poll(async () => (await fetchCategoryNames(managerApi))[0]).toBe('Mains');
 });
 
-test('a file in Windows-1252 is imported with its accents', async ({ launchPhone }) => {
-  const phone = await launchPhone({ session: await createRestaurant('Test Bistro', []) });
+test('a file in Windows-1252 is imported with its accents', async ({
+  emptyRestaurantPhone: phone,
+}) => {
   await openMenuEditor(phone);
 
   await importMenuFile(phone, getMenuCasePath('windows-1252.csv'));

@@ -51,8 +51,7 @@ test.describe('while online', () => {
 
 test.describe('while offline', () => {
   test.beforeEach(async ({ waiterPhone }) => {
-    await waiterPhone.waitForCache();
-    await waiterPhone.disconnectServer();
+    await waiterPhone.disconnectServerAfterCaching();
   });
 
   test('a notice says that guest calls will not arrive', async ({ waiterPhone }) => {
@@ -88,7 +87,7 @@ test.describe('while offline', () => {
     ]);
   });
 
-  test("a round survives beside another phone's online round", async ({
+  test("a round is stored after another phone's online round", async ({
     waiterPhone,
     managerApi,
   }) => {

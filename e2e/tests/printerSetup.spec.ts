@@ -6,7 +6,9 @@ import {
   setPrinterState,
 } from '../support/printer';
 
-test('a waiter pairs a printer and prints a test ticket', async ({ waiterPhone: phone }) => {
+test('a newly paired printer prints a test ticket at the selected width', async ({
+  waiterPhone: phone,
+}) => {
   await openPrinterScreen(phone);
 
   await phone.tapControl('Pair Kitchen printer');

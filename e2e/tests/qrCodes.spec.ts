@@ -58,7 +58,10 @@ test('the sheet shows markup in the name and the label as text', async ({ launch
   );
 });
 
-test('replacing a code ends the open page of the old one', async ({ managerPhone, scanTable }) => {
+test('replacing a code invalidates the open page of the old one', async ({
+  managerPhone,
+  scanTable,
+}) => {
   const guest = await scanTable('T1');
   await openQrCodes(managerPhone);
 

@@ -59,9 +59,7 @@ test('printing the QR codes completes their step', async ({ launchPhone }) => {
   await expect(phone.getControl('Print the QR codes, Done')).toBeVisible();
 });
 
-test('pairing a printer completes its step', async ({ launchPhone }) => {
-  const phone = await launchPhone({ session: await createRestaurant('Test Bistro', []) });
-
+test('pairing a printer completes its step', async ({ emptyRestaurantPhone: phone }) => {
   await pairPrinter(phone);
   await phone.tapControl('Open the checklist');
 

@@ -1,35 +1,48 @@
+import type { Phone } from '../support/Phone';
 import { expect, test } from '../support/fixtures';
 import { createEmailAddress, fetchMailedCode, requestCode, signIn } from '../support/signIn';
 
-test('a new account creates a restaurant and sees an empty Table Map', async ({ launchPhone }) => {
-  const phone = await launchPhone();
-  await signIn(phone, createEmailAddress());
+test(
+  'creating a restaurant with a new account shows an empty Table Map',
+  { tag: '@acceptance' },
+  async ({ launchPhone }) => {
+    const phone = await launchPhone();
+    await signIn(phone, createEmailAddress());
 
-  await phone.getField('Restaurant name').fill('Test Bistro');
-  await phone.tapControl('Create restaurant');
+    await phone.getField('Restaurant name').fill('Test Bistro');
+    await phone.tapControl('Create restaurant');
 
-  await expect(phone.getText('No tables yet')).toBeVisible();
+    await expect(phone.getText('No tables yet')).toBeVisible();
+  },
+);
+
+test.describe('an address that the server refuses', () => {
+  let phone: Phone;
+
+  test.beforeEach(async ({ launchPhone }) => {
+    phone = await launchPhone();
+    await phone.getField('Your e-mail').fill('ana@bistro');
+    await phone.tapControl('Sign in');
+  });
+
+  test('shows a message', async () => {
+    await expect(phone.getText(/^This value is not accepted/)).toBeVisible();
+  });
+
+  test('stays in its field', async () => {
+    await phone.getText(/^This value is not accepted/).waitFor();
+
+    await expect(phone.getField('Your e-mail')).toHaveValue('ana@bistro');
+  });
 });
 
-test('an address that the server refuses stays in its field with a message', async ({
-  launchPhone,
-}) => {
-  const phone = await launchPhone();
-
-  await phone.getField('Your e-mail').fill('ana@bistro');
-  await phone.tapControl('Sign in');
-
-  await expect(phone.getText(/^This value is not accepted/)).toBeVisible();
-  await expect(phone.getField('Your e-mail')).toHaveValue('ana@bistro');
-});
-
-test('a wrong code shows a message', async ({ launchPhone }) => {
+test('an incorrect code shows a message', async ({ launchPhone }) => {
   const phone = await launchPhone();
   const email = createEmailAddress();
   await requestCode(phone, email);
-  const wrongCode = (await fetchMailedCode(email)) === '000000' ? '111111' : '000000';
+  const incorrectCode = (await fetchMailedCode(email)) === '000000' ? '111111' : '000000';
 
-  await phone.getField('6-digit code').fill(wrongCode);
+  await phone.getField('6-digit code').fill(incorrectCode);
 
   await expect(phone.getText('That code is wrong or has expired.')).toBeVisible();
 });
@@ -42,14 +55,20 @@ test('a revoked token returns to Sign-in', async ({ waiterPhone, waiterApi }) =>
   await expect(waiterPhone.getText('You were signed out')).toBeVisible();
 });
 
-test('signing out revokes the token', async ({ waiterPhone, waiterApi }) => {
-  await waiterPhone.tapControl('More');
-  await waiterPhone.tapControl('Sign out');
+test.describe('signing out', () => {
+  test.beforeEach(async ({ waiterPhone }) => {
+    await waiterPhone.tapControl('More');
+    await waiterPhone.tapControl('Sign out');
+    await waiterPhone.page.getByRole('dialog').getByRole('button', { name: 'Sign out' }).click();
+  });
 
-  await waiterPhone.page.getByRole('dialog').getByRole('button', { name: 'Sign out' }).click();
+  test('returns to Sign-in', async ({ waiterPhone }) => {
+    await expect(waiterPhone.getField('Your e-mail')).toBeVisible();
+  });
 
-  await expect(waiterPhone.getField('Your e-mail')).toBeVisible();
-  expect((await waiterApi.client.GET('/me')).response.status).toBe(401);
+  test('revokes the token', async ({ waiterApi }) => {
+    await expect.poll(async () => (await waiterApi.client.GET('/me')).response.status).toBe(401);
+  });
 });
 
 test('the dev panel signs in with one tap', async ({ launchPhone }) => {

@@ -79,7 +79,7 @@ test('a new currency reaches the map of another phone', async ({ managerPhone, w
   await expect(waiterPhone.getControl(/^T1, .*€/)).toBeVisible();
 });
 
-test('a waiter leaves the restaurant and returns to Create restaurant', async ({ waiterPhone }) => {
+test('leaving the restaurant returns a waiter to Create restaurant', async ({ waiterPhone }) => {
   await openMoreRow(waiterPhone, 'Leo');
 
   await waiterPhone.tapTile('Leave the restaurant');
@@ -89,15 +89,22 @@ test('a waiter leaves the restaurant and returns to Create restaurant', async ({
   await expect(waiterPhone.getControl('Create restaurant')).toBeVisible();
 });
 
-test('a deleted account leaves the staff list', async ({ waiterPhone, managerApi }) => {
-  await openMoreRow(waiterPhone, 'Leo');
+test.describe("deleting a waiter's account", () => {
+  test.beforeEach(async ({ waiterPhone }) => {
+    await openMoreRow(waiterPhone, 'Leo');
+    await waiterPhone.tapTile('Delete account');
+    await waiterPhone.tapControl('Delete my account');
+  });
 
-  await waiterPhone.tapTile('Delete account');
-  await waiterPhone.tapControl('Delete my account');
+  test('shows a confirmation', async ({ waiterPhone }) => {
+    await expect(waiterPhone.getText('Your account was deleted')).toBeVisible();
+  });
 
-  await expect(waiterPhone.getText('Your account was deleted')).toBeVisible();
-  const { members } = await getData(managerApi.client.GET('/members'));
-  expect(members.map((member) => member.displayName)).toEqual(['Ana', 'Mia']);
+  test('removes the waiter from the staff list', async ({ managerApi }) => {
+    await expect
+      .poll(async () => (await getData(managerApi.client.GET('/members'))).members)
+      .toMatchObject([{ displayName: 'Ana' }, { displayName: 'Mia' }]);
+  });
 });
 
 test('a user without a restaurant deletes the account', async ({ launchPhone }) => {

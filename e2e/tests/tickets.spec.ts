@@ -1,10 +1,10 @@
-import type { ApiSession } from '../support/ApiSession';
+import { getData, type ApiSession } from '../support/ApiSession';
 import type { Phone } from '../support/Phone';
 import { expect, test } from '../support/fixtures';
 import { pairPrinter, readPrintedTickets, setPrinterState } from '../support/printer';
 
-// Longer than three retries at 5 s intervals.
-const FAILURE_TIMEOUT = { timeout: 25_000 };
+// Three retries at 5 s intervals, plus the default timeout of an assertion.
+const FAILURE_TIMEOUT = { timeout: 35_000 };
 const FIRST_COPY = expect.stringMatching(/^T2\nRound 1 [\s\S]*\n2× Soup\n/);
 const REPRINT = expect.stringMatching(/^REPRINT\nT2\nRound 1 [\s\S]*\n2× Soup\n/);
 
@@ -24,20 +24,27 @@ async function waitForTicketStatus(api: ApiSession, expectedStatus: string): Pro
 test.describe('with a paired printer', () => {
   test.beforeEach(({ waiterPhone }) => pairPrinter(waiterPhone));
 
-  test('a round prints one ticket', async ({ waiterPhone, waiterApi }) => {
-    await orderTwoSoups(waiterPhone);
+  test.describe('sending 2× Soup to the kitchen', { tag: '@acceptance' }, () => {
+    test.beforeEach(({ waiterPhone }) => orderTwoSoups(waiterPhone));
 
-    await waitForTicketStatus(waiterApi, 'printed');
-    await expect(waiterPhone.getControl('Ticket of round 1: Printed')).toBeVisible();
-    expect(await readPrintedTickets(waiterPhone)).toEqual([FIRST_COPY]);
+    test('prints one ticket', async ({ waiterPhone, waiterApi }) => {
+      await waitForTicketStatus(waiterApi, 'printed');
+
+      expect(await readPrintedTickets(waiterPhone)).toEqual([FIRST_COPY]);
+    });
+
+    test('marks the ticket printed', async ({ waiterPhone, waiterApi }) => {
+      await waitForTicketStatus(waiterApi, 'printed');
+
+      await expect(waiterPhone.getControl('Ticket of round 1: Printed')).toBeVisible();
+    });
   });
 
   test('a round printed offline does not print again after it syncs', async ({
     waiterPhone,
     waiterApi,
   }) => {
-    await waiterPhone.waitForCache();
-    await waiterPhone.disconnectServer();
+    await waiterPhone.disconnectServerAfterCaching();
     await orderTwoSoups(waiterPhone);
     await waiterPhone.getControl('Ticket of round 1: Printed').waitFor();
 
@@ -47,27 +54,30 @@ test.describe('with a paired printer', () => {
     expect(await readPrintedTickets(waiterPhone)).toEqual([FIRST_COPY]);
   });
 
-  test('a rejected round that is put on another table prints only a MOVED slip', async ({
-    waiterPhone,
-    managerApi,
-  }) => {
-    await waiterPhone.waitForCache();
-    await waiterPhone.disconnectServer();
-    await orderTwoSoups(waiterPhone);
-    await managerApi.openTable('T2');
-    await waiterPhone.reconnectServer();
+  test.describe('a rejected round that is put on another table', () => {
+    test.beforeEach(async ({ waiterPhone, managerApi }) => {
+      await waiterPhone.disconnectServerAfterCaching();
+      await orderTwoSoups(waiterPhone);
+      await managerApi.openTable('T2');
+      await waiterPhone.reconnectServer();
+      for (const name of ['1 more alert', 'Review']) await waiterPhone.tapControl(name);
+      await waiterPhone.tapTile('T7');
+      await waiterPhone.tapControl(/^Put on T7 · /);
+    });
 
-    await waiterPhone.tapControl('1 more alert');
-    await waiterPhone.tapControl('Review');
-    await waiterPhone.tapTile('T7');
-    await waiterPhone.tapControl(/^Put on T7 · /);
+    test('keeps its ticket status', async ({ managerApi }) => {
+      await expect
+        .poll(async () => (await managerApi.fetchTab('T7')).rounds)
+        .toMatchObject([{ ticketStatus: 'printed' }]);
+    });
 
-    await expect
-      .poll(async () => (await managerApi.fetchTab('T7')).rounds)
-      .toMatchObject([{ ticketStatus: 'printed' }]);
-    await expect
-      .poll(() => readPrintedTickets(waiterPhone))
-      .toEqual([FIRST_COPY, expect.stringMatching(/^MOVED\nT2 > T7\n/)]);
+    test('prints only a MOVED slip', async ({ waiterPhone }) => {
+      await waiterPhone.waitForSync();
+
+      await expect
+        .poll(() => readPrintedTickets(waiterPhone))
+        .toEqual([FIRST_COPY, expect.stringMatching(/^MOVED\nT2 > T7\n/)]);
+    });
   });
 
   test('a restart in mid-print gives a copy marked REPRINT', async ({ waiterPhone }) => {
@@ -115,20 +125,42 @@ test.describe('with the printer off', () => {
     await setPrinterState(waiterPhone, { isOn: false });
   });
 
-  test('the ticket fails, and Reprint works once the printer is on', async ({
-    waiterPhone,
-    waiterApi,
-  }) => {
-    await orderTwoSoups(waiterPhone);
-    await waitForTicketStatus(waiterApi, 'failed');
-    await expect(waiterPhone.getText('Round 1 did not print')).toBeVisible();
+  test.describe('sending a round', { tag: '@acceptance' }, () => {
+    test.beforeEach(async ({ waiterPhone, waiterApi }) => {
+      await orderTwoSoups(waiterPhone);
+      await waitForTicketStatus(waiterApi, 'failed');
+    });
 
-    await setPrinterState(waiterPhone, { isOn: true });
-    await waiterPhone.tapControl('Reprint');
+    test('fails the ticket after 3 retries', async ({ waiterApi }) => {
+      const { unprintedTickets } = await getData(waiterApi.client.GET('/tables'));
 
-    await waitForTicketStatus(waiterApi, 'printed');
-    await expect(waiterPhone.getText('Round 1 did not print')).toBeHidden();
-    expect(await readPrintedTickets(waiterPhone)).toEqual([REPRINT]);
+      expect(unprintedTickets).toMatchObject([{ status: 'failed', attempts: 4 }]);
+    });
+
+    test('shows the failure banner', async ({ waiterPhone }) => {
+      await expect(waiterPhone.getText('Round 1 did not print')).toBeVisible();
+    });
+
+    test('prints on Reprint once the printer is on', async ({ waiterPhone, waiterApi }) => {
+      await setPrinterState(waiterPhone, { isOn: true });
+
+      await waiterPhone.tapControl('Reprint');
+
+      await waitForTicketStatus(waiterApi, 'printed');
+      expect(await readPrintedTickets(waiterPhone)).toEqual([REPRINT]);
+    });
+
+    test('hides the failure banner after a successful Reprint', async ({
+      waiterPhone,
+      waiterApi,
+    }) => {
+      await setPrinterState(waiterPhone, { isOn: true });
+
+      await waiterPhone.tapControl('Reprint');
+
+      await waitForTicketStatus(waiterApi, 'printed');
+      await expect(waiterPhone.getText('Round 1 did not print')).toBeHidden();
+    });
   });
 
   test('the sender is alerted on another screen', async ({ waiterPhone }) => {
@@ -170,8 +202,7 @@ test.describe('with the printer off', () => {
 test('an offline phone without a printer says that the kitchen does not have the order', async ({
   waiterPhone,
 }) => {
-  await waiterPhone.waitForCache();
-  await waiterPhone.disconnectServer();
+  await waiterPhone.disconnectServerAfterCaching();
 
   await orderTwoSoups(waiterPhone);
 

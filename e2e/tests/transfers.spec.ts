@@ -1,9 +1,8 @@
+import type { Line, Snapshot } from '../../frontend/src/api/types';
 import type { Phone } from '../support/Phone';
 import { expect, test } from '../support/fixtures';
 import { pairPrinter, readPrintedTickets } from '../support/printer';
 import { transferTab } from '../support/tabWrites';
-
-const RESPONSE_DELAY_MS = 1000;
 
 async function selectTarget(phone: Phone, fromLabel: string, toLabel: string): Promise<void> {
   await phone.tapTile(fromLabel);
@@ -17,18 +16,46 @@ async function selectOneSoup(phone: Phone): Promise<void> {
   await phone.tapControl('Decrease Soup');
 }
 
-test('moving a tab to a free table keeps its lines, frees its table and logs the move', async ({
-  waiterPhone,
-  waiterApi,
-}) => {
-  const { lines } = await waiterApi.fetchTab('T1');
+/** The phone stores its snapshot after it has applied an event. */
+async function waitForCachedFreeTable(phone: Phone, tableLabel: string): Promise<void> {
+  await phone.page.waitForFunction((expectedLabel) => {
+    const snapshot: Snapshot | null = JSON.parse(
+      localStorage.getItem('query.v1.snapshot') ?? 'null',
+    );
+    return snapshot?.tables.some(
+      ({ label, status }) => label === expectedLabel && status === 'free',
+    );
+  }, tableLabel);
+}
 
-  await selectTarget(waiterPhone, 'T1', 'T2');
-  await waiterPhone.tapControl('Move T1 to T2 · $68.20');
+test.describe('moving a whole tab to a free table', { tag: '@acceptance' }, () => {
+  let lines: Line[];
 
-  await expect(waiterPhone.getText('Moved T1 to T2')).toBeVisible();
-  await expect(waiterPhone.getControl('T1, free')).toBeVisible();
-  expect(await waiterApi.fetchTab('T2')).toMatchObject({ lines, transfers: [{ kind: 'move' }] });
+  test.beforeEach(async ({ waiterPhone, waiterApi }) => {
+    ({ lines } = await waiterApi.fetchTab('T1'));
+    await selectTarget(waiterPhone, 'T1', 'T2');
+    await waiterPhone.tapControl('Move T1 to T2 · $68.20');
+  });
+
+  test('occupies the target with the same lines', async ({ waiterApi }) => {
+    await expect
+      .poll(() => waiterApi.fetchTable('T2'))
+      .toMatchObject({ status: 'occupied', tab: { lines } });
+  });
+
+  test('frees the source', async ({ waiterPhone }) => {
+    await expect(waiterPhone.getControl('T1, free')).toBeVisible();
+  });
+
+  test('writes a log entry', async ({ waiterApi }) => {
+    await expect
+      .poll(() => waiterApi.fetchTable('T2'))
+      .toMatchObject({ tab: { transfers: [{ kind: 'move' }] } });
+  });
+
+  test('shows a confirmation', async ({ waiterPhone }) => {
+    await expect(waiterPhone.getText('Moved T1 to T2')).toBeVisible();
+  });
 });
 
 test('a move to another zone prints one MOVED slip', async ({ waiterPhone }) => {
@@ -45,37 +72,50 @@ test('a move to another zone prints one MOVED slip', async ({ waiterPhone }) => 
     .toEqual([expect.stringMatching(/^MOVED\nT1 > P1/)]);
 });
 
-test('moving one line updates both totals at the snapshot price', async ({
-  waiterPhone,
-  managerApi,
-}) => {
-  const params = { path: { item_id: (await managerApi.fetchMenuItem('Burrata')).id } };
-  await managerApi.client.PATCH('/menu/items/{item_id}', { params, body: { priceCents: 9900 } });
-  await selectTarget(waiterPhone, 'T1', 'T5');
+test.describe('moving one line to an occupied table', { tag: '@acceptance' }, () => {
+  let lineId: string | undefined;
 
-  await waiterPhone.tapControl('Move some items');
-  await waiterPhone.tapControl(/^1× Burrata/);
-  await waiterPhone.tapControl('Move 1 item to T5');
+  test.beforeEach(async ({ waiterPhone, managerApi }) => {
+    const { lines } = await managerApi.fetchTab('T1');
+    lineId = lines.find(({ nameSnapshot }) => nameSnapshot === 'Burrata')?.id;
+    const params = { path: { item_id: (await managerApi.fetchMenuItem('Burrata')).id } };
+    await managerApi.client.PATCH('/menu/items/{item_id}', { params, body: { priceCents: 9900 } });
+    await selectTarget(waiterPhone, 'T1', 'T5');
+    for (const name of ['Move some items', /^1× Burrata/, 'Move 1 item to T5'])
+      await waiterPhone.tapControl(name);
+  });
 
-  await expect(waiterPhone.getTile('T1')).toContainText('$48.40');
-  await expect(waiterPhone.getTile('T5')).toContainText('$332.20');
+  test('updates both totals', async ({ waiterPhone }) => {
+    await expect(waiterPhone.getTile('T1')).toContainText('$48.40');
+    await expect(waiterPhone.getTile('T5')).toContainText('$332.20');
+  });
+
+  test('keeps its snapshot price', async ({ managerApi }) => {
+    await expect
+      .poll(async () => (await managerApi.fetchTab('T5')).lines.find(({ id }) => id === lineId))
+      .toMatchObject({ nameSnapshot: 'Burrata', priceCentsSnapshot: 1800 });
+  });
 });
 
-test('a merge whose events precede its response returns to the map with its own toast', async ({
-  waiterPhone,
-}) => {
-  await waiterPhone.page.route('**/transfer', async (route) => {
-    const response = await route.fetch();
-    await waiterPhone.page.waitForTimeout(RESPONSE_DELAY_MS);
-    await route.fulfill({ response });
+test.describe('a merge whose events precede its response', () => {
+  test.beforeEach(async ({ waiterPhone }) => {
+    await waiterPhone.page.route('**/transfer', async (route) => {
+      const response = await route.fetch();
+      await waitForCachedFreeTable(waiterPhone, 'T1');
+      await route.fulfill({ response });
+    });
+    await selectTarget(waiterPhone, 'T1', 'T5');
+    await waiterPhone.tapControl('Merge T1 into T5 · $380.60');
+    await waiterPhone.getText('Transfer T1').waitFor({ state: 'hidden' });
   });
-  await selectTarget(waiterPhone, 'T1', 'T5');
 
-  await waiterPhone.tapControl('Merge T1 into T5 · $380.60');
+  test('returns to the map', async ({ waiterPhone }) => {
+    await expect(waiterPhone.getControl('Show as a list')).toBeVisible();
+  });
 
-  await waiterPhone.getText('Transfer T1').waitFor({ state: 'hidden' });
-  await expect(waiterPhone.getControl('Show as a list')).toBeVisible();
-  await expect(waiterPhone.getText('Merged T1 into T5')).toBeVisible();
+  test('shows its own toast', async ({ waiterPhone }) => {
+    await expect(waiterPhone.getText('Merged T1 into T5')).toBeVisible();
+  });
 });
 
 test('a retry after a lost response moves the items once', async ({ waiterPhone, waiterApi }) => {
@@ -108,19 +148,24 @@ test.describe('when a colleague moves the tab on screen', () => {
   });
 });
 
-test('a draft follows a tab that a colleague moves and then merges', async ({
-  waiterPhone,
-  managerApi,
-}) => {
-  await waiterPhone.tapTile('T1');
-  await waiterPhone.addItem('Lemonade');
-  await transferTab(managerApi, 'T1', 'T2');
-  await waiterPhone.getText('This tab was moved to T2').waitFor();
+test.describe('when a colleague merges a moved tab that has a draft', () => {
+  test.beforeEach(async ({ waiterPhone, managerApi }) => {
+    await waiterPhone.tapTile('T1');
+    await waiterPhone.addItem('Lemonade');
+    await transferTab(managerApi, 'T1', 'T2');
+    await waiterPhone.getText('This tab was moved to T2').waitFor();
+    await transferTab(managerApi, 'T2', 'T5');
+  });
 
-  await transferTab(managerApi, 'T2', 'T5');
+  test('a toast names the target table', async ({ waiterPhone }) => {
+    await expect(waiterPhone.getText('This tab was merged into T5')).toBeVisible();
+  });
 
-  await expect(waiterPhone.getText('This tab was merged into T5')).toBeVisible();
-  await expect(waiterPhone.getControl('Edit 1× Lemonade')).toBeVisible();
+  test('the draft moves to the target tab', async ({ waiterPhone }) => {
+    await waiterPhone.page.getByRole('heading', { name: /^T5/ }).waitFor();
+
+    await expect(waiterPhone.getControl('Edit 1× Lemonade')).toBeVisible();
+  });
 });
 
 for (const [transferKind, targetLabel] of Object.entries({ moved: 'T2', merged: 'T5' })) {
@@ -128,8 +173,7 @@ for (const [transferKind, targetLabel] of Object.entries({ moved: 'T2', merged: 
     waiterPhone,
     managerApi,
   }) => {
-    await waiterPhone.waitForCache();
-    await waiterPhone.disconnectServer();
+    await waiterPhone.disconnectServerAfterCaching();
     await waiterPhone.tapTile('T7');
     await waiterPhone.tapTile('Lemonade');
     await waiterPhone.tapControl('Send to kitchen');
