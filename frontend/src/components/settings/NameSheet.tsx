@@ -34,6 +34,7 @@ export function NameSheet({
         control={form.control}
         name="name"
         label={t('common.name')}
+        isWrapping
         autoCapitalize="words"
         autoCorrect={false}
         enterKeyHint="done"

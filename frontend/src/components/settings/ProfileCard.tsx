@@ -2,7 +2,6 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { Member } from '../../api/types';
-import { joinDetails } from '../../domain/formatters';
 import { spacing } from '../../styles/theme';
 import { Avatar } from '../staff/Avatar';
 import { Button } from '../ui/Button';
@@ -25,7 +24,10 @@ export function ProfileCard({
           {member.displayName}
         </Text>
         <Text preset="caption" color="textMuted" isCentered>
-          {joinDetails([t(`staff.roles.${member.role}.name`), member.email])}
+          {t(`staff.roles.${member.role}.name`)}
+        </Text>
+        <Text preset="caption" color="textMuted" isCentered>
+          {member.email}
         </Text>
       </View>
       <Button

@@ -10,17 +10,20 @@ export function SignOutSheet({ onClose }: { onClose(): void }): ReactElement {
   const { t } = useTranslation();
   const signOut = useSignOut();
   const tableLabels = useOrders(listUnsentTableLabels);
+  const hasUnsentWork = tableLabels.length > 0;
   return (
     <ConfirmationSheet
       title={t('auth.signOut.title')}
       message={t('auth.signOut.message')}
       confirmLabel={t('auth.signOut.action')}
-      isDestructive={tableLabels.length > 0}
+      isDestructive={hasUnsentWork}
       isSubmitting={signOut.isPending}
       onConfirm={signOut.mutate}
       onCancel={onClose}
     >
-      <UnsentWorkBanner tableLabels={tableLabels} message={t('auth.signOut.pendingMessage')} />
+      {hasUnsentWork && (
+        <UnsentWorkBanner tableLabels={tableLabels} message={t('auth.signOut.pendingMessage')} />
+      )}
     </ConfirmationSheet>
   );
 }

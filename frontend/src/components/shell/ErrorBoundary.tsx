@@ -27,6 +27,7 @@ export class ErrorBoundary extends Component<{ children: ReactNode }, ErrorBound
         >
           <Button
             label={i18n.t('common.crash.restart')}
+            icon="refresh"
             onPress={() => this.setState({ hasError: false })}
           />
         </EmptyState>

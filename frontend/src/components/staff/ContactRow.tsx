@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import type { Member } from '../../api/types';
 import { joinDetails, joinLabelParts } from '../../domain/formatters';
 import { ListRow } from '../ui/ListRow';
+import { addEmailBreakPoints } from '../ui/lineBreaks';
 import { Avatar } from './Avatar';
 
 /** A member's name, role and e-mail address. */
@@ -13,7 +14,7 @@ export function ContactRow({ member, onPress }: { member: Member; onPress(): voi
     <ListRow
       leading={<Avatar member={member} />}
       title={member.displayName}
-      subtitle={`${roleName}\n${member.email}`}
+      subtitle={`${roleName}\n${addEmailBreakPoints(member.email)}`}
       accessibilityLabel={joinLabelParts([
         member.displayName,
         joinDetails([roleName, member.email]),

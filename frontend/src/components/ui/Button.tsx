@@ -74,7 +74,7 @@ export function Button({
         preset={isLarge ? 'bodyStrong' : 'label'}
         color={content}
         // A row of actions is too narrow to wrap a label between its words.
-        numberOfLines={shape === 'action' ? 1 : 2}
+        numberOfLines={shape === 'action' ? 1 : undefined}
         adjustsFontSizeToFit={shape === 'action'}
         maxFontSizeMultiplier={variant === 'onHeader' ? MAX_HEADER_FONT_SCALE : undefined}
         isCentered
@@ -94,9 +94,15 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: 6,
     paddingVertical: spacing.xs,
-    borderRadius: radius.pill,
+    // A pill at one line. A larger radius would cut into a label of several lines.
+    borderRadius: size.buttonHeight / 2,
   },
-  large: { minHeight: size.buttonHeight, paddingHorizontal: 18, gap: spacing.sm },
+  large: {
+    minHeight: size.buttonHeight,
+    paddingHorizontal: 18,
+    paddingVertical: 6,
+    gap: spacing.sm,
+  },
   compact: { minHeight: size.compactButtonHeight, paddingHorizontal: spacing.lg },
   small: { minHeight: 32, paddingHorizontal: spacing.md },
   action: {
@@ -105,5 +111,5 @@ const styles = StyleSheet.create({
     borderRadius: radius.control,
   },
   expanded: { flexGrow: 1, flexShrink: 1, paddingHorizontal: spacing.sm },
-  label: { flexShrink: 1 },
+  label: { flexShrink: 1, minWidth: 0 },
 });

@@ -8,8 +8,8 @@ import { Row } from './Row';
 import { SheetContent } from './SheetContent';
 import { Text } from './Text';
 
-// A longer label gets the sheet's full width, so that its object and amount stay visible.
-const MAX_SHORT_LABEL_LENGTH = 26;
+// The characters of both labels that fit one row at 360 points. Longer labels get a row each.
+const MAX_ROW_CHARACTER_COUNT = 32;
 
 interface ConfirmationSheetProps {
   title: string;
@@ -38,18 +38,20 @@ export function ConfirmationSheet({
   children,
 }: ConfirmationSheetProps): ReactElement {
   const { t } = useTranslation();
-  const isLabelLong =
-    confirmLabel.length * useWindowDimensions().fontScale > MAX_SHORT_LABEL_LENGTH;
+  const { fontScale } = useWindowDimensions();
+  const dismissalLabel = cancelLabel ?? t('common.cancel');
+  const isStacked =
+    (dismissalLabel.length + confirmLabel.length) * fontScale > MAX_ROW_CHARACTER_COUNT;
   const footer = (
     <>
       <RequestErrorText error={error} />
-      <Row style={isLabelLong && styles.stackedButtons}>
-        <Button label={cancelLabel ?? t('common.cancel')} variant="secondary" onPress={onCancel} />
+      <Row style={isStacked && styles.stackedButtons}>
+        <Button label={dismissalLabel} variant="secondary" onPress={onCancel} />
         <Button
           label={confirmLabel}
           variant={isDestructive ? 'danger' : 'primary'}
           isLoading={isSubmitting}
-          isExpanded={!isLabelLong}
+          isExpanded={!isStacked}
           onPress={onConfirm}
         />
       </Row>

@@ -37,7 +37,7 @@ export function EmptyState({
           {message}
         </Text>
       </View>
-      <View style={styles.actions}>{children}</View>
+      {children ? <View style={styles.actions}>{children}</View> : null}
     </ScrollView>
   );
 }

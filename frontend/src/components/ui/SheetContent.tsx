@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { spacing } from '../../styles/theme';
+import { View } from 'react-native';
+import { createThemedStyles, spacing } from '../../styles/theme';
 import { FormScrollView } from './FormScrollView';
 import { Fill, Row } from './Row';
 import { TapGuard } from './TapGuard';
@@ -25,6 +25,7 @@ export function SheetContent({
   footer,
   children,
 }: SheetContentProps): ReactElement {
+  const styles = useStyles();
   const isTitleLong = title.length > MAX_LARGE_TITLE_LENGTH;
   const titleText = (
     <Text preset={isTitleLong ? 'compactTitle' : 'title'} role="heading">
@@ -48,7 +49,11 @@ export function SheetContent({
           {accessory}
         </Row>
       </View>
-      <FormScrollView style={styles.body} contentContainerStyle={styles.bodyContent}>
+      <FormScrollView
+        style={styles.body}
+        overflowStyle={styles.overflowingBody}
+        contentContainerStyle={styles.bodyContent}
+      >
         {children}
       </FormScrollView>
       {footer ? <View style={styles.footer}>{footer}</View> : null}
@@ -57,9 +62,15 @@ export function SheetContent({
   );
 }
 
-const styles = StyleSheet.create({
-  heading: { paddingHorizontal: spacing.lg, paddingBottom: 10 },
-  body: { flexGrow: 0 },
-  bodyContent: { gap: 14, paddingHorizontal: spacing.lg, paddingVertical: spacing.xs },
-  footer: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingTop: 10 },
-});
+const useStyles = createThemedStyles((colors) => ({
+  heading: { paddingHorizontal: spacing.lg, paddingBottom: 5 },
+  body: { flexGrow: 0, borderTopWidth: 1, borderBottomWidth: 1, borderColor: 'transparent' },
+  overflowingBody: { borderColor: colors.border },
+  bodyContent: {
+    gap: 14,
+    paddingHorizontal: spacing.lg,
+    paddingTop: spacing.sm,
+    paddingBottom: spacing.xs,
+  },
+  footer: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingTop: 9 },
+}));

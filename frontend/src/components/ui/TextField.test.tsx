@@ -15,3 +15,9 @@ it('replaces a line break in a wrapping field with a space', () => {
 
   expect(onChangeText).toHaveBeenCalledWith('No basil No nuts');
 });
+
+it('passes the submitBehavior of a wrapping field to its input', () => {
+  render(<TextField label="Name" isWrapping submitBehavior="submit" />);
+
+  expect(screen.getByLabelText('Name')).toHaveProp('submitBehavior', 'submit');
+});

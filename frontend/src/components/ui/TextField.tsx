@@ -14,6 +14,7 @@ import {
   type FieldValues,
 } from 'react-hook-form';
 import { TextInput, View, type TextInputProps } from 'react-native';
+import { useHasLargeText } from '../../styles/fontScale';
 import { createThemedStyles, radius, spacing, useColors } from '../../styles/theme';
 import { INPUT_TEXT_STYLE } from '../../styles/typography';
 import { ErrorText } from './ErrorText';
@@ -77,9 +78,10 @@ export function TextField({
     return () => setFocusedField(null);
   }, [isFocused, setFocusedField]);
 
+  const wrappingStyle = useHasLargeText() ? styles.largeWrappingInput : styles.wrappingInput;
   const wrappingProps: TextInputProps = {
     multiline: true,
-    submitBehavior: 'blurAndSubmit',
+    submitBehavior: inputProps.submitBehavior ?? 'blurAndSubmit',
     // Pasted text can contain line breaks.
     onChangeText: (text) => inputProps.onChangeText?.(text.replace(/[\r\n]+/g, ' ')),
   };
@@ -104,7 +106,7 @@ export function TextField({
           {...(isWrapping && wrappingProps)}
           onFocus={() => setIsFocused(true)}
           onBlur={() => setIsFocused(false)}
-          style={[styles.input, isWrapping && styles.wrappingInput]}
+          style={[styles.input, isWrapping && wrappingStyle]}
         />
         {suffix ? (
           <Text preset="caption" color="textMuted" isTabular>
@@ -161,4 +163,5 @@ const useStyles = createThemedStyles((colors) => ({
   input: { ...INPUT_TEXT_STYLE, minHeight: 50, color: colors.text },
   // iOS aligns the text of a multiline input to the top, so the padding centers a single line.
   wrappingInput: { paddingTop: 15, paddingBottom: 15 },
+  largeWrappingInput: { paddingTop: 12, paddingBottom: 12 },
 }));

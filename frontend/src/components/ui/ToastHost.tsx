@@ -90,6 +90,8 @@ const useStyles = createThemedStyles((colors) => ({
     padding: spacing.sm,
     borderRadius: radius.sheet,
     backgroundColor: colors.text,
+    // Separates the toast from a backdrop or a text of its own color.
+    boxShadow: `0 0 0 1px ${colors.background}`,
     pointerEvents: 'box-none',
   },
   // Covers a row of chips completely.
