@@ -4,8 +4,15 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Svg, { Defs, RadialGradient, Rect, Stop } from 'react-native-svg';
-import { MAX_REGULAR_FONT_SCALE } from '../../styles/fontScale';
-import { createThemedStyles, fixedColors, radius, size, spacing } from '../../styles/theme';
+import { FITTED_TEXT_PROPS } from '../../styles/fontScale';
+import {
+  ColorSchemeContext,
+  createThemedStyles,
+  fixedColors,
+  radius,
+  size,
+  spacing,
+} from '../../styles/theme';
 import { FormScrollView } from '../ui/FormScrollView';
 import { IconButton } from '../ui/IconButton';
 import { Logo } from '../ui/Logo';
@@ -18,7 +25,8 @@ const MIN_HERO_HEIGHT_WITH_LOGO_POINTS = 260;
 const HERO_TEXT_HEIGHT_POINTS = 120;
 
 interface BrandScreenProps {
-  title: string;
+  /** Omit it to show the app's wordmark. */
+  title?: string;
   message: string;
   onBack?(): void;
   /** The form, in a panel that stays above the keyboard. */
@@ -46,28 +54,32 @@ export function BrandScreen({ title, message, onBack, children }: BrandScreenPro
         ]}
         onLayout={(event) => setHeroHeight(event.nativeEvent.layout.height)}
       >
-        {heroHeight >= MIN_HERO_HEIGHT_WITH_LOGO_POINTS && <Logo width={104} />}
-        <Text
-          preset="display"
-          color="onHeader"
-          role="heading"
-          isCentered
-          maxFontSizeMultiplier={MAX_REGULAR_FONT_SCALE}
-        >
-          {title}
-        </Text>
-        <Text color="onHeaderMuted" isCentered style={styles.message}>
-          {message}
-        </Text>
-        {onBack && (
-          <View style={styles.backButton}>
-            <IconButton
-              icon="chevron-back"
-              accessibilityLabel={t('common.back')}
-              onPress={onBack}
-            />
-          </View>
-        )}
+        {/* The backdrop is the light scheme's header color in both schemes. */}
+        <ColorSchemeContext value="light">
+          {heroHeight >= MIN_HERO_HEIGHT_WITH_LOGO_POINTS && <Logo width={104} />}
+          <Text
+            preset={title ? 'display' : 'wordmark'}
+            color="onHeader"
+            role="heading"
+            isCentered
+            {...FITTED_TEXT_PROPS}
+            style={styles.title}
+          >
+            {title ?? t('common.appName')}
+          </Text>
+          <Text color="onHeaderMuted" isCentered style={styles.message}>
+            {message}
+          </Text>
+          {onBack && (
+            <View style={styles.backButton}>
+              <IconButton
+                icon="chevron-back"
+                accessibilityLabel={t('common.back')}
+                onPress={onBack}
+              />
+            </View>
+          )}
+        </ColorSchemeContext>
         <ToastHost />
       </View>
       <FormScrollView
@@ -106,6 +118,7 @@ const useStyles = createThemedStyles((colors) => ({
     paddingHorizontal: spacing.xl,
     overflow: 'hidden',
   },
+  title: { alignSelf: 'stretch' },
   message: { maxWidth: 300 },
   backButton: { position: 'absolute', top: spacing.sm, left: spacing.lg },
   panel: {

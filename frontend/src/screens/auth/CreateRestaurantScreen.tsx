@@ -43,6 +43,7 @@ export function CreateRestaurantScreen({ email }: { email: string }): ReactEleme
         name="name"
         label={t('auth.restaurant.name')}
         icon="storefront-outline"
+        isWrapping
         autoCapitalize="words"
         enterKeyHint="next"
         submitBehavior="submit"

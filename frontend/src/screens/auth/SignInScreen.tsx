@@ -28,7 +28,7 @@ export function SignInScreen({ navigation }: AuthScreenProps<'SignIn'>): ReactEl
   });
 
   return (
-    <BrandScreen title={t('common.appName')} message={t('auth.signIn.tagline')}>
+    <BrandScreen message={t('auth.signIn.tagline')}>
       {hasExpired && (
         <Banner
           tone="warning"
