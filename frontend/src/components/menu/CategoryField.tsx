@@ -57,6 +57,7 @@ export function CategoryField({ form, categories }: CategoryFieldProps): ReactEl
             name="category.name"
             label={t('menu.category.name')}
             isLabelInside
+            isWrapping
             autoFocus={selection.name === ''}
           />
           <Row isWrapping>

@@ -64,6 +64,7 @@ export function CategorySheet({
         control={form.control}
         name="name"
         label={t('menu.category.name')}
+        isWrapping
         autoFocus={!category}
         enterKeyHint="done"
         onSubmitEditing={form.submitForm}

@@ -29,6 +29,7 @@ export function ChoicesField({
               name={`choices.${index}.name`}
               label={t('menu.choice.name', { number: index + 1 })}
               isLabelInside
+              isWrapping
             />
           </Fill>
           <View style={styles.price}>

@@ -1,5 +1,6 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import type { DiscardGuard } from '../../hooks/discardGuard';
 import { AppScreen } from '../shell/AppScreen';
 import { BottomSheet } from '../ui/BottomSheet';
@@ -59,7 +60,7 @@ export function EditorFrame({
       footer={
         <>
           <ErrorText message={errorMessage} />
-          <Row>{buttons}</Row>
+          <Row style={styles.buttons}>{buttons}</Row>
         </>
       }
       isScrollable
@@ -73,3 +74,5 @@ export function EditorFrame({
     </AppScreen>
   );
 }
+
+const styles = StyleSheet.create({ buttons: { alignItems: 'stretch' } });

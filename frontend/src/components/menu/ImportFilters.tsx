@@ -52,7 +52,7 @@ const useStyles = createThemedStyles((colors) => ({
   filter: {
     flex: 1,
     alignItems: 'center',
-    paddingHorizontal: spacing.xs,
+    paddingHorizontal: 6,
     paddingVertical: spacing.sm,
     borderRadius: radius.card,
     borderWidth: 1,

@@ -2,11 +2,14 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useFormatters } from '../../hooks/formatters';
+import { FITTED_TEXT_PROPS } from '../../styles/fontScale';
 import { createThemedStyles, spacing } from '../../styles/theme';
 import { ListCard } from '../ui/Card';
 import { EmptyState } from '../ui/EmptyState';
 import { Row } from '../ui/Row';
 import { Text } from '../ui/Text';
+
+const PRICE_COLUMN_INDEX = 2;
 
 /** Explains the import with an example of a file. */
 export function ImportGuide(): ReactElement {
@@ -24,8 +27,13 @@ export function ImportGuide(): ReactElement {
       <ListCard>
         {exampleRows.map((cells, rowIndex) => (
           <Row key={rowIndex} style={[styles.row, rowIndex === 0 && styles.headerRow]}>
-            {cells.map((cell) => (
-              <Text key={cell} preset={rowIndex === 0 ? 'label' : 'caption'} style={styles.cell}>
+            {cells.map((cell, columnIndex) => (
+              <Text
+                key={cell}
+                preset={rowIndex === 0 ? 'label' : 'caption'}
+                style={columnIndex === PRICE_COLUMN_INDEX ? styles.priceCell : styles.cell}
+                {...FITTED_TEXT_PROPS}
+              >
                 {cell}
               </Text>
             ))}
@@ -47,5 +55,6 @@ const useStyles = createThemedStyles((colors) => ({
   table: { width: '100%', maxWidth: 320 },
   row: { paddingHorizontal: spacing.lg, paddingVertical: 10 },
   headerRow: { backgroundColor: colors.primarySoft },
-  cell: { flex: 1 },
+  cell: { flex: 4 },
+  priceCell: { flex: 3, textAlign: 'right' },
 }));

@@ -58,7 +58,7 @@ export const MenuEditorList = memo(function MenuEditorList({
     return (
       <Row style={styles.heading}>
         <Dot color={getCategoryColor(row.categoryIndex)} />
-        <Fill>
+        <Fill style={styles.categoryName}>
           <Text preset="label" role="heading">
             {name}
           </Text>
@@ -103,6 +103,7 @@ export const MenuEditorList = memo(function MenuEditorList({
 const styles = StyleSheet.create({
   // The button's touch target includes the margin above the heading.
   heading: { marginTop: -spacing.md },
+  categoryName: { paddingVertical: spacing.md },
   editButton: {
     minWidth: size.minTouchTarget,
     minHeight: size.minTouchTarget,

@@ -15,6 +15,7 @@ import { IconButton } from '../../components/ui/IconButton';
 import { Row } from '../../components/ui/Row';
 import { SearchField } from '../../components/ui/SearchField';
 import { useMenuSummary } from '../../hooks/menuSummary';
+import { useHasLargeText } from '../../styles/fontScale';
 
 type Sheet =
   | { kind: 'actions' }
@@ -32,6 +33,8 @@ function MenuEditor({ menu }: { menu: Menu }): ReactElement {
   const [typedQuery, setTypedQuery] = useState('');
   const query = useDeferredValue(typedQuery.trim());
   const [sheet, setSheet] = useState<Sheet | null>(null);
+  // With large text, the labels need the icon's width.
+  const hasFooterIcon = !useHasLargeText();
   const hasCategories = menu.categories.length > 0;
 
   const closeSheet = (): void => setSheet(null);
@@ -101,7 +104,12 @@ function MenuEditor({ menu }: { menu: Menu }): ReactElement {
               isExpanded
               onPress={() => setSheet({ kind: 'category' })}
             />
-            <Button label={t('menu.item.add')} icon="add" isExpanded onPress={addItem} />
+            <Button
+              label={t('menu.item.add')}
+              icon={hasFooterIcon ? 'add' : undefined}
+              isExpanded
+              onPress={addItem}
+            />
           </Row>
         )
       }

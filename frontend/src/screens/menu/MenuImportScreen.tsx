@@ -62,7 +62,7 @@ export function MenuImportScreen({ navigation }: MemberScreenProps<'MenuImport'>
       <Row>
         <Button
           label={t(file ? 'menu.import.changeFile' : 'menu.import.chooseFile')}
-          variant={changedRowCount > 0 ? 'secondary' : 'primary'}
+          variant={preview.isPending || changedRowCount > 0 ? 'secondary' : 'primary'}
           isExpanded
           isLoading={pickFile.isPending}
           onPress={pickFile.mutate}

@@ -1,5 +1,6 @@
 import { useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import type { Menu } from '../../api/types';
 import { CategoryField } from '../../components/menu/CategoryField';
 import { DeleteItemSheet } from '../../components/menu/DeletionSheets';
@@ -15,6 +16,7 @@ import { useDiscardGuard } from '../../hooks/discardGuard';
 import { useItemForm } from '../../hooks/menuItemForm';
 import { useMembership } from '../../hooks/services';
 import type { MemberScreenProps } from '../../navigation/routes';
+import { spacing } from '../../styles/theme';
 
 type ScreenProps = MemberScreenProps<'MenuItemEditor'>;
 
@@ -76,6 +78,7 @@ function MenuItemEditor({ menu, route }: ScreenProps & { menu: Menu }): ReactEle
             label={t('common.save')}
             isExpanded
             isLoading={form.isSubmitting}
+            style={styles.saveButton}
             onPress={() => saveItem({ addAnother: false })}
           />
         </>
@@ -88,6 +91,7 @@ function MenuItemEditor({ menu, route }: ScreenProps & { menu: Menu }): ReactEle
         control={form.control}
         name="name"
         label={t('common.name')}
+        isWrapping
         autoFocus={!item}
         enterKeyHint="next"
         submitBehavior="submit"
@@ -125,3 +129,6 @@ function MenuItemEditor({ menu, route }: ScreenProps & { menu: Menu }): ReactEle
     </EditorFrame>
   );
 }
+
+// The label is one word, so the other button wraps instead.
+const styles = StyleSheet.create({ saveButton: { flexShrink: 0, paddingHorizontal: spacing.lg } });

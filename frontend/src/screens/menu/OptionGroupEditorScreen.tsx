@@ -73,6 +73,7 @@ function OptionGroupEditor({
         control={form.control}
         name="name"
         label={t('menu.group.name')}
+        isWrapping
         placeholder={t('menu.group.examples')}
         autoFocus={!group}
       />

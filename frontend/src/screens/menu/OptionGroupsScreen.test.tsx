@@ -8,7 +8,7 @@ it('lists a group with its choices and the number of its items', async () => {
 
   await renderScreen('OptionGroups', undefined, { menu });
 
-  expect(screen.getByLabelText('Size, Required · Cup, Bowl')).toHaveTextContent(/1 item$/);
+  expect(screen.getByLabelText('Size, Cup, Bowl, Required · Used by 1 item')).toBeOnTheScreen();
 });
 
 it('shows the empty state without groups', async () => {

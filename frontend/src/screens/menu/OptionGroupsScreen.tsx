@@ -1,14 +1,13 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { Menu } from '../../api/types';
+import type { Menu, OptionGroup } from '../../api/types';
 import { MenuScreenLoader } from '../../components/menu/MenuScreenLoader';
 import { AppScreen } from '../../components/shell/AppScreen';
-import { Badge } from '../../components/ui/Badge';
 import { Button } from '../../components/ui/Button';
 import { ListCard } from '../../components/ui/Card';
 import { EmptyState } from '../../components/ui/EmptyState';
 import { ListRow } from '../../components/ui/ListRow';
-import { joinDetails } from '../../domain/formatters';
+import { joinDetails, joinLabelParts } from '../../domain/formatters';
 import { countItemsWithGroup } from '../../domain/menu';
 import type { MemberScreenProps } from '../../navigation/routes';
 
@@ -18,6 +17,24 @@ export function OptionGroupsScreen({
   const { t } = useTranslation();
   const openEditor = (groupId?: string): void =>
     navigation.navigate('OptionGroupEditor', { groupId });
+
+  function renderGroup(menu: Menu, group: OptionGroup): ReactElement {
+    const choiceNames = group.choices.map((choice) => choice.name).join(', ');
+    const details = joinDetails([
+      group.isRequired && t('menu.group.required'),
+      t('menu.group.usage', { count: countItemsWithGroup(menu, group.id) }),
+    ]);
+    return (
+      <ListRow
+        key={group.id}
+        icon={group.allowsMultiple ? 'checkbox-outline' : 'radio-button-on'}
+        title={group.name}
+        subtitle={`${choiceNames}\n${details}`}
+        accessibilityLabel={joinLabelParts([group.name, choiceNames, details])}
+        onPress={() => openEditor(group.id)}
+      />
+    );
+  }
 
   function renderGroups(menu: Menu): ReactElement {
     const hasGroups = menu.optionGroups.length > 0;
@@ -29,23 +46,7 @@ export function OptionGroupsScreen({
         isScrollable={hasGroups}
       >
         {hasGroups ? (
-          <ListCard>
-            {menu.optionGroups.map(({ id, name, isRequired, allowsMultiple, choices }) => (
-              <ListRow
-                key={id}
-                icon={allowsMultiple ? 'checkbox-outline' : 'radio-button-on'}
-                title={name}
-                subtitle={joinDetails([
-                  isRequired && t('menu.group.required'),
-                  choices.map((choice) => choice.name).join(', '),
-                ])}
-                trailing={
-                  <Badge label={t('common.itemCount', { count: countItemsWithGroup(menu, id) })} />
-                }
-                onPress={() => openEditor(id)}
-              />
-            ))}
-          </ListCard>
+          <ListCard>{menu.optionGroups.map((group) => renderGroup(menu, group))}</ListCard>
         ) : (
           <EmptyState
             icon="options-outline"
