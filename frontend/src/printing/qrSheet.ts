@@ -39,7 +39,8 @@ const STYLE_SHEET = `
   header {
     display: flex; align-items: center; justify-content: center; gap: 3mm; height: 22mm;
     padding: 0 5mm; border-bottom: 1mm solid ${accent}; background: ${brandNavy}; color: ${paper};
-    font-size: 14pt; font-weight: 600; line-height: 1.15; overflow: hidden; overflow-wrap: anywhere;
+    font-size: 13pt; font-weight: 600; line-height: 1.15; text-align: start;
+    overflow: hidden; overflow-wrap: anywhere;
   }
   header svg { flex: none; width: 9mm; fill: ${accent}; }
   article > svg { display: block; width: 63mm; margin: 3mm auto 0; }

@@ -62,4 +62,4 @@ export function NearbyDeviceList({ devices, onPairingStart }: NearbyDeviceListPr
   return <ListCard>{devices.map(renderDevice)}</ListCard>;
 }
 
-const styles = StyleSheet.create({ failure: { padding: spacing.sm, paddingTop: spacing.xs } });
+const styles = StyleSheet.create({ failure: { padding: 14, paddingTop: spacing.xs } });

@@ -6,6 +6,7 @@ import { useClockOffset, useElapsedMinutes } from '../../hooks/clock';
 import { useFormatters } from '../../hooks/formatters';
 import { usePrinterSettings, usePrintTestTicket } from '../../hooks/printer';
 import { useAppServices } from '../../hooks/services';
+import { useHasLargeText } from '../../styles/fontScale';
 import { Badge } from '../ui/Badge';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
@@ -27,14 +28,13 @@ export function PairedPrinterCard({ printer, onForget }: PairedPrinterCardProps)
   const { printerSettingsStore } = useAppServices();
   const { paperWidthMm, lastPrintedAt } = usePrinterSettings();
   const testPrint = usePrintTestTicket();
+  const lastPrintedLabel = useLastPrintedLabel(lastPrintedAt);
+  // With large text, the printer's name needs the badge's width.
+  const hasBadge = !useHasLargeText();
   return (
     <Card>
-      <CardHeading
-        icon="print"
-        title={printer.printerName}
-        message={useLastPrintedLabel(lastPrintedAt)}
-      >
-        <Badge label={t('printer.paired')} tone="success" icon="checkmark" />
+      <CardHeading icon="print" title={printer.printerName} message={lastPrintedLabel}>
+        {hasBadge && <Badge label={t('printer.paired')} tone="success" icon="checkmark" />}
       </CardHeading>
       <Row role="radiogroup" accessibilityLabel={t('printer.paperWidth')}>
         <Fill>

@@ -6,7 +6,7 @@ import type { QrCode } from '../../api/types';
 import { QR_ERROR_CORRECTION_LEVEL } from '../../domain/qrCodes';
 import { useIsOnline } from '../../hooks/connection';
 import { useMembership } from '../../hooks/services';
-import { FITTED_TEXT_PROPS } from '../../styles/fontScale';
+import { FITTED_TEXT_PROPS, MAX_REGULAR_FONT_SCALE } from '../../styles/fontScale';
 import { createThemedStyles, fixedColors, radius, size, spacing } from '../../styles/theme';
 import { Checkmark } from '../ui/Checkmark';
 import { Icon } from '../ui/Icon';
@@ -51,7 +51,12 @@ export function QrCodeCard({
           <View>
             <Logo width={20} />
           </View>
-          <Text preset="title" numberOfLines={1} style={styles.restaurantName}>
+          <Text
+            preset="title"
+            numberOfLines={2}
+            maxFontSizeMultiplier={MAX_REGULAR_FONT_SCALE}
+            style={styles.restaurantName}
+          >
             {restaurant.name}
           </Text>
         </Row>
@@ -69,7 +74,12 @@ export function QrCodeCard({
           <Text preset="title" isCentered {...FITTED_TEXT_PROPS}>
             {label}
           </Text>
-          <Text preset="caption" color="textMuted" isCentered>
+          <Text
+            preset="caption"
+            color="textMuted"
+            isCentered
+            maxFontSizeMultiplier={MAX_REGULAR_FONT_SCALE}
+          >
             {t('qrCodes.scanPrompt', { lng: restaurant.language })}
           </Text>
         </View>
@@ -84,7 +94,7 @@ export function QrCodeCard({
         style={styles.replaceButton}
       >
         <Icon name="refresh" size={15} color="textMuted" />
-        <Text preset="caption" color="textMuted">
+        <Text preset="caption" color="textMuted" maxFontSizeMultiplier={MAX_REGULAR_FONT_SCALE}>
           {t('qrCodes.replace.action')}
         </Text>
       </Touchable>
@@ -105,11 +115,11 @@ const useStyles = createThemedStyles((colors) => ({
   preview: { flexGrow: 1, borderRadius: radius.card - 1, overflow: 'hidden' },
   header: {
     justifyContent: 'center',
-    minHeight: 38,
+    minHeight: 40,
     paddingHorizontal: spacing.md,
     backgroundColor: fixedColors.brandNavy,
   },
-  restaurantName: { flexShrink: 1, fontSize: 14, lineHeight: 20, color: fixedColors.paper },
+  restaurantName: { flexShrink: 1, fontSize: 13, lineHeight: 15, color: fixedColors.paper },
   body: { flexGrow: 1, padding: 6, paddingBottom: 10 },
   qrCode: {
     alignSelf: 'center',
