@@ -1,11 +1,16 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
-import { LogBox } from 'react-native';
+import { LogBox, useColorScheme } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { BottomSheet } from '../../frontend/src/components/ui/BottomSheet';
 import { Icon } from '../../frontend/src/components/ui/Icon';
 import { SheetContent } from '../../frontend/src/components/ui/SheetContent';
 import { Touchable } from '../../frontend/src/components/ui/Touchable';
-import { createThemedStyles, radius, spacing } from '../../frontend/src/styles/theme';
+import {
+  ColorSchemeContext,
+  createThemedStyles,
+  radius,
+  spacing,
+} from '../../frontend/src/styles/theme';
 
 // The panel is outside App's KeyboardProvider, and has no text field that needs one.
 LogBox.ignoreLogs(["Couldn't find real values for `KeyboardContext`"]);
@@ -20,6 +25,7 @@ interface DevPanelProps {
 /** Renders `app` with a handle at the left edge that opens the dev tools. */
 export function DevPanel({ app, isVisible, children }: DevPanelProps): ReactElement {
   const styles = useStyles();
+  const colorScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
   const [isOpen, setIsOpen] = useState(false);
   return (
     <SafeAreaProvider>
@@ -33,9 +39,11 @@ export function DevPanel({ app, isVisible, children }: DevPanelProps): ReactElem
           <Icon name="build" size={12} color="onAccent" />
         </Touchable>
       )}
-      <BottomSheet onClose={() => setIsOpen(false)}>
-        {isOpen && <SheetContent title="Dev panel">{children}</SheetContent>}
-      </BottomSheet>
+      <ColorSchemeContext value={colorScheme}>
+        <BottomSheet onClose={() => setIsOpen(false)}>
+          {isOpen && <SheetContent title="Dev panel">{children}</SheetContent>}
+        </BottomSheet>
+      </ColorSchemeContext>
     </SafeAreaProvider>
   );
 }
