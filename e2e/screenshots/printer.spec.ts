@@ -36,9 +36,16 @@ test('network printer', async ({ waiterPhone: phone }) => {
   await openPrinterScreen(phone);
   await phone.tapControl(/^Use a network printer/);
   await captureScreen(phone.page, 'printer-network');
+  await phone.getField('IP address').fill('192.0.2');
+  await phone.tapControl('Connect');
+  await captureScreen(phone.page, 'printer-network-invalid');
   await phone.getField('IP address').fill('192.0.2.50');
   await phone.tapControl('Connect');
   await captureScreen(phone.page, 'printer-network-failed');
+  await setPrinterState(phone, { isOn: true, printDurationMs: 60_000 });
+  await phone.tapControl('Connect');
+  await phone.tapControl('Print a test ticket');
+  await captureScreen(phone.page, 'printer-network-printing');
 });
 
 test('test ticket in the dev panel', async ({ launchPhone, waiterApi }) => {

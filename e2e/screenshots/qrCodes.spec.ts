@@ -1,3 +1,4 @@
+import { API_URL } from '../support/environment';
 import { test } from '../support/fixtures';
 import { openQrCodes, printQrSheet } from '../support/qrCodes';
 import { createRestaurant, LONGEST_RESTAURANT_NAME } from '../support/restaurants';
@@ -19,11 +20,13 @@ test('QR codes', async ({ managerPhone: phone }) => {
 });
 
 test('QR codes that do not load', async ({ managerPhone: phone }) => {
-  await phone.page.route('**/tables/qr-codes', () => undefined);
+  await phone.page.route(`${API_URL}/tables/qr-codes`, (route) => route.fulfill({ status: 500 }));
   await openQrCodes(phone);
-  await captureScreen(phone.page, 'qr-codes-loading');
   await phone.getControl('Try again').waitFor();
   await captureScreen(phone.page, 'qr-codes-error');
+  await phone.page.route(`${API_URL}/tables/qr-codes`, () => undefined);
+  await phone.tapControl('Try again');
+  await captureScreen(phone.page, 'qr-codes-loading');
 });
 
 test('QR codes without tables', async ({ launchPhone }) => {

@@ -1,6 +1,8 @@
 import { getData } from '../support/ApiSession';
 import { API_URL } from '../support/environment';
 import { test } from '../support/fixtures';
+import { pairPrinter } from '../support/printer';
+import { printQrSheet } from '../support/qrCodes';
 import { createRestaurant, LONGEST_RESTAURANT_NAME } from '../support/restaurants';
 import { captureScreen } from '../support/screenshots';
 import { openMoreRow } from '../support/settings';
@@ -15,6 +17,9 @@ test('staff', async ({ managerPhone: phone, managerApi }) => {
   await captureScreen(phone.page, 'more-manager');
   await phone.tapTile('Staff');
   await captureScreen(phone.page, 'staff');
+  await phone.tapTile('Leo');
+  await captureScreen(phone.page, 'staff-member');
+  await phone.tapControl('Dismiss');
   await phone.tapControl('Invite someone');
   await phone.getField('E-mail').fill(body.email);
   await phone.tapControl('Send invitation');
@@ -45,7 +50,10 @@ test('staff without a response', async ({ managerPhone: phone }) => {
   await phone.disconnectServer();
   await phone.restartApp();
   await openMoreRow(phone, 'Staff');
-  await phone.getControl('Try again').waitFor();
+  await phone
+    .getText(/^Offline/)
+    .last()
+    .waitFor();
   await captureScreen(phone.page, 'staff-offline');
 });
 
@@ -67,6 +75,46 @@ test('restaurant settings', async ({ managerPhone: phone }) => {
   await phone.tapTile('Time zone');
   await phone.page.getByRole('searchbox').fill('spain');
   await captureScreen(phone.page, 'restaurant-time-zone');
+  await phone.page.getByRole('searchbox').fill('Atlantis');
+  await captureScreen(phone.page, 'restaurant-time-zone-no-results');
+});
+
+test('service fee that is not saved', async ({ managerPhone: phone }) => {
+  await openMoreRow(phone, 'Restaurant and service fee');
+  await phone.tapTile('Service fee');
+  await phone.getField('Percentage').fill('150');
+  await phone.tapControl('Save');
+  await captureScreen(phone.page, 'restaurant-fee-invalid');
+  await phone.disconnectServer();
+  await phone.tapControl('15%');
+  await phone.tapControl('Save');
+  await phone
+    .getText(/^Offline/)
+    .last()
+    .waitFor();
+  await captureScreen(phone.page, 'restaurant-fee-offline');
+});
+
+test('time zones that do not load', async ({ managerPhone: phone }) => {
+  await phone.page.route(`${API_URL}/time-zones*`, (route) => route.fulfill({ status: 500 }));
+  await openMoreRow(phone, 'Restaurant and service fee');
+  await phone.tapTile('Time zone');
+  await phone.getControl('Try again').waitFor();
+  await captureScreen(phone.page, 'restaurant-time-zone-error');
+  await phone.page.route(`${API_URL}/time-zones*`, () => undefined);
+  await phone.tapControl('Try again');
+  await captureScreen(phone.page, 'restaurant-time-zone-loading');
+});
+
+test('crash screen', async ({ managerPhone: phone }) => {
+  // The restaurant settings throw a TypeError when they render a null time zone.
+  const json = { timeZones: [null] };
+  await phone.page.route(`${API_URL}/time-zones*`, (route) => route.fulfill({ json }));
+  await openMoreRow(phone, 'Restaurant and service fee');
+  await phone.getControl('Restart').waitFor();
+  await captureScreen(phone.page, 'crash');
+  await phone.tapControl('Restart');
+  await phone.getTile('T1').waitFor();
 });
 
 test('profile', async ({ waiterPhone: phone }) => {
@@ -112,4 +160,20 @@ test('setup checklist', async ({ launchPhone }) => {
   await openMoreRow(phone, 'Owner');
   await phone.tapTile('Delete account');
   await captureScreen(phone.page, 'profile-delete-only-member');
+});
+
+test('completed setup checklist', async ({ launchPhone }) => {
+  const session = await createRestaurant('Test Bistro', ['T1']);
+  const { client } = session;
+  const category = await getData(client.POST('/menu/categories', { body: { name: 'Starters' } }));
+  const item = { categoryId: category.id, name: 'Soup', priceCents: 1000 };
+  await getData(client.POST('/menu/items', { body: item }));
+  await getData(client.POST('/members', { body: { email: createEmailAddress(), role: 'waiter' } }));
+  const phone = await launchPhone({ session });
+  await pairPrinter(phone);
+  await phone.tapControl('Open the checklist');
+  await phone.tapTile('Print the QR codes');
+  await printQrSheet(phone);
+  await phone.tapControl('Back');
+  await captureScreen(phone.page, 'setup-complete');
 });
