@@ -15,13 +15,13 @@ beforeEach(async () => {
 });
 
 it.each(['sao paulo', 'BRAZIL'])('finds São Paulo by "%s"', async (query) => {
-  await enterText('Search by city or country', query);
+  await enterText('City or country', query);
 
   expect(listOptionLabels()).toEqual(['São Paulo, Brazil · GMT-03:00']);
 });
 
 it('suggests the country if nothing matches', async () => {
-  await enterText('Search by city or country', 'Campinas');
+  await enterText('City or country', 'Campinas');
 
   expect(screen.getByText(/Try your country/)).toBeOnTheScreen();
 });
