@@ -72,6 +72,7 @@ const SectionChip = memo(function SectionChip({
       icon={categoryIndex === null ? 'star' : undefined}
       leading={categoryIndex !== null && <Dot color={getCategoryColor(categoryIndex)} />}
       isSelected={isSelected}
+      isSingleLine
       onPress={() => onSelect(id)}
       onLayout={(event) => onMeasure(id, event.nativeEvent.layout.x)}
     />

@@ -52,9 +52,12 @@ export const MenuList = memo(function MenuList({
 
   const list = useRef<FlashListRef<MenuRow>>(null);
   const [visibleSectionId, setVisibleSectionId] = useState(POPULAR_SECTION_ID);
+  // The last sections cannot scroll to the top, so a tapped one stays selected until the next drag.
+  const tappedSectionId = useRef<string | null>(null);
 
   const scrollToSection = useCallback(
     (sectionId: string) => {
+      tappedSectionId.current = sectionId;
       setVisibleSectionId(sectionId);
       const index = rows.findIndex((row) => row.section.id === sectionId);
       void list.current?.scrollToIndex({ index, animated: false });
@@ -64,7 +67,8 @@ export const MenuList = memo(function MenuList({
 
   const trackVisibleSection = useCallback(
     ({ viewableItems }: { viewableItems: ViewToken<MenuRow>[] }) => {
-      const sectionId = viewableItems[0]?.item?.section.id;
+      const sectionIds = viewableItems.map(({ item }) => item?.section.id);
+      const sectionId = sectionIds.find((id) => id === tappedSectionId.current) ?? sectionIds[0];
       if (sectionId) setVisibleSectionId(sectionId);
     },
     [],
@@ -102,6 +106,7 @@ export const MenuList = memo(function MenuList({
         renderItem={renderRow}
         getItemType={getRowKind}
         onViewableItemsChanged={trackVisibleSection}
+        onScrollBeginDrag={() => (tappedSectionId.current = null)}
         viewabilityConfig={VIEWABILITY_CONFIG}
         maintainVisibleContentPosition={FIXED_SCROLL_POSITION}
       />

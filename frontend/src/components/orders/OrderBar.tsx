@@ -38,13 +38,14 @@ export function OrderBar({ tabId, menu, onEditLine, onReview }: OrderBarProps): 
   const isKeyboardVisible = useKeyboardState((keyboard) => keyboard.isVisible);
   const isWindowShort =
     useWindowDimensions().height < MIN_HEIGHT_FOR_LAST_LINE_WITH_KEYBOARD_POINTS;
+  const isLastLineHidden = (isKeyboardVisible && isWindowShort) || (!lastLine && !hasTiles);
   const reviewLabel = t('orders.picker.review');
   const count = sumQuantities(lines);
   const subtotal = useFormatters().formatMoney(calculateDraftSubtotal(lines));
 
   return (
     <>
-      <View style={[styles.lastLine, isKeyboardVisible && isWindowShort && styles.hidden]}>
+      <View style={[styles.lastLine, isLastLineHidden && styles.hidden]}>
         <LastLineControls tabId={tabId} line={lastLine} onEditLine={onEditLine} />
         {!lastLine && hasTiles && (
           <Text preset="caption" color="textMuted" isCentered>

@@ -12,6 +12,8 @@ interface ChipProps extends Pick<TouchableProps, 'onPress' | 'onLongPress' | 'on
   isSelected?: boolean;
   /** Gives numbers of one and two digits the same width. */
   isRound?: boolean;
+  /** Truncates `label`, so that a long one does not enlarge a ChipBar. */
+  isSingleLine?: boolean;
   icon?: IconName;
   leading?: ReactNode;
   trailing?: ReactNode;
@@ -22,6 +24,7 @@ export function Chip({
   accessibilityLabel = label,
   isSelected,
   isRound,
+  isSingleLine,
   icon,
   leading,
   trailing,
@@ -41,7 +44,12 @@ export function Chip({
     >
       {icon && <Icon name={icon} size={16} color={color} />}
       {leading}
-      <Text preset="label" color={color} style={styles.label}>
+      <Text
+        preset="label"
+        color={color}
+        numberOfLines={isSingleLine ? 1 : undefined}
+        style={styles.label}
+      >
         {label}
       </Text>
       {trailing}
