@@ -80,7 +80,7 @@ footer svg {
 
 button {
   min-height: 48px;
-  padding: 8px clamp(12px, 4vw, 18px);
+  padding: 8px clamp(10px, 9vw - 19px, 18px);
   border: 1px solid var(--border);
   border-radius: 999px;
   background: var(--surface);
@@ -229,6 +229,10 @@ body:not([data-view='ready']) #action svg {
   background: var(--gold-text);
   color: var(--on-gold);
   font-weight: 600;
+}
+
+#notice:not(:empty) + footer {
+  visibility: hidden;
 }
 
 [hidden],
