@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { DaySummary } from '../../api/types';
 import { useFormatters } from '../../hooks/formatters';
+import { useHasLargeText } from '../../styles/fontScale';
 import { spacing } from '../../styles/theme';
 import { Card } from '../ui/Card';
 import { Row } from '../ui/Row';
@@ -12,6 +13,7 @@ import { HourChart } from './HourChart';
 export function DaySummaryCards({ summary }: { summary: DaySummary }): ReactElement {
   const { t } = useTranslation();
   const { formatMoney } = useFormatters();
+  const hasLargeText = useHasLargeText();
   return (
     <View style={styles.cards}>
       <Card>
@@ -27,25 +29,36 @@ export function DaySummaryCards({ summary }: { summary: DaySummary }): ReactElem
         </View>
         <HourChart hours={summary.hours} />
       </Card>
-      <Row isWrapping>
+      <Row isWrapping={hasLargeText}>
         <Statistic label={t('history.summary.tabs')} value={String(summary.tabCount)} />
         <Statistic label={t('common.guests')} value={String(summary.guestCount)} />
         <Statistic
           label={t('history.summary.cancelled')}
           value={formatMoney(summary.cancelledCents)}
+          isShrinkable
         />
       </Row>
     </View>
   );
 }
 
-function Statistic({ label, value }: { label: string; value: string }): ReactElement {
+interface StatisticProps {
+  label: string;
+  value: string;
+  isShrinkable?: boolean;
+}
+
+function Statistic({ label, value, isShrinkable }: StatisticProps): ReactElement {
   return (
-    <Card accessible accessibilityLabel={`${label} ${value}`} style={styles.statistic}>
+    <Card
+      accessible
+      accessibilityLabel={`${label} ${value}`}
+      style={[styles.statistic, isShrinkable && styles.shrinkable]}
+    >
       <Text preset="caption" color="textMuted">
         {label}
       </Text>
-      <Text preset="amount" isTabular>
+      <Text preset="amount" isTabular numberOfLines={1} adjustsFontSizeToFit>
         {value}
       </Text>
     </Card>
@@ -55,5 +68,6 @@ function Statistic({ label, value }: { label: string; value: string }): ReactEle
 const styles = StyleSheet.create({
   cards: { gap: spacing.sm },
   total: { fontSize: 32, lineHeight: 38 },
-  statistic: { flexGrow: 1, minWidth: 84, gap: 0, paddingVertical: spacing.md },
+  statistic: { flexGrow: 1, minWidth: 80, gap: 0, paddingVertical: spacing.md },
+  shrinkable: { flexShrink: 1 },
 });

@@ -94,7 +94,8 @@ function ListHeader({
         {HISTORY_VIEWS.map((option) => (
           <Chip
             key={option}
-            label={t(`history.views.${option}`)}
+            label={t(option === 'tabs' ? 'history.summary.tabs' : `history.views.${option}`)}
+            accessibilityLabel={t(`history.views.${option}`)}
             isSelected={option === view}
             onPress={() => onChangeView(option)}
           />

@@ -6,6 +6,7 @@ import type { ClosedTab, Schemas } from '../../api/types';
 import { joinDetails } from '../../domain/formatters';
 import type { HistoryRow } from '../../domain/history';
 import { useFormatters } from '../../hooks/formatters';
+import { useHasLargeText } from '../../styles/fontScale';
 import { ListRow } from '../ui/ListRow';
 import { Text } from '../ui/Text';
 import { MAX_THUMBNAIL_LABEL_LENGTH, Thumbnail } from '../ui/Thumbnail';
@@ -96,18 +97,23 @@ function AmountRow({
   ...rowProps
 }: AmountRowProps): ReactElement {
   const navigation = useNavigation();
+  // Beside an amount, large text would leave the title one word per line.
+  const isAmountBelowTitle = useHasLargeText();
   return (
     <ListRow
       {...rowProps}
+      title={isAmountBelowTitle ? `${rowProps.title}\n${amount}` : rowProps.title}
       accessibilityLabel={joinDetails([
         accessibilityTitle ?? rowProps.title,
         rowProps.subtitle,
         amount,
       ])}
       trailing={
-        <Text preset="bodyStrong" isTabular>
-          {amount}
-        </Text>
+        !isAmountBelowTitle && (
+          <Text preset="bodyStrong" isTabular>
+            {amount}
+          </Text>
+        )
       }
       onPress={tabId ? () => navigation.navigate('ClosedTab', { tabId }) : undefined}
     />

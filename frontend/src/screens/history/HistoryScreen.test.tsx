@@ -92,7 +92,7 @@ it('lists a tab without lines as "No order"', async () => {
 
   await pressControl('History');
 
-  expect(screen.getByText('No order')).toBeOnTheScreen();
+  expect(screen.getByText(/No\sorder$/)).toBeOnTheScreen();
 });
 
 describe('for a manager', () => {
