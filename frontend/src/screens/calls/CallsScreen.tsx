@@ -59,7 +59,7 @@ export function CallsScreen(): ReactElement {
         />
       }
       hasOwnCallControl
-      isScrollable
+      isScrollable={floorQuery.data !== undefined}
     >
       <QueryContent query={floorQuery}>
         {() => (
