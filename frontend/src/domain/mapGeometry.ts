@@ -21,11 +21,12 @@ export interface MapLayout {
 export const MAP_PADDING_POINTS = 14;
 // The smallest side at which a table's four values are legible.
 const MIN_LEGIBLE_SIDE_POINTS = 78;
-const MAX_FIT_SCALE = 1.6;
+const MAX_MAP_SCALE = 2;
 // A zone with few tables is laid out as if it were as wide as three default tables.
 const MIN_ROOM_WIDTH_MAP_UNITS = 340;
 // Keeps the smallest table as large as a touch target.
 const MIN_EDITOR_SCALE = 0.6;
+const MAX_EDITOR_SCALE = 1.6;
 // The free space that the editor offers to the right of the tables and below them.
 const EDITOR_MARGIN_MAP_UNITS = 240;
 
@@ -35,7 +36,7 @@ export function calculateMapLayout(frames: Frame[], viewport: Size): MapLayout {
   const roomWidth = Math.max(bounds.w, MIN_ROOM_WIDTH_MAP_UNITS);
   const fitScale = calculateFitScale(roomWidth, bounds.h, viewport);
   const smallestSide = Math.min(...frames.flatMap((frame) => [frame.w, frame.h]));
-  const scale = Math.min(MAX_FIT_SCALE, Math.max(fitScale, MIN_LEGIBLE_SIDE_POINTS / smallestSide));
+  const scale = Math.min(MAX_MAP_SCALE, Math.max(fitScale, MIN_LEGIBLE_SIDE_POINTS / smallestSide));
 
   const width = Math.max(viewport.width, roomWidth * scale + 2 * MAP_PADDING_POINTS);
   const height = Math.max(viewport.height, bounds.h * scale + 2 * MAP_PADDING_POINTS);
@@ -51,7 +52,7 @@ export function calculateMapLayout(frames: Frame[], viewport: Size): MapLayout {
 export function calculateEditorScale(frames: Frame[], viewport: Size): number {
   const { x, y, w, h } = calculateBounds(frames);
   const fitScale = calculateFitScale(Math.max(x + w, MIN_ROOM_WIDTH_MAP_UNITS), y + h, viewport);
-  return Math.min(MAX_FIT_SCALE, Math.max(fitScale, MIN_EDITOR_SCALE));
+  return Math.min(MAX_EDITOR_SCALE, Math.max(fitScale, MIN_EDITOR_SCALE));
 }
 
 /** Returns the size, in points, of an editor canvas that holds `frames` and a free margin. */

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { generateLabels } from '../../domain/tableLabels';
 import { useCreateTables, useSuggestedLabelPrefix, useTableLabels } from '../../hooks/tables';
 import { showErrorToast } from '../../stores/toastStore';
+import { useHasLargeText } from '../../styles/fontScale';
 import { Button, type ButtonProps } from '../ui/Button';
 
 interface AddTableButtonProps extends Pick<ButtonProps, 'isExpanded' | 'unavailableReason'> {
@@ -18,6 +19,7 @@ export function AddTableButton({
   ...buttonProps
 }: AddTableButtonProps): ReactElement {
   const { t } = useTranslation();
+  const hasLargeText = useHasLargeText();
   const usedLabels = useTableLabels();
   const prefix = useSuggestedLabelPrefix(zoneId);
   const creation = useCreateTables(onAdded);
@@ -31,7 +33,7 @@ export function AddTableButton({
     <Button
       {...buttonProps}
       label={t('tables.editor.addTable')}
-      icon="add"
+      icon={hasLargeText ? undefined : 'add'}
       isLoading={creation.isPending}
       onPress={addTable}
     />

@@ -86,6 +86,7 @@ export const EditableTable = memo(function EditableTable({
           >
             <TableLabel
               label={table.label}
+              tableWidth={table.w * scale}
               color={isSelected ? 'primary' : TEXT_COLORS_BY_STATUS[table.status]}
             />
           </Touchable>

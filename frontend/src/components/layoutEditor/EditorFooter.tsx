@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import type { Table } from '../../api/types';
 import { MAX_TABLE_COUNT } from '../../domain/limits';
 import { useIsOnline } from '../../hooks/connection';
-import { useFloor } from '../../hooks/floor';
+import { useFloor, useZoneTables } from '../../hooks/floor';
 import { size } from '../../styles/theme';
 import { Button } from '../ui/Button';
 import { Row } from '../ui/Row';
@@ -29,17 +29,19 @@ export function EditorFooter({
   const { t } = useTranslation();
   const offlineReason = !useIsOnline() && t('common.needsConnection');
   const isAtLimit = useFloor(({ tables }) => tables.length >= MAX_TABLE_COUNT);
+  const hasTables = useZoneTables(zoneId).length > 0;
   const addUnavailableReason = offlineReason || (isAtLimit && t('errors.limit_exceeded'));
   return (
     <>
-      {selectedTable ? (
+      {selectedTable && (
         <TableActions
           key={selectedTable.id}
           table={selectedTable}
           unavailableReason={offlineReason}
           onOpenSheet={onOpenSheet}
         />
-      ) : (
+      )}
+      {!selectedTable && hasTables && (
         <View style={styles.hint}>
           <Text preset="caption" color="textMuted" isCentered>
             {t('tables.editor.hint')}

@@ -5,6 +5,7 @@ import type { Table } from '../../api/types';
 import { useFloor } from '../../hooks/floor';
 import { useUpdateTable } from '../../hooks/tables';
 import { showErrorToast } from '../../stores/toastStore';
+import { useHasLargeText } from '../../styles/fontScale';
 import { size, spacing } from '../../styles/theme';
 import { Button, type ButtonProps } from '../ui/Button';
 import { Row } from '../ui/Row';
@@ -24,6 +25,7 @@ export function TableActions({
   const { t } = useTranslation();
   const hasOtherZones = useFloor(({ zones }) => zones.length > 1);
   const update = useUpdateTable(table.id);
+  const hasLargeText = useHasLargeText();
   const otherShape = table.shape === 'round' ? 'square' : 'round';
   const occupiedReason =
     table.status !== 'free' && t('tables.deleteTable.occupied', { table: table.label });
@@ -36,7 +38,7 @@ export function TableActions({
   } as const;
 
   return (
-    <Row>
+    <Row gap={hasLargeText ? 'xs' : 'sm'}>
       <Button
         {...sharedProps}
         label={t('tables.editor.rename')}

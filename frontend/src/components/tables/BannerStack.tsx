@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { createThemedStyles, radius, size, spacing } from '../../styles/theme';
@@ -13,17 +13,30 @@ export const BANNER_GAP_POINTS = 6;
 /** The height that a collapsed BannerStack covers at the bottom of its parent. */
 export const BANNER_STACK_HEIGHT_POINTS = BANNER_HEIGHT_POINTS + 2 * BANNER_GAP_POINTS;
 
+export interface BannerStackProps {
+  banners: ReactElement[];
+  /** Reports the height beyond BANNER_STACK_HEIGHT_POINTS. Must keep its identity between renders. */
+  onOverlapChange?(overlapHeight: number): void;
+}
+
 /** Shows the first of `banners`, beside a button that counts and reveals the others. */
-export function BannerStack({ banners }: { banners: ReactElement[] }): ReactElement {
+export function BannerStack({ banners, onOverlapChange }: BannerStackProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const [firstBanner, ...otherBanners] = banners;
   const otherCount = otherBanners.length;
   const [isExpanded, setIsExpanded] = useState(false);
   if (isExpanded && otherCount === 0) setIsExpanded(false);
+  useEffect(() => () => onOverlapChange?.(0), [onOverlapChange]);
 
   return (
-    <View style={styles.stack}>
+    <View
+      testID="banner-stack"
+      style={styles.stack}
+      onLayout={({ nativeEvent }) =>
+        onOverlapChange?.(Math.max(0, nativeEvent.layout.height - BANNER_STACK_HEIGHT_POINTS))
+      }
+    >
       {isExpanded && (
         <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.otherBanners}>
           {otherBanners}

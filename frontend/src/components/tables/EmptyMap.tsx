@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useIsManager } from '../../hooks/services';
+import { useHasLargeText } from '../../styles/fontScale';
 import { createThemedStyles, radius, spacing } from '../../styles/theme';
 import { AddTableButton } from '../layoutEditor/AddTableButton';
 import { Button } from '../ui/Button';
@@ -17,7 +18,9 @@ export function EmptyMap(): ReactElement {
   const styles = useStyles();
   const navigation = useNavigation();
   const isManager = useIsManager();
-  const illustration = (
+  // Large text and the manager's buttons need the illustration's height.
+  const hasIllustration = !(useHasLargeText() && isManager);
+  const illustration = hasIllustration && (
     <Row gap="md">
       <View style={styles.tableOutline} />
       <View style={styles.logoCircle}>

@@ -11,10 +11,12 @@ import { SetupBanner } from '../setup/SetupBanner';
 import { RejectionBanner, UnassignedOrderBanner } from '../sync/RejectionBanners';
 import { MapPrintFailureBanner } from '../tickets/MapPrintFailureBanner';
 import { Banner } from '../ui/Banner';
-import { BannerStack } from './BannerStack';
+import { BannerStack, type BannerStackProps } from './BannerStack';
 
 /** Covers the map's legend with whatever needs attention, most urgent first. */
-export function MapBanners(): ReactElement | null {
+export function MapBanners({
+  onOverlapChange,
+}: Pick<BannerStackProps, 'onOverlapChange'>): ReactElement | null {
   const { t } = useTranslation();
   const isOffline = useIsOfflineNoticeDue();
   const [call] = useDisplayedCalls();
@@ -46,5 +48,7 @@ export function MapBanners(): ReactElement | null {
   if (banners.length === 0 && isManager && !isSetupDismissed)
     banners.push(<SetupBanner key="setup" />);
 
-  return banners.length > 0 ? <BannerStack banners={banners} /> : null;
+  return banners.length > 0 ? (
+    <BannerStack banners={banners} onOverlapChange={onOverlapChange} />
+  ) : null;
 }

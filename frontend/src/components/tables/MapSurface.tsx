@@ -56,7 +56,7 @@ export function MapContent({
   return (
     <GestureDetector gesture={viewport.gesture}>
       <Fill {...viewProps} collapsable={false}>
-        <Animated.View style={[styles.content, size, viewport.contentStyle]}>
+        <Animated.View testID="map-content" style={[styles.content, size, viewport.contentStyle]}>
           {children}
         </Animated.View>
       </Fill>

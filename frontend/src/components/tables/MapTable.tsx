@@ -23,10 +23,13 @@ const ICONS_BY_STATUS: Partial<Record<DisplayStatus, IconName>> = {
   checkPrinted: 'receipt-outline',
   openCall: 'notifications',
 };
-const MAX_LARGE_TOTAL_LENGTH = 8;
+// The width of a digit in the preset `label`, with its share of the padding.
+const TOTAL_CHARACTER_WIDTH_POINTS = 11;
 const MIN_SPACIOUS_SIDE_POINTS = 140;
 const RING_WIDTH_POINTS = 8;
 const STATUS_ICON_SIZE_POINTS = 26;
+// Keeps the icon clear of a long label.
+const STATUS_ICON_OFFSET_POINTS = 8;
 
 interface MapTableProps extends Omit<MapLayout, 'contentSize'> {
   table: Table;
@@ -61,14 +64,21 @@ export const MapTable = memo(function MapTable({
     borderRadius: isRound ? radius.pill : radius.card,
   };
   const isSpacious = Math.min(frameStyle.width, frameStyle.height) >= MIN_SPACIOUS_SIDE_POINTS;
-  const compactTotalPreset = total.length > MAX_LARGE_TOTAL_LENGTH ? 'badge' : 'label';
+  const isTotalLong = total.length * TOTAL_CHARACTER_WIDTH_POINTS > frameStyle.width;
+  const compactTotalPreset = isTotalLong ? 'badge' : 'label';
 
   return (
     <Touchable
       accessibilityLabel={accessibilityLabel}
       unavailableReason={isSource && t('transfers.sourceUnavailable', { table: table.label })}
       onPress={() => onPress(table)}
-      style={[styles.table, shapeStyles.table, shapeStyles[status], frameStyle]}
+      style={[
+        styles.table,
+        shapeStyles.table,
+        shapeStyles[status],
+        isRound && table.tab && styles.roundOpenTable,
+        frameStyle,
+      ]}
     >
       {isTarget && (
         <View
@@ -78,7 +88,12 @@ export const MapTable = memo(function MapTable({
       {status === 'openCall' && (
         <CallRing borderRadius={frameStyle.borderRadius + RING_WIDTH_POINTS} />
       )}
-      <TableLabel label={table.label} color={color} isSpacious={isSpacious} />
+      <TableLabel
+        label={table.label}
+        color={color}
+        tableWidth={frameStyle.width}
+        isSpacious={isSpacious}
+      />
       {table.tab && (
         <>
           <Text
@@ -89,7 +104,7 @@ export const MapTable = memo(function MapTable({
           >
             {total}
           </Text>
-          <Row style={[styles.details, isRound && styles.roundDetails]}>
+          <Row style={styles.details}>
             <Icon name="people" size={12} color={color} />
             <Text
               preset={isSpacious ? 'label' : 'badge'}
@@ -128,9 +143,9 @@ function CallRing({ borderRadius }: { borderRadius: number }): ReactElement {
 
 const useStyles = createThemedStyles((colors) => ({
   table: { position: 'absolute' },
+  // A circle is narrower above and below its center, and the last line is the widest.
+  roundOpenTable: { paddingHorizontal: 9, paddingBottom: spacing.xs },
   details: { gap: 3, maxWidth: '100%' },
-  // A circle is narrower below its center.
-  roundDetails: { maxWidth: '82%' },
   detailText: { flexShrink: 1, letterSpacing: -0.2 },
   ring: {
     position: 'absolute',
@@ -148,8 +163,8 @@ const useStyles = createThemedStyles((colors) => ({
   },
   statusIcon: {
     position: 'absolute',
-    top: -6,
-    right: -6,
+    top: -STATUS_ICON_OFFSET_POINTS,
+    right: -STATUS_ICON_OFFSET_POINTS,
     width: STATUS_ICON_SIZE_POINTS,
     height: STATUS_ICON_SIZE_POINTS,
     alignItems: 'center',
@@ -159,8 +174,12 @@ const useStyles = createThemedStyles((colors) => ({
     borderColor: colors.border,
     backgroundColor: colors.surface,
   },
-  // Centers the icon on the circle's edge at any table size.
-  roundStatusIcon: { top: '14%', right: '14%', margin: -STATUS_ICON_SIZE_POINTS / 2 },
+  // The percentages locate the circle's edge at any table size.
+  roundStatusIcon: {
+    top: '14%',
+    right: '14%',
+    margin: -STATUS_ICON_SIZE_POINTS / 2 - STATUS_ICON_OFFSET_POINTS,
+  },
   flag: {
     position: 'absolute',
     bottom: -spacing.md,

@@ -20,8 +20,14 @@ import { Text } from '../ui/Text';
 import { MAX_THUMBNAIL_LABEL_LENGTH } from '../ui/Thumbnail';
 import { TEXT_COLORS_BY_STATUS } from './statusColors';
 
+interface TableListProps {
+  /** The height that banners cover at the bottom. The list scrolls further by as much. */
+  bottomInset: number;
+  onPressTable(table: Table): void;
+}
+
 /** Every zone's tables as rows, the open ones first. */
-export function TableList({ onPressTable }: { onPressTable(table: Table): void }): ReactElement {
+export function TableList({ bottomInset, onPressTable }: TableListProps): ReactElement {
   const { t } = useTranslation();
   const { member } = useMembership();
   const [isFiltered, setIsFiltered] = useState(false);
@@ -56,7 +62,7 @@ export function TableList({ onPressTable }: { onPressTable(table: Table): void }
           data={tables}
           keyExtractor={(table) => table.id}
           maintainVisibleContentPosition={{ disabled: true }}
-          contentContainerStyle={styles.list}
+          contentContainerStyle={{ ...styles.list, paddingBottom: bottomInset }}
           renderItem={({ item, index }) => (
             <CardSegment isFirst={index === 0} isLast={index === tables.length - 1}>
               <TableRow table={item} onPress={onPressTable} />

@@ -17,6 +17,8 @@ interface TableMapProps {
   /** A transfer's source is dimmed and cannot be picked, and its target has a ring. */
   sourceTableId?: string;
   targetTableId?: string;
+  /** The height that banners cover at the bottom. The map pans further by as much. */
+  bottomInset?: number;
 }
 
 export function TableMap({
@@ -24,12 +26,16 @@ export function TableMap({
   onPressTable,
   sourceTableId,
   targetTableId,
+  bottomInset = 0,
 }: TableMapProps): ReactElement {
   const { t } = useTranslation();
   const tables = useZoneTables(zoneId);
   const { size: viewport, isMeasured, onLayout } = useMeasuredSize();
   const { contentSize, ...placement } = calculateMapLayout(tables, viewport);
-  const mapViewport = useMapViewport(viewport, contentSize);
+  const mapViewport = useMapViewport(
+    { ...viewport, height: viewport.height - bottomInset },
+    contentSize,
+  );
 
   if (tables.length === 0) return <EmptyZone message={t('tables.emptyZone.message')} />;
   return (

@@ -3,21 +3,29 @@ import { FITTED_TEXT_PROPS } from '../../styles/fontScale';
 import { createThemedStyles, radius, type ColorName } from '../../styles/theme';
 import { Text } from '../ui/Text';
 
-const MAX_LARGE_LABEL_LENGTH = 6;
+// The width of a wide character in the preset `heading`.
+const LABEL_CHARACTER_WIDTH_POINTS = 13;
 
 interface TableLabelProps {
   label: string;
   color: ColorName;
+  tableWidth: number;
   /** The table is large enough for larger text, as on a tablet. */
   isSpacious?: boolean;
 }
 
-export function TableLabel({ label, color, isSpacious }: TableLabelProps): ReactElement {
+export function TableLabel({
+  label,
+  color,
+  tableWidth,
+  isSpacious,
+}: TableLabelProps): ReactElement {
+  const isLabelLong = label.length * LABEL_CHARACTER_WIDTH_POINTS > tableWidth;
   const shortLabelPreset = isSpacious ? 'amount' : 'heading';
   const longLabelPreset = isSpacious ? 'heading' : 'badge';
   return (
     <Text
-      preset={label.length > MAX_LARGE_LABEL_LENGTH ? longLabelPreset : shortLabelPreset}
+      preset={isLabelLong ? longLabelPreset : shortLabelPreset}
       color={color}
       {...FITTED_TEXT_PROPS}
     >

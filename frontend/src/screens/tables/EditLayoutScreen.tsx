@@ -51,14 +51,15 @@ export function EditLayoutScreen({
           selectedZoneId={zoneId}
           onSelect={selectZone}
           onEditSelected={(zone) => setSheet({ kind: 'saveZone', zone })}
-        >
-          <IconButton
-            icon="add"
-            variant="neutral"
-            accessibilityLabel={t('tables.zone.add')}
-            onPress={() => setSheet({ kind: 'saveZone' })}
-          />
-        </ZoneChips>
+          action={
+            <IconButton
+              icon="add"
+              variant="neutral"
+              accessibilityLabel={t('tables.zone.add')}
+              onPress={() => setSheet({ kind: 'saveZone' })}
+            />
+          }
+        />
         {tables.length === 0 ? (
           <EmptyZone message={t('tables.empty.managerMessage')} />
         ) : (

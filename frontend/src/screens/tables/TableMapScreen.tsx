@@ -36,6 +36,7 @@ export function TableMapScreen(): ReactElement {
   const [tableView, setTableView] = useDeviceSetting('tableView');
   const [zoneId, selectZone] = useSelectedZone();
   const [tableToOpen, setTableToOpen] = useState<Table | null>(null);
+  const [bannerOverlapHeight, setBannerOverlapHeight] = useState(0);
   const hasTables = tableCount > 0;
   const isMap = tableView === 'map';
   const isOffline = useIsOfflineNoticeDue();
@@ -62,11 +63,16 @@ export function TableMapScreen(): ReactElement {
 
   function renderTables(): ReactElement {
     if (!hasTables) return <EmptyMap />;
-    if (!isMap) return <TableList onPressTable={selectTable} />;
+    if (!isMap) return <TableList bottomInset={bannerOverlapHeight} onPressTable={selectTable} />;
     return (
       <>
         <ZoneChips selectedZoneId={zoneId} onSelect={selectZone} />
-        <TableMap key={zoneId} zoneId={zoneId} onPressTable={selectTable} />
+        <TableMap
+          key={zoneId}
+          zoneId={zoneId}
+          bottomInset={bannerOverlapHeight}
+          onPressTable={selectTable}
+        />
       </>
     );
   }
@@ -108,7 +114,7 @@ export function TableMapScreen(): ReactElement {
         </QueryContent>
       </Fill>
       {hasTables && <MapLegend zoneId={isMap ? zoneId : undefined} />}
-      <MapBanners />
+      <MapBanners onOverlapChange={setBannerOverlapHeight} />
       <BottomSheet onClose={() => setTableToOpen(null)}>
         {tableToOpen && (
           <OpenTableSheet
