@@ -1,8 +1,10 @@
 import type { Phone } from '../support/Phone';
 import { callWaiter, restartWithAlertsState } from '../support/alerts';
+import { API_URL } from '../support/environment';
 import { test } from '../support/fixtures';
 import { createRestaurant, LONGEST_RESTAURANT_NAME } from '../support/restaurants';
 import { captureScreen } from '../support/screenshots';
+import { signIn } from '../support/signIn';
 
 /** Leaves the request without a response, so that the confirmation stays on screen. */
 async function startAttending(phone: Phone, tableLabel: string): Promise<void> {
@@ -29,12 +31,30 @@ test('open calls', async ({ managerPhone: phone, managerApi, waiterApi }) => {
   await captureScreen(phone.page, 'calls-all-attended');
 });
 
-test('the pill beside other header actions', async ({ managerPhone: phone }) => {
-  await phone.tapControl('History');
-  await captureScreen(phone.page, 'calls-pill-history');
-  await phone.tapControl('Tables');
-  await phone.tapControl('Edit layout');
-  await captureScreen(phone.page, 'calls-pill-layout');
+test('a call that another waiter attends first', async ({ waiterPhone: phone, managerApi }) => {
+  await phone.page.route('**/attend', async (route) => {
+    await managerApi.attendCall('T4');
+    await route.continue();
+  });
+  await phone.tapControl('Calls, 1 waiting');
+  await phone.tapControl('Attend T4');
+  await phone.getText('Attended in the last hour').waitFor();
+  await captureScreen(phone.page, 'calls-already-attended');
+});
+
+test('the first load of the calls', async ({ launchPhone, emailDomain }) => {
+  const phone = await launchPhone();
+  await phone.page.route(`${API_URL}/tables`, () => undefined);
+  await signIn(phone, `leo@${emailDomain}`);
+  await phone.tapControl('Calls');
+  await captureScreen(phone.page, 'calls-loading');
+});
+
+test('a failed load of the attended calls', async ({ waiterPhone: phone }) => {
+  await phone.page.route('**/calls/attended', (route) => route.fulfill({ status: 500, json: {} }));
+  await phone.tapControl('Calls, 1 waiting');
+  await phone.getControl('Try again').waitFor();
+  await captureScreen(phone.page, 'calls-error');
 });
 
 test('attending', async ({ waiterPhone: phone }) => {
@@ -59,6 +79,18 @@ test('the longest label', async ({ launchPhone }) => {
   await phone.tapControl('Calls, 2 waiting');
   await startAttending(phone, 'Veranda 20');
   await captureScreen(phone.page, 'calls-long');
+});
+
+test('an attended call with the longest label', async ({ launchPhone }) => {
+  const tableLabels = ['T1', 'MEZZANINE8'];
+  const session = await createRestaurant('Test Bistro', tableLabels);
+  for (const tableLabel of tableLabels) {
+    await callWaiter(session, tableLabel);
+    await session.attendCall(tableLabel);
+  }
+  const phone = await launchPhone({ session });
+  await phone.tapControl('Calls');
+  await captureScreen(phone.page, 'calls-attended-long');
 });
 
 test('without the server', async ({ waiterPhone: phone }) => {

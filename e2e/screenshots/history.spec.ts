@@ -1,8 +1,11 @@
 import { getData } from '../support/ApiSession';
+import { API_URL } from '../support/environment';
 import { test } from '../support/fixtures';
 import { createRestaurant } from '../support/restaurants';
 import { captureScreen } from '../support/screenshots';
 import { closeTab, transferTab } from '../support/tabWrites';
+
+const SUMMARY_HEIGHT_PIXELS = 340;
 
 test('history of a manager', async ({ managerPhone: phone, waiterApi }) => {
   await transferTab(waiterApi, 'T1', 'T2');
@@ -10,7 +13,7 @@ test('history of a manager', async ({ managerPhone: phone, waiterApi }) => {
   await phone.tapControl('History');
   await captureScreen(phone.page, 'history');
   await phone.tapControl('Waiters');
-  await captureScreen(phone.page, 'history-waiters');
+  await captureScreen(phone.page, 'history-by-waiter');
   await phone.tapControl('Cancellations');
   await captureScreen(phone.page, 'history-cancellations');
   await phone.tapControl('Closed tabs');
@@ -24,7 +27,7 @@ test('history of a manager', async ({ managerPhone: phone, waiterApi }) => {
 test('history of a waiter', async ({ waiterPhone: phone, waiterApi }) => {
   await closeTab(waiterApi, 'T7');
   await phone.tapControl('History');
-  await captureScreen(phone.page, 'history-waiter');
+  await captureScreen(phone.page, 'history-of-waiter');
   await phone.tapControl(/^T7 · /);
   await captureScreen(phone.page, 'history-no-order');
 });
@@ -37,6 +40,30 @@ test('history with the longest text', async ({ managerPhone: phone, managerApi }
   await closeTab(managerApi, label);
   await phone.tapControl('History');
   await captureScreen(phone.page, 'history-longest');
+  await phone.getControl(/^Window 100 · /).hover();
+  await phone.page.mouse.wheel(0, SUMMARY_HEIGHT_PIXELS);
+  await captureScreen(phone.page, 'history-longest-scrolled');
+});
+
+test('a day without cancellations', async ({ launchPhone }) => {
+  const session = await createRestaurant('Test Bistro', ['T1']);
+  await closeTab(session, 'T1');
+  const phone = await launchPhone({ session });
+  await phone.tapControl('History');
+  await phone.tapControl('Cancellations');
+  await captureScreen(phone.page, 'history-no-cancellations');
+});
+
+test('the first load of a closed tab', async ({ waiterPhone: phone }) => {
+  await phone.tapControl('History');
+  await phone.page.route(`${API_URL}/tabs/*`, () => undefined);
+  await phone
+    .getControl(/^T8 · /)
+    .first()
+    .click();
+  await captureScreen(phone.page, 'history-tab-loading');
+  await phone.getControl('Try again').waitFor({ timeout: 60_000 });
+  await captureScreen(phone.page, 'history-tab-error');
 });
 
 test('history without tabs', async ({ launchPhone }) => {
@@ -47,6 +74,10 @@ test('history without tabs', async ({ launchPhone }) => {
   await phone.tapControl('Previous day');
   await captureScreen(phone.page, 'history-loading');
   await phone.disconnectServer();
+  await phone
+    .getText(/^Offline/)
+    .last()
+    .waitFor();
   await phone.tapControl('Previous day');
   await captureScreen(phone.page, 'history-offline');
 });

@@ -1,3 +1,5 @@
+import { getData } from '../support/ApiSession';
+import { callWaiter } from '../support/alerts';
 import { dragElement } from '../support/dragging';
 import { test } from '../support/fixtures';
 import { createRestaurant } from '../support/restaurants';
@@ -12,9 +14,13 @@ test('first tables', async ({ launchPhone }) => {
   await phone.getField('Number of tables').fill('0');
   await phone.tapControl('Add');
   await captureScreen(phone.page, 'layout-add-several-invalid');
+  await phone.page.route('**/tables/batch', () => undefined);
+  await phone.getField('Number of tables').fill('8');
+  await phone.tapControl('Add 8 tables');
+  await captureScreen(phone.page, 'layout-add-several-submitting');
 });
 
-test('editing a table', async ({ managerPhone: phone }) => {
+test('editing a table', async ({ managerPhone: phone, managerApi }) => {
   await phone.tapControl('Edit layout');
   await captureScreen(phone.page, 'layout');
   await phone.tapTile('T10');
@@ -30,6 +36,9 @@ test('editing a table', async ({ managerPhone: phone }) => {
   await phone.tapControl('Dismiss');
   await phone.tapControl('Delete');
   await captureScreen(phone.page, 'layout-delete-table');
+  await managerApi.openTable('Window 100');
+  await phone.tapControl('Delete Window 100');
+  await captureScreen(phone.page, 'layout-delete-table-occupied');
 });
 
 test('editing zones', async ({ managerPhone: phone }) => {
@@ -44,6 +53,27 @@ test('editing zones', async ({ managerPhone: phone }) => {
   await phone.getField('Name').fill('Upstairs private dining room 2');
   await phone.tapControl('Save');
   await captureScreen(phone.page, 'layout-empty-zone');
+  await phone.tapControl('Done');
+  await phone.tapControl('Upstairs private dining room 2');
+  await captureScreen(phone.page, 'map-empty-zone');
+});
+
+test('the longest label on each shape', async ({ managerPhone: phone, managerApi }) => {
+  const newLabelsByLabel = {
+    T3: 'MEZZANINE8',
+    T5: 'Window 100',
+    T7: 'Veranda 20',
+    T8: 'MEZZANINE9',
+  };
+  for (const [oldLabel, label] of Object.entries(newLabelsByLabel)) {
+    const params = { path: { table_id: (await managerApi.fetchTable(oldLabel)).id } };
+    await getData(managerApi.client.PATCH('/tables/{table_id}', { params, body: { label } }));
+  }
+  await callWaiter(managerApi, 'Veranda 20');
+  await phone.getControl('Calls, 2 waiting').waitFor();
+  await captureScreen(phone.page, 'map-longest-labels');
+  await phone.tapControl('Edit layout');
+  await captureScreen(phone.page, 'layout-longest-labels');
 });
 
 test('editing offline', async ({ managerPhone: phone }) => {

@@ -12,6 +12,10 @@ async function visitMainScreens(
   const t = i18n.getFixedT(language);
   await phone.getTile('T1').waitFor();
   await onScreen('map');
+  await phone.tapControl(t('tables.editor.title'));
+  await phone.tapTile('T2');
+  await onScreen('layout');
+  await phone.tapControl(t('common.done'));
   await phone.tapTile('T2');
   await onScreen('open-table');
   await phone.tapControl(t('common.dismiss'));
