@@ -7,6 +7,7 @@ import { MAX_QTY } from '../../domain/limits';
 import { useDraftActions } from '../../hooks/drafts';
 import { FITTED_TEXT_PROPS, MAX_REGULAR_FONT_SCALE, useHasLargeText } from '../../styles/fontScale';
 import { Button } from '../ui/Button';
+import { IconButton } from '../ui/IconButton';
 import { Fill, Row } from '../ui/Row';
 import { Stepper } from '../ui/Stepper';
 import { Text } from '../ui/Text';
@@ -27,6 +28,8 @@ export function LastLineControls({ tabId, line, onEditLine }: LastLineControlsPr
     seat !== null && t('orders.seat.number', { seat }),
     note && t('orders.picker.hasNote'),
   ]);
+  const noteLabel = t('orders.note.action');
+  const editLine = (): void => line && onEditLine(line);
   return (
     <Row style={!line && styles.hidden}>
       <Fill>
@@ -37,13 +40,22 @@ export function LastLineControls({ tabId, line, onEditLine }: LastLineControlsPr
           {details || t('orders.picker.justAdded')}
         </Text>
       </Fill>
-      <Button
-        label={t('orders.note.action')}
-        icon={hasLargeText ? undefined : 'create-outline'}
-        variant="secondary"
-        shape="compact"
-        onPress={() => line && onEditLine(line)}
-      />
+      {hasLargeText ? (
+        <IconButton
+          accessibilityLabel={noteLabel}
+          icon="create-outline"
+          variant="neutral"
+          onPress={editLine}
+        />
+      ) : (
+        <Button
+          label={noteLabel}
+          icon="create-outline"
+          variant="secondary"
+          shape="compact"
+          onPress={editLine}
+        />
+      )}
       <Stepper
         name={name}
         value={qty}
