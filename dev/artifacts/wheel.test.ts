@@ -53,7 +53,7 @@ test('the installed wheel serves the API from the database that it migrated', as
   assert.equal(response.status, 401);
 });
 
-test('the installed wheel serves the customer page and its files', async () => {
+test('the installed wheel serves every file that the customer page links', async () => {
   const pageUrl = `${apiUrl}/call/unknown`;
   const html = await (await fetch(pageUrl)).text();
   const filePaths = html.match(/(?<=(src|href)=")[^"]*static\/[^"]+/g) ?? [];

@@ -20,7 +20,7 @@ import { assignOrder } from '../../frontend/src/sync/unassignedOrderActions';
 import type { SimulatedPhone } from './SimulatedPhone';
 import type { SeededRandom } from './random';
 
-// A simulated waiter is 100 times as fast as a real one, and must not outrun a slow machine.
+// Backpressure: a simulated waiter writes 100 times as fast as a real one, also on a slow host.
 const MAX_OUTBOX_LENGTH = 6;
 
 /** What the waiters sent. Each line has a unique note, which survives splits and transfers. */
@@ -156,7 +156,7 @@ export class SimulatedWaiter {
     );
   }
 
-  /** An online-only write may lose a race or meet an outage. The waiter then does something else. */
+  /** An online-only write may fail with a conflict or in an outage, and is not retried. */
   private async storeResult(write: Promise<ChangeSet>): Promise<void> {
     const { queryClient } = this.phone.services;
     try {

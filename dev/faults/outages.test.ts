@@ -51,7 +51,7 @@ test('signing out disconnects a socket on another server process', async (contex
   await assert.doesNotReject(waitForEvent('disconnect'));
 });
 
-test('a sign-out while Redis is down ends the socket when Redis returns', async (context) => {
+test('a sign-out while Redis is down closes the socket when Redis restarts', async (context) => {
   const { session, socket } = await connectManager(context);
   await cluster.redis.process.stop();
   await session.client.DELETE('/auth/sessions/current');
@@ -87,7 +87,7 @@ test('the Celery worker mails an invitation', async (context) => {
   );
 });
 
-test('a graceful shutdown does not run into the timeout for open sockets', async (context) => {
+test('a graceful shutdown does not reach the timeout for open sockets', async (context) => {
   await connectManager(context);
 
   await socketApi.process.stop('SIGTERM');

@@ -31,6 +31,10 @@ function indexRecords({ tables, unprintedTickets }: Floor) {
   return new Map([...tables, ...unprintedTickets].map((record) => [record.id, record]));
 }
 
+test(`the service has at least ${MIN_ROUND_COUNT} rounds`, () => {
+  assert.ok(result.ledger.roundCount >= MIN_ROUND_COUNT);
+});
+
 test('the service covers every kind of write and failure', async (context) => {
   const counts = {
     rounds: result.ledger.roundCount,
@@ -42,19 +46,19 @@ test('the service covers every kind of write and failure', async (context) => {
   };
   context.diagnostic(JSON.stringify({ seed: SEED, ...counts }));
 
-  assert.ok(counts.rounds >= MIN_ROUND_COUNT && Object.values(counts).every((count) => count > 0));
+  assert.ok(Object.values(counts).every((count) => count > 0));
 });
 
-test('no line is lost or doubled', async () => {
+test('every line is stored with the quantity that was sent', async () => {
   const rows = await cluster.queryRows<{ note: string; qty: number }>(
     'SELECT note, sum(qty) AS qty FROM tab_lines GROUP BY note',
   );
 
   const storedQuantities = new Map(rows.map(({ note, qty }) => [note, qty]));
-  const wrongLines = Object.entries(result.ledger.quantitiesByNote).filter(
+  const mismatchedLines = Object.entries(result.ledger.quantitiesByNote).filter(
     ([note, qty]) => storedQuantities.get(note) !== qty,
   );
-  assert.equal(wrongLines.length, 0);
+  assert.equal(mismatchedLines.length, 0);
 });
 
 test('each round has exactly one ticket', async () => {
