@@ -9,9 +9,9 @@ import type { DisplayStatus } from '../../domain/tables';
 import { usePulse } from '../../hooks/animation';
 import { useFormatters } from '../../hooks/formatters';
 import { useTableSummary } from '../../hooks/tableSummary';
-import { FITTED_TEXT_PROPS, MAX_REGULAR_FONT_SCALE } from '../../styles/fontScale';
-import { createThemedStyles, radius, spacing } from '../../styles/theme';
-import { Badge } from '../ui/Badge';
+import { FITTED_TEXT_PROPS } from '../../styles/fontScale';
+import { createThemedStyles, radius, spacing, useColors } from '../../styles/theme';
+import { COLORS_BY_TONE, type Tone } from '../ui/Badge';
 import { Icon, type IconName } from '../ui/Icon';
 import { Row } from '../ui/Row';
 import { Text } from '../ui/Text';
@@ -125,11 +125,7 @@ export const MapTable = memo(function MapTable({
           <Icon name={statusIcon} size={14} />
         </View>
       )}
-      {flag && (
-        <View style={styles.flag}>
-          <Badge {...flag} maxFontSizeMultiplier={MAX_REGULAR_FONT_SCALE} />
-        </View>
-      )}
+      {flag && <TableFlag {...flag} />}
     </Touchable>
   );
 });
@@ -139,6 +135,22 @@ function CallRing({ borderRadius }: { borderRadius: number }): ReactElement {
   const pulse = usePulse();
   const pulseStyle = useAnimatedStyle(() => ({ opacity: 0.5 - 0.45 * pulse.get() }));
   return <Animated.View style={[styles.ring, { borderRadius }, pulseStyle]} />;
+}
+
+/** Shorter than a Badge, to fit between the table's last line and the call ring of a table below. */
+function TableFlag({ label, tone }: { label: string; tone: Tone }): ReactElement {
+  const styles = useStyles();
+  const colors = useColors();
+  const { background, content } = COLORS_BY_TONE[tone];
+  return (
+    <View style={styles.flagContainer}>
+      <View style={[styles.flag, { backgroundColor: colors[background] }]}>
+        <Text preset="badge" color={content} {...FITTED_TEXT_PROPS}>
+          {label}
+        </Text>
+      </View>
+    </View>
+  );
 }
 
 const useStyles = createThemedStyles((colors) => ({
@@ -180,12 +192,19 @@ const useStyles = createThemedStyles((colors) => ({
     right: '14%',
     margin: -STATUS_ICON_SIZE_POINTS / 2 - STATUS_ICON_OFFSET_POINTS,
   },
-  flag: {
+  flagContainer: {
     position: 'absolute',
-    bottom: -spacing.md,
+    bottom: -6,
     left: -spacing.md,
     right: -spacing.md,
     alignItems: 'center',
     pointerEvents: 'none',
+  },
+  flag: {
+    maxWidth: '100%',
+    minHeight: 18,
+    justifyContent: 'center',
+    paddingHorizontal: spacing.sm,
+    borderRadius: radius.pill,
   },
 }));
