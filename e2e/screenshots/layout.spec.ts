@@ -1,9 +1,11 @@
 import { getData } from '../support/ApiSession';
 import { callWaiter } from '../support/alerts';
 import { dragElement } from '../support/dragging';
+import { API_URL } from '../support/environment';
 import { test } from '../support/fixtures';
 import { createRestaurant } from '../support/restaurants';
 import { captureScreen } from '../support/screenshots';
+import { createEmailAddress, signIn } from '../support/signIn';
 
 test('first tables', async ({ launchPhone }) => {
   const phone = await launchPhone({ session: await createRestaurant('Test Bistro', []) });
@@ -18,6 +20,21 @@ test('first tables', async ({ launchPhone }) => {
   await phone.getField('Number of tables').fill('8');
   await phone.tapControl('Add 8 tables');
   await captureScreen(phone.page, 'layout-add-several-submitting');
+});
+
+test('the first load of the layout', async ({ launchPhone }) => {
+  const phone = await launchPhone();
+  await phone.page.route(`${API_URL}/tables`, () => undefined);
+  await signIn(phone, createEmailAddress());
+  await phone.getField('Restaurant name').fill('Test Bistro');
+  await phone.tapControl('Create restaurant');
+  // Only the setup checklist opens the editor before the tables have loaded.
+  await phone.tapControl('Open the checklist');
+  await phone.tapControl('Add your tables');
+  await captureScreen(phone.page, 'layout-loading');
+  await phone.page.route(`${API_URL}/tables`, (route) => route.abort());
+  await phone.getControl('Try again').waitFor({ timeout: 60_000 });
+  await captureScreen(phone.page, 'layout-error');
 });
 
 test('editing a table', async ({ managerPhone: phone, managerApi }) => {
