@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { generateLabels } from '../../domain/tableLabels';
 import { useCreateTables, useSuggestedLabelPrefix, useTableLabels } from '../../hooks/tables';
 import { showErrorToast } from '../../stores/toastStore';
-import { useHasLargeText } from '../../styles/fontScale';
 import { Button, type ButtonProps } from '../ui/Button';
 
 interface AddTableButtonProps extends Pick<ButtonProps, 'isExpanded' | 'unavailableReason'> {
@@ -19,7 +18,6 @@ export function AddTableButton({
   ...buttonProps
 }: AddTableButtonProps): ReactElement {
   const { t } = useTranslation();
-  const hasLargeText = useHasLargeText();
   const usedLabels = useTableLabels();
   const prefix = useSuggestedLabelPrefix(zoneId);
   const creation = useCreateTables(onAdded);
@@ -33,7 +31,7 @@ export function AddTableButton({
     <Button
       {...buttonProps}
       label={t('tables.editor.addTable')}
-      icon={hasLargeText ? undefined : 'add'}
+      icon="add"
       isLoading={creation.isPending}
       onPress={addTable}
     />

@@ -6,7 +6,6 @@ import type { QrCode } from '../../api/types';
 import { getDefaultPageFormat } from '../../domain/pageFormats';
 import { countPages } from '../../domain/qrCodes';
 import { useExportQrSheet } from '../../hooks/qrCodes';
-import { useHasLargeText } from '../../styles/fontScale';
 import { Button } from '../ui/Button';
 import { Chip } from '../ui/Chip';
 import { Fill, Row } from '../ui/Row';
@@ -20,8 +19,6 @@ export function QrSheetFooter({ qrCodes }: { qrCodes: QrCode[] }): ReactElement 
   const [pageFormat, setPageFormat] = useState(getDefaultPageFormat(regionCode));
   const sharePdf = useExportQrSheet('sharePdf');
   const printDocument = useExportQrSheet('printDocument');
-  // With large text, the labels need the icons' width.
-  const hasIcons = !useHasLargeText();
   return (
     <>
       <Row>
@@ -43,7 +40,7 @@ export function QrSheetFooter({ qrCodes }: { qrCodes: QrCode[] }): ReactElement 
       <Row>
         <Button
           label={t('qrCodes.sharePdf')}
-          icon={hasIcons ? 'share-outline' : undefined}
+          icon="share-outline"
           variant="secondary"
           isExpanded
           isLoading={sharePdf.isPending}
@@ -51,7 +48,7 @@ export function QrSheetFooter({ qrCodes }: { qrCodes: QrCode[] }): ReactElement 
         />
         <Button
           label={t('qrCodes.print')}
-          icon={hasIcons ? 'print-outline' : undefined}
+          icon="print-outline"
           isExpanded
           isLoading={printDocument.isPending}
           onPress={() => printDocument.mutate({ qrCodes, pageFormat })}

@@ -73,12 +73,7 @@ export function TabFooter({
       </Row>
       {hasDraft ? (
         <Row>
-          <Button
-            {...addItemsAction}
-            icon={hasLargeText ? undefined : addItemsAction.icon}
-            variant="secondary"
-            isExpanded
-          />
+          <Button {...addItemsAction} variant="secondary" isExpanded />
           <Button label={t('orders.send.action')} isExpanded onPress={onSend}>
             {!hasLargeText && <CountBadge count={sumQuantities(draftLines)} />}
           </Button>

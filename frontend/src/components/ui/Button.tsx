@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { MAX_HEADER_FONT_SCALE } from '../../styles/fontScale';
+import { MAX_HEADER_FONT_SCALE, useHasLargeText } from '../../styles/fontScale';
 import { radius, size, spacing, useColors, type ColorName } from '../../styles/theme';
 import { Icon, type IconName } from './Icon';
 import { Spinner } from './Spinner';
@@ -32,7 +32,7 @@ export interface ButtonProps extends Pick<
   shape?: 'large' | 'compact' | 'small' | 'action';
   icon?: IconName;
   isLoading?: boolean;
-  /** Takes the free width of its row. */
+  /** Takes the free width of its row. With large text, a `large` button then omits its icon. */
   isExpanded?: boolean;
   /** Follows the label. */
   children?: ReactNode;
@@ -53,6 +53,7 @@ export function Button({
   const colors = useColors();
   const { background, content } = COLORS_BY_VARIANT[variant];
   const isLarge = shape === 'large';
+  const isIconOmitted = useHasLargeText() && isLarge && isExpanded;
   return (
     <Touchable
       {...touchableProps}
@@ -69,7 +70,9 @@ export function Button({
       ]}
     >
       {isLoading && <Spinner color={content} />}
-      {!isLoading && icon && <Icon name={icon} size={isLarge ? 20 : 18} color={content} />}
+      {!isLoading && !isIconOmitted && icon && (
+        <Icon name={icon} size={isLarge ? 20 : 18} color={content} />
+      )}
       <Text
         preset={isLarge ? 'bodyStrong' : 'label'}
         color={content}

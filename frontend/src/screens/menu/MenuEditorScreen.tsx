@@ -15,7 +15,6 @@ import { IconButton } from '../../components/ui/IconButton';
 import { Row } from '../../components/ui/Row';
 import { SearchField } from '../../components/ui/SearchField';
 import { useMenuSummary } from '../../hooks/menuSummary';
-import { useHasLargeText } from '../../styles/fontScale';
 
 type Sheet =
   | { kind: 'actions' }
@@ -33,8 +32,6 @@ function MenuEditor({ menu }: { menu: Menu }): ReactElement {
   const [typedQuery, setTypedQuery] = useState('');
   const query = useDeferredValue(typedQuery.trim());
   const [sheet, setSheet] = useState<Sheet | null>(null);
-  // With large text, the labels need the icon's width.
-  const hasFooterIcon = !useHasLargeText();
   const hasCategories = menu.categories.length > 0;
 
   const closeSheet = (): void => setSheet(null);
@@ -104,12 +101,7 @@ function MenuEditor({ menu }: { menu: Menu }): ReactElement {
               isExpanded
               onPress={() => setSheet({ kind: 'category' })}
             />
-            <Button
-              label={t('menu.item.add')}
-              icon={hasFooterIcon ? 'add' : undefined}
-              isExpanded
-              onPress={addItem}
-            />
+            <Button label={t('menu.item.add')} icon="add" isExpanded onPress={addItem} />
           </Row>
         )
       }

@@ -17,7 +17,6 @@ import { useTicketActions } from '../../hooks/ticketActions';
 import { useTicketQuery, useUnprintedTicket } from '../../hooks/tickets';
 import type { MemberScreenProps, MemberStackParams } from '../../navigation/routes';
 import { findPrintJob } from '../../stores/ordersStore';
-import { useHasLargeText } from '../../styles/fontScale';
 import { createThemedStyles, spacing } from '../../styles/theme';
 
 /** Shows a ticket as it prints, so that the kitchen can also read it from the phone. */
@@ -76,7 +75,6 @@ function TicketStatusBar({ ticketId, tabId }: MemberStackParams['Ticket']): Reac
 function TicketFooter({ ticket }: { ticket: QueuedTicket }): ReactElement {
   const { getCopyAction, getDismissAction, getRecoveryAction } = useTicketActions();
   const unprintedTicket = useUnprintedTicket(ticket.id);
-  const hasLargeText = useHasLargeText();
   if (!unprintedTicket) return <Button {...getCopyAction(ticket)} icon="print-outline" />;
 
   const recoveryAction = getRecoveryAction([unprintedTicket]);
@@ -87,12 +85,7 @@ function TicketFooter({ ticket }: { ticket: QueuedTicket }): ReactElement {
       {!(isExtraCopy && isPrinting) && (
         <Button {...getDismissAction([unprintedTicket])} variant="secondary" isExpanded />
       )}
-      <Button
-        {...recoveryAction}
-        icon={hasLargeText ? undefined : 'print-outline'}
-        isLoading={isPrinting}
-        isExpanded
-      />
+      <Button {...recoveryAction} icon="print-outline" isLoading={isPrinting} isExpanded />
     </Row>
   );
 }
