@@ -14,6 +14,8 @@ import { keepDetailsUnbroken } from './lineBreaks';
 const CHARACTER_WIDTHS_POINTS = { title: 12, compactTitle: 7.6, caption: 7 };
 // Fits two lines of compactTitle above a caption, or a title above two lines of compactCaption.
 const TEXT_HEIGHT_POINTS = size.headerHeight - spacing.xs;
+// Taller text has three lines, and is raised to keep its distance from the gold rule.
+const MAX_CENTERED_TEXT_HEIGHT_POINTS = 48;
 
 export interface HeaderProps {
   title: string;
@@ -29,7 +31,7 @@ export function Header({ title, subtitle, onBack, actions, children }: HeaderPro
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const fontScale = Math.min(useWindowDimensions().fontScale, MAX_HEADER_FONT_SCALE);
-  const { size: textSize, onLayout } = useMeasuredSize();
+  const { size: textSize, isMeasured, onLayout } = useMeasuredSize();
   const exceedsLine = (text: string, preset: keyof typeof CHARACTER_WIDTHS_POINTS): boolean =>
     text.length * CHARACTER_WIDTHS_POINTS[preset] * fontScale > textSize.width;
   const isTitleLong = exceedsLine(title, 'title');
@@ -37,13 +39,14 @@ export function Header({ title, subtitle, onBack, actions, children }: HeaderPro
   // At most one of the texts wraps, so that the call pill never changes the header's height.
   const isTitleWrapping = exceedsLine(title, 'compactTitle');
   const minHeight = TEXT_HEIGHT_POINTS * fontScale + 2 * spacing.xs;
+  const isTextRaised = isMeasured && textSize.height > MAX_CENTERED_TEXT_HEIGHT_POINTS * fontScale;
   return (
     <View style={[styles.header, { paddingTop: insets.top }]}>
       <Row gap="md" style={{ minHeight }}>
         {onBack && (
           <IconButton icon="chevron-back" accessibilityLabel={t('common.back')} onPress={onBack} />
         )}
-        <Fill onLayout={onLayout}>
+        <Fill onLayout={onLayout} style={isTextRaised && styles.raisedText}>
           <Text
             preset={isTitleLong ? 'compactTitle' : 'title'}
             color="onHeader"
@@ -79,4 +82,5 @@ const useStyles = createThemedStyles((colors) => ({
     borderBottomColor: colors.accent,
     backgroundColor: colors.header,
   },
+  raisedText: { marginBottom: 6 },
 }));
