@@ -6,9 +6,11 @@ import { MAX_CHOICES_PER_GROUP } from '../../domain/limits';
 import { EMPTY_CHOICE, type GroupInput, type GroupValues } from '../../domain/menuForms';
 import { useFormatters } from '../../hooks/formatters';
 import type { ValidatedForm } from '../../hooks/forms';
+import { useHasLargeText } from '../../styles/fontScale';
+import { spacing } from '../../styles/theme';
 import { Button } from '../ui/Button';
 import { IconButton } from '../ui/IconButton';
-import { Fill, Row } from '../ui/Row';
+import { Row } from '../ui/Row';
 import { FormSection } from '../ui/Section';
 import { FormTextField } from '../ui/TextField';
 
@@ -18,12 +20,18 @@ export function ChoicesField({
   const { t } = useTranslation();
   const { formatMoney } = useFormatters();
   const { fields, append, remove } = useFieldArray({ control, name: 'choices' });
+  // With large text, a name and a price do not fit in one row.
+  const isStacked = useHasLargeText();
 
   return (
     <FormSection title={t('menu.choice.listTitle')}>
       {fields.map((field, index) => (
-        <Row key={field.id} style={styles.row}>
-          <Fill>
+        <Row
+          key={field.id}
+          isWrapping={isStacked}
+          style={[styles.row, isStacked && styles.stackedRow]}
+        >
+          <View style={isStacked ? styles.fullWidth : styles.freeWidth}>
             <FormTextField
               control={control}
               name={`choices.${index}.name`}
@@ -31,8 +39,8 @@ export function ChoicesField({
               isLabelInside
               isWrapping
             />
-          </Fill>
-          <View style={styles.price}>
+          </View>
+          <View style={isStacked ? styles.freeWidth : styles.price}>
             <FormTextField
               control={control}
               name={`choices.${index}.priceCents`}
@@ -67,6 +75,9 @@ export function ChoicesField({
 
 const styles = StyleSheet.create({
   row: { alignItems: 'flex-start' },
+  stackedRow: { marginBottom: spacing.md },
+  fullWidth: { width: '100%' },
+  freeWidth: { flex: 1 },
   price: { width: 104 },
   removal: { paddingTop: 4 },
 });
