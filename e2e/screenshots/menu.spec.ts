@@ -6,7 +6,7 @@ import { API_URL } from '../support/environment';
 import { test } from '../support/fixtures';
 import { openMenuEditor, previewMenuFile } from '../support/menu';
 import { createRestaurant } from '../support/restaurants';
-import { captureScreen } from '../support/screenshots';
+import { captureScreen, PHONES } from '../support/screenshots';
 
 const LONGEST_ITEM_NAME = 'Slow-roasted shoulder of lamb with rosemary and pearl barley';
 const LONGEST_CATEGORY_NAME = 'Sharing plates from the wood-fired oven and the robata grill';
@@ -110,6 +110,25 @@ test('menu with the longest names', async ({ launchPhone }) => {
   await captureScreen(phone.page, 'menu-groups-long');
   await phone.tapTile(LONGEST_GROUP_NAME);
   await captureScreen(phone.page, 'menu-group-long');
+});
+
+test('toast above a full-height sheet', async ({ launchPhone, managerApi }) => {
+  const params = { path: { item_id: (await managerApi.fetchMenuItem('Steak frites')).id } };
+  const body = { name: LONGEST_ITEM_NAME, soldOut: true };
+  await getData(managerApi.client.PATCH('/menu/items/{item_id}', { params, body }));
+  const phone = await launchPhone({ session: managerApi });
+  await phone.tapTile('T1');
+  await phone.tapControl('Add items');
+  await phone.searchMenu('lamb');
+  await phone.tapTile(LONGEST_ITEM_NAME);
+  const addButton = phone.getControl(/^Add · /);
+  // Waits for the sheet's TapGuard, which a forced click does not.
+  await addButton.hover();
+  // A toast can expire before all devices are captured.
+  for (const device of PHONES) {
+    await addButton.click({ force: true });
+    await captureScreen(phone.page, 'menu-item-sold-out-toast', [device]);
+  }
 });
 
 test('option groups', async ({ managerPhone: phone }) => {

@@ -28,6 +28,7 @@ const LARGE_PHONE: Device = {
   insets: { top: 44, bottom: 20 },
   fontScale: 1,
 };
+export const PHONES = [SMALL_PHONE, LARGE_TEXT_PHONE, LARGE_PHONE];
 export const TABLET: Device = {
   name: '820',
   viewport: { width: 820, height: 1180 },
@@ -36,11 +37,7 @@ export const TABLET: Device = {
 };
 
 /** Saves the page as screenshots/NAME.DEVICE-SCHEME.png, for each device and color scheme. */
-export async function captureScreen(
-  page: Page,
-  name: string,
-  devices = [SMALL_PHONE, LARGE_TEXT_PHONE, LARGE_PHONE],
-): Promise<void> {
+export async function captureScreen(page: Page, name: string, devices = PHONES): Promise<void> {
   for (const device of devices) {
     await emulateDevice(page, device);
     for (const colorScheme of ['dark', 'light'] as const) {

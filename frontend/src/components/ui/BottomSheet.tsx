@@ -109,13 +109,13 @@ export function BottomSheet({ onClose, children }: BottomSheetProps): ReactEleme
           keyboardVerticalOffset={-insets.bottom}
           style={styles.root}
         >
-          <Fill style={{ minHeight: insets.top + size.headerHeight }}>
+          <Fill style={[styles.dismissArea, { marginTop: insets.top }]}>
             <Touchable
               accessibilityLabel={t('common.dismiss')}
               onPress={dismissKeyboardOrSheet}
               style={StyleSheet.absoluteFill}
             />
-            {children ? <ToastHost /> : null}
+            {children ? <ToastHost edge="sheet" /> : null}
           </Fill>
           <View style={[styles.sheet, { paddingBottom: insets.bottom + spacing.md }]}>
             <GestureDetector gesture={swipeDown}>
@@ -147,6 +147,8 @@ const useStyles = createThemedStyles((colors) => ({
   modal: { margin: 0 },
   root: { flex: 1 },
   closingRoot: { pointerEvents: 'none' },
+  // zIndex draws a toast that overflows this area over the sheet.
+  dismissArea: { minHeight: size.headerHeight, zIndex: 1 },
   sheet: {
     flexShrink: 1,
     width: '100%',

@@ -22,7 +22,8 @@ const ICONS_BY_TONE: Record<Toast['tone'], IconName> = {
 };
 
 interface ToastHostProps {
-  edge?: 'top' | 'bottom';
+  /** `sheet` is the bottom edge, from which a toast taller than the parent overflows downward. */
+  edge?: 'top' | 'bottom' | 'sheet';
   /** A sheet's host omits it: an action would navigate or edit the draft behind the sheet. */
   showsAction?: boolean;
 }
@@ -49,7 +50,7 @@ export function ToastHost({ edge = 'bottom', showsAction }: ToastHostProps): Rea
   }
 
   return (
-    <View style={[styles.host, edge === 'top' ? styles.topHost : styles.bottomHost]}>
+    <View style={[styles.host, styles[`${edge}Host`]]}>
       <Animated.View
         entering={FadeIn.duration(ANIMATION_DURATION_MS)}
         style={[
@@ -82,6 +83,7 @@ const useStyles = createThemedStyles((colors) => ({
   },
   topHost: { top: spacing.xs },
   bottomHost: { bottom: spacing.sm },
+  sheetHost: { top: 0, minHeight: '100%', justifyContent: 'flex-end', paddingBottom: spacing.sm },
   toast: {
     flexDirection: 'row',
     alignItems: 'center',
