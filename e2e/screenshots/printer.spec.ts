@@ -31,6 +31,23 @@ test('printer scan problems', async ({ waiterPhone: phone }) => {
   await captureScreen(phone.page, 'printer-nothing-found');
 });
 
+test('printer scan that cannot start', async ({ waiterPhone: phone }) => {
+  await setPrinterState(phone, { scanProblem: 'locationOff' });
+  await openPrinterScreen(phone);
+  await captureScreen(phone.page, 'printer-location-off');
+  await setPrinterState(phone, { scanProblem: 'unavailable' });
+  await captureScreen(phone.page, 'printer-no-bluetooth-le');
+  await setPrinterState(phone, { scanProblem: 'failed' });
+  await captureScreen(phone.page, 'printer-scan-failed');
+});
+
+test('printer pairing in progress', async ({ waiterPhone: phone }) => {
+  await setPrinterState(phone, { connectionDurationMs: 60_000 });
+  await openPrinterScreen(phone);
+  await phone.tapControl('Pair Kitchen printer');
+  await captureScreen(phone.page, 'printer-pairing');
+});
+
 test('network printer', async ({ waiterPhone: phone }) => {
   await setPrinterState(phone, { isOn: false });
   await openPrinterScreen(phone);

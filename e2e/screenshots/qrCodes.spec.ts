@@ -2,7 +2,7 @@ import { API_URL } from '../support/environment';
 import { test } from '../support/fixtures';
 import { openQrCodes, printQrSheet } from '../support/qrCodes';
 import { createRestaurant, LONGEST_RESTAURANT_NAME } from '../support/restaurants';
-import { captureScreen } from '../support/screenshots';
+import { captureScreen, PHONES } from '../support/screenshots';
 
 test('QR codes', async ({ managerPhone: phone }) => {
   await openQrCodes(phone);
@@ -27,6 +27,19 @@ test('QR codes that do not load', async ({ managerPhone: phone }) => {
   await phone.page.route(`${API_URL}/tables/qr-codes`, () => undefined);
   await phone.tapControl('Try again');
   await captureScreen(phone.page, 'qr-codes-loading');
+});
+
+test('QR sheet that is not exported', async ({ managerPhone: phone }) => {
+  await openQrCodes(phone);
+  // The stand-in exporter fails when the browser blocks its popup.
+  await phone.page.evaluate(() => {
+    window.open = () => null;
+  });
+  // A toast can expire before all devices are captured.
+  for (const device of PHONES) {
+    await phone.tapControl('Share PDF');
+    await captureScreen(phone.page, 'qr-codes-export-failed', [device]);
+  }
 });
 
 test('QR codes without tables', async ({ launchPhone }) => {

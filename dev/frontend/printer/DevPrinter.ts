@@ -31,7 +31,8 @@ export class DevPrinter implements PrinterDriver {
   }
 
   async verifyPrinter({ connectionType, printerId }: PairedPrinter): Promise<void> {
-    const { isOn, isBluetoothOn, hasPermission } = this.store.getState();
+    const { isOn, isBluetoothOn, hasPermission, connectionDurationMs } = this.store.getState();
+    if (connectionDurationMs) await waitForDelay(connectionDurationMs);
     if (connectionType === 'bluetooth' && !hasPermission) throw new PrintError('permissionDenied');
     if (connectionType === 'bluetooth' && !isBluetoothOn) throw new PrintError('bluetoothOff');
     if (!isOn) throw new PrintError('unreachable');

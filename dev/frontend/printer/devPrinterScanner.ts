@@ -33,11 +33,12 @@ export function createDevPrinterScanner(store: DevPrinterStore): PrinterScanner 
 }
 
 function reportState(
-  { hasPermission, isBluetoothOn, isOn }: DevPrinterState,
+  { hasPermission, isBluetoothOn, isOn, scanProblem }: DevPrinterState,
   listener: ScanListener,
 ): void {
   if (!hasPermission) return listener.onStatus('permissionDenied');
   if (!isBluetoothOn) return listener.onStatus('bluetoothOff');
+  if (scanProblem) return listener.onStatus(scanProblem);
   listener.onStatus('scanning');
   if (isOn) NEARBY_DEVICES.forEach(listener.onDevice);
 }

@@ -9,6 +9,10 @@ const devPrinterStateSchema = z.object({
   hasPaper: z.boolean(),
   isBluetoothOn: z.boolean(),
   hasPermission: z.boolean(),
+  /** A scan problem that none of the dev panel's switches causes. */
+  scanProblem: z.enum(['locationOff', 'unavailable', 'failed']).optional(),
+  /** The delay before a connection to the printer succeeds or fails. */
+  connectionDurationMs: z.number().optional(),
   /** The delay between a printout's arrival in `printouts` and the end of its job. */
   printDurationMs: z.number(),
   /** Oldest first. */
