@@ -34,8 +34,11 @@ test.describe('a subtotal of 20.00 with a service fee of 10%', { tag: '@acceptan
     await expect(waiterPhone.getTabTotal('$22.00')).toBeVisible();
   });
 
-  test('costs each of 3 guests 7.33', async ({ waiterApi }) => {
-    expect((await waiterApi.fetchTab('T2')).totals.perGuestCents).toBe(733);
+  test('costs each of 3 guests 7.33', async ({ waiterPhone }) => {
+    await waiterPhone.tapTile('T2, occupied');
+    await waiterPhone.tapControl('Print check');
+
+    await expect(waiterPhone.getText('Per guest (3)').locator('..')).toContainText('$7.33');
   });
 });
 

@@ -5,6 +5,7 @@ import { pairPrinter, readPrintedTickets, setPrinterState } from '../support/pri
 
 // Three retries at 5 s intervals, plus the default timeout of an assertion.
 const FAILURE_TIMEOUT = { timeout: 35_000 };
+const ALERT_RED = 'rgb(212, 42, 53)';
 const FIRST_COPY = expect.stringMatching(/^T2\nRound 1 [\s\S]*\n2× Soup\n/);
 const REPRINT = expect.stringMatching(/^REPRINT\nT2\nRound 1 [\s\S]*\n2× Soup\n/);
 
@@ -137,8 +138,12 @@ test.describe('with the printer off', () => {
       expect(unprintedTickets).toMatchObject([{ status: 'failed', attempts: 4 }]);
     });
 
-    test('shows the failure banner', async ({ waiterPhone }) => {
-      await expect(waiterPhone.getText('Round 1 did not print')).toBeVisible();
+    test('shows a red failure banner', async ({ waiterPhone }) => {
+      const banner = waiterPhone.page
+        .getByTestId('banner')
+        .filter({ has: waiterPhone.getText('Round 1 did not print') });
+
+      await expect(banner).toHaveCSS('background-color', ALERT_RED);
     });
 
     test('prints on Reprint once the printer is on', async ({ waiterPhone, waiterApi }) => {

@@ -1,4 +1,5 @@
 import 'react-native-gesture-handler/jestSetup';
+import { Dimensions } from 'react-native';
 import './hermesIntl';
 import '../src/i18n';
 import { hideToast } from '../src/stores/toastStore';
@@ -29,3 +30,5 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
 }));
 
 beforeEach(hideToast);
+// The preset's fontScale of 2 would select the layouts for large text.
+beforeEach(() => Dimensions.set({ window: { ...Dimensions.get('window'), fontScale: 1 } }));

@@ -54,7 +54,7 @@ export function dismissTickets(services: MemberServices, tickets: UnprintedTicke
   services.ordersStore.setState(state);
 }
 
-/** Takes back a check that was recorded as printed, which returns its tab to open. */
+/** Withdraws a check that was recorded as printed. */
 export function undoPrintedCheck(services: MemberServices, ticket: QueuedTicket): void {
   const job = createPrintJob(ticket, { status: 'printed' });
   services.ordersStore.setState((state) =>

@@ -12,15 +12,19 @@ import { TableLabel, useTableShapeStyles } from '../tables/TableShape';
 import { TEXT_COLORS_BY_STATUS } from '../tables/statusColors';
 import { Touchable } from '../ui/Touchable';
 
-const STEP_UNITS = 2 * GRID_SIZE_MAP_UNITS;
+const STEP_MAP_UNITS = 2 * GRID_SIZE_MAP_UNITS;
 // A screen reader offers these actions instead of the two gestures.
 const FRAME_ACTIONS = [
-  { name: 'moveLeft', transformFrame: moveFrame, delta: { x: -STEP_UNITS, y: 0 } },
-  { name: 'moveRight', transformFrame: moveFrame, delta: { x: STEP_UNITS, y: 0 } },
-  { name: 'moveUp', transformFrame: moveFrame, delta: { x: 0, y: -STEP_UNITS } },
-  { name: 'moveDown', transformFrame: moveFrame, delta: { x: 0, y: STEP_UNITS } },
-  { name: 'enlarge', transformFrame: resizeFrame, delta: { x: STEP_UNITS, y: STEP_UNITS } },
-  { name: 'shrink', transformFrame: resizeFrame, delta: { x: -STEP_UNITS, y: -STEP_UNITS } },
+  { name: 'moveLeft', transformFrame: moveFrame, delta: { x: -STEP_MAP_UNITS, y: 0 } },
+  { name: 'moveRight', transformFrame: moveFrame, delta: { x: STEP_MAP_UNITS, y: 0 } },
+  { name: 'moveUp', transformFrame: moveFrame, delta: { x: 0, y: -STEP_MAP_UNITS } },
+  { name: 'moveDown', transformFrame: moveFrame, delta: { x: 0, y: STEP_MAP_UNITS } },
+  { name: 'enlarge', transformFrame: resizeFrame, delta: { x: STEP_MAP_UNITS, y: STEP_MAP_UNITS } },
+  {
+    name: 'shrink',
+    transformFrame: resizeFrame,
+    delta: { x: -STEP_MAP_UNITS, y: -STEP_MAP_UNITS },
+  },
 ] as const;
 
 interface EditableTableProps {

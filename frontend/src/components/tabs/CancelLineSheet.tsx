@@ -14,7 +14,7 @@ import { Stepper } from '../ui/Stepper';
 import { TextField } from '../ui/TextField';
 
 const PRESET_REASON_KEYS = ['changedMind', 'mistake', 'soldOut', 'tooSlow'] as const;
-// The confirm button would truncate a longer name, which the title shows in full.
+// The confirm button would wrap with a longer name, which the title shows in full.
 const MAX_BUTTON_NAME_LENGTH = 26;
 
 interface CancelLineSheetProps {

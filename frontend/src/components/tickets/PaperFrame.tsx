@@ -6,7 +6,7 @@ import { fixedColors, spacing, useColors } from '../../styles/theme';
 export const MAX_PAPER_WIDTH_POINTS = 420;
 const TOOTH_COUNT = 24;
 const TOOTH_HEIGHT_POINTS = 7;
-const EDGE_WIDTH = 2 * TOOTH_HEIGHT_POINTS * TOOTH_COUNT;
+const EDGE_WIDTH_POINTS = 2 * TOOTH_HEIGHT_POINTS * TOOTH_COUNT;
 const TOOTH_PATH = `l${TOOTH_HEIGHT_POINTS} ${TOOTH_HEIGHT_POINTS} ${TOOTH_HEIGHT_POINTS} -${TOOTH_HEIGHT_POINTS}`;
 const EDGE_PATH = `M0 0${TOOTH_PATH.repeat(TOOTH_COUNT)}`;
 
@@ -19,7 +19,7 @@ export function PaperFrame({ children }: { children: ReactNode }): ReactElement 
       <Svg
         width="100%"
         height={TOOTH_HEIGHT_POINTS}
-        viewBox={`0 0 ${EDGE_WIDTH} ${TOOTH_HEIGHT_POINTS}`}
+        viewBox={`0 0 ${EDGE_WIDTH_POINTS} ${TOOTH_HEIGHT_POINTS}`}
         preserveAspectRatio="none"
         aria-hidden
       >

@@ -42,7 +42,10 @@ export function Banner({
   const hasIcon = !(useHasLargeText() && action);
   const textProps = hasFixedHeight ? FITTED_TEXT_PROPS : {};
   return (
-    <View style={[styles.banner, { backgroundColor: useColors()[background] }, style]}>
+    <View
+      testID="banner"
+      style={[styles.banner, { backgroundColor: useColors()[background] }, style]}
+    >
       <Row style={[styles.row, !action && styles.rowWithoutAction]}>
         {hasIcon && <Icon name={icon} size={22} color={content} />}
         <Fill style={!hasFixedHeight && styles.wrappingTexts}>

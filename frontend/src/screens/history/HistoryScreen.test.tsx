@@ -92,7 +92,7 @@ it('lists a tab without lines as "No order"', async () => {
 
   await pressControl('History');
 
-  expect(screen.getByText(/No\sorder$/)).toBeOnTheScreen();
+  expect(screen.getByText('No order')).toBeOnTheScreen();
 });
 
 describe('for a manager', () => {
