@@ -21,26 +21,14 @@ interface BadgeProps {
   label: string;
   tone?: Tone;
   icon?: IconName;
-  maxFontSizeMultiplier?: number;
 }
 
-export function Badge({
-  label,
-  tone = 'neutral',
-  icon,
-  maxFontSizeMultiplier,
-}: BadgeProps): ReactElement {
+export function Badge({ label, tone = 'neutral', icon }: BadgeProps): ReactElement {
   const { background, content } = COLORS_BY_TONE[tone];
   return (
     <View style={[styles.badge, { backgroundColor: useColors()[background] }]}>
       {icon && <Icon name={icon} size={14} color={content} />}
-      <Text
-        preset="badge"
-        color={content}
-        numberOfLines={1}
-        maxFontSizeMultiplier={maxFontSizeMultiplier}
-        style={styles.label}
-      >
+      <Text preset="badge" color={content} numberOfLines={1} style={styles.label}>
         {label}
       </Text>
     </View>
