@@ -11,6 +11,7 @@ import { useDraftActions } from '../../hooks/drafts';
 import { useFormatters } from '../../hooks/formatters';
 import { useOrders } from '../../hooks/outbox';
 import { findDraft } from '../../stores/ordersStore';
+import { useHasLargeText } from '../../styles/fontScale';
 import { Button } from '../ui/Button';
 import { ErrorText } from '../ui/ErrorText';
 import { Row } from '../ui/Row';
@@ -23,6 +24,9 @@ import { NoteScopeSheet } from './NoteScopeSheet';
 import { OptionGroupChips } from './OptionGroupChips';
 import { SeatChips } from './SeatChips';
 
+// The characters of large text that fit the button beside the stepper at 360 points.
+const MAX_SINGLE_LINE_LABEL_LENGTH = 16;
+
 interface ItemSheetProps {
   tab: Tab;
   menu: Menu;
@@ -34,6 +38,7 @@ interface ItemSheetProps {
 export function ItemSheet({ tab, menu, initialLine, onClose }: ItemSheetProps): ReactElement {
   const { t } = useTranslation();
   const { formatMoney } = useFormatters();
+  const hasLargeText = useHasLargeText();
   const { saveLines } = useDraftActions(tab.id);
   const isInDraft = useOrders((state) =>
     findDraft(state, tab.id)?.lines.some(({ id }) => id === initialLine.id),
@@ -74,6 +79,10 @@ export function ItemSheet({ tab, menu, initialLine, onClose }: ItemSheetProps): 
   if (step === 'noteScope')
     return <NoteScopeSheet line={line} previousNote={initialLine.note} onSave={saveAndClose} />;
 
+  const action = t(isNew ? 'common.add' : 'common.save');
+  const amount = formatMoney(calculateDraftSubtotal([line]));
+  const submitLabel = joinDetails([action, amount]);
+  const isAmountBelow = hasLargeText && submitLabel.length > MAX_SINGLE_LINE_LABEL_LENGTH;
   const footer = (
     <>
       <ErrorText
@@ -89,10 +98,8 @@ export function ItemSheet({ tab, menu, initialLine, onClose }: ItemSheetProps): 
           onChange={(qty) => changeLine({ qty })}
         />
         <Button
-          label={joinDetails([
-            t(isNew ? 'common.add' : 'common.save'),
-            formatMoney(calculateDraftSubtotal([line])),
-          ])}
+          label={isAmountBelow ? `${action}\n${amount}` : submitLabel}
+          accessibilityLabel={submitLabel}
           unavailableReason={
             isNew && item?.soldOut && t('orders.item.isSoldOut', { name: line.name })
           }

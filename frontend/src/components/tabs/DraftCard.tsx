@@ -15,6 +15,7 @@ import { Fill, Row } from '../ui/Row';
 import { Stepper } from '../ui/Stepper';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
+import { keepDetailsUnbroken } from '../ui/lineBreaks';
 
 export interface DraftCardProps {
   tabId: string;
@@ -36,7 +37,7 @@ export function DraftCard({
       <Row style={styles.header}>
         <Fill>
           <Text preset="label" color="accentText" role="heading">
-            {t('orders.draft.title')}
+            {keepDetailsUnbroken(t('orders.draft.title'))}
           </Text>
         </Fill>
         <Text preset="label" color="accentText" isTabular>
@@ -107,7 +108,7 @@ const useStyles = createThemedStyles((colors) => ({
     borderColor: colors.accentBorder,
     backgroundColor: colors.accentSoft,
   },
-  header: { paddingHorizontal: 14, paddingTop: 10 },
+  header: { alignItems: 'flex-start', paddingHorizontal: 14, paddingTop: 10 },
   row: { paddingHorizontal: 14 },
   longRow: { justifyContent: 'flex-end', rowGap: 0, paddingBottom: spacing.sm },
   longDescription: { flexBasis: '100%' },
