@@ -172,3 +172,9 @@ it('opens the Menu Picker from a check without a sent line', async () => {
 
   expect(screen.getByText('Add to T1')).toBeOnTheScreen();
 });
+
+it('uses a long table label as the whole title', async () => {
+  await renderCheck({ tab: buildTab({ lines: [buildLine()], tableLabel: 'WINDOW-W10' }) });
+
+  expect(screen.getByRole('heading', { name: 'WINDOW-W10' })).toBeOnTheScreen();
+});

@@ -22,6 +22,9 @@ import { useFormatters } from '../../hooks/formatters';
 import type { MemberScreenProps } from '../../navigation/routes';
 import { createThemedStyles, spacing } from '../../styles/theme';
 
+// A longer label is the whole title: between the header's buttons, it would be truncated.
+const MAX_PREFIXED_LABEL_LENGTH = 7;
+
 export function CheckPreviewScreen({ route }: MemberScreenProps<'CheckPreview'>): ReactElement {
   const { tabId } = route.params;
   // The initial value only: TabScreenLoader must tell the waiter if the tab closes later.
@@ -90,7 +93,7 @@ function CheckPreview({ tab }: { tab: Tab }): ReactElement {
   );
   return (
     <AppScreen
-      title={title}
+      title={tab.tableLabel.length > MAX_PREFIXED_LABEL_LENGTH ? tab.tableLabel : title}
       subtitle={
         tab.closedAt
           ? t('check.closedAt', { time: formatDateTime(tab.closedAt) })
