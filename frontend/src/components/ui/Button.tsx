@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { MAX_HEADER_FONT_SCALE, useHasLargeText } from '../../styles/fontScale';
 import { radius, size, spacing, useColors, type ColorName } from '../../styles/theme';
 import { Icon, type IconName } from './Icon';
@@ -53,7 +53,10 @@ export function Button({
   const colors = useColors();
   const { background, content } = COLORS_BY_VARIANT[variant];
   const isLarge = shape === 'large';
-  const isIconOmitted = useHasLargeText() && isLarge && isExpanded;
+  const hasLargeText = useHasLargeText();
+  const isIconOmitted = hasLargeText && isLarge && isExpanded;
+  // Beside large text, the spinner would wrap the label and change the button's height.
+  const isLabelHidden = hasLargeText && isLoading;
   return (
     <Touchable
       {...touchableProps}
@@ -69,7 +72,11 @@ export function Button({
         style,
       ]}
     >
-      {isLoading && <Spinner color={content} />}
+      {isLoading && (
+        <View style={isLabelHidden && styles.centeredSpinner}>
+          <Spinner color={content} />
+        </View>
+      )}
       {!isLoading && !isIconOmitted && icon && (
         <Icon name={icon} size={isLarge ? 20 : 18} color={content} />
       )}
@@ -81,7 +88,7 @@ export function Button({
         adjustsFontSizeToFit={shape === 'action'}
         maxFontSizeMultiplier={variant === 'onHeader' ? MAX_HEADER_FONT_SCALE : undefined}
         isCentered
-        style={styles.label}
+        style={[styles.label, isLabelHidden && styles.hiddenLabel]}
       >
         {label}
       </Text>
@@ -115,4 +122,6 @@ const styles = StyleSheet.create({
   },
   expanded: { flexGrow: 1, flexShrink: 1, paddingHorizontal: spacing.sm },
   label: { flexShrink: 1, minWidth: 0 },
+  hiddenLabel: { opacity: 0 },
+  centeredSpinner: { position: 'absolute' },
 });
