@@ -13,8 +13,9 @@ async function visitMainScreens(
   await phone.getTile('T1').waitFor();
   await onScreen('map');
   await phone.tapControl(t('tables.editor.title'));
-  await phone.tapTile('T2');
   await onScreen('layout');
+  await phone.tapTile('T2');
+  await onScreen('layout-selected');
   await phone.tapControl(t('common.done'));
   await phone.tapTile('T2');
   await onScreen('open-table');
